@@ -1,0 +1,65 @@
+const TYPESCRIPT_OPTIONS = {
+    target: 'ES2022',
+    module: 'CommonJS',
+    moduleResolution: 'Bundler',
+    rootDir: __dirname,
+    allowJs: true,
+    strict: true,
+    isolatedModules: true,
+    experimentalDecorators: true,
+    emitDecoratorMetadata: true,
+    useDefineForClassFields: false,
+};
+
+/** Tests load the workspaces' TypeScript sources, so they never run against a stale build. */
+const WORKSPACE_SOURCES = {
+    '^@leeside/core/(.*)$': `${__dirname}/core/src/$1/index.ts`,
+    '^@leeside/api/(.*)$': `${__dirname}/api/src/$1`,
+};
+
+const UNTRANSPILED_APP_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    '@rneui',
+    '@maplibre',
+    'react-redux',
+    '@reduxjs',
+    'immer',
+    'standard-navigation',
+];
+
+function createNodeProject(workspace) {
+    return {
+        displayName: workspace,
+        rootDir: workspace,
+        testEnvironment: 'node',
+        testMatch: ['<rootDir>/test/**/*.test.ts'],
+        moduleNameMapper: WORKSPACE_SOURCES,
+        transform: { '\\.[jt]s$': ['ts-jest', { tsconfig: TYPESCRIPT_OPTIONS }] },
+        // geotiff depends on quick-lru, which is published only as an ES module.
+        transformIgnorePatterns: ['/node_modules/(?!(.*/)?quick-lru/)', '/dist/'],
+    };
+}
+
+function createAppProject(platform) {
+    return {
+        displayName: platform,
+        rootDir: 'app',
+        preset: `jest-expo/${platform}`,
+        testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+        moduleNameMapper: WORKSPACE_SOURCES,
+        setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+        transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_APP_PACKAGES.join('|')}))`],
+    };
+}
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        ...['core', 'api', 'dev'].map(createNodeProject),
+        ...['ios', 'android'].map(createAppProject),
+    ],
+};
