@@ -1,0 +1,6 @@
+export * from './bearing';
+export * from './distance';
+export * from './grid';
+export * from './polygon';
+export * from './scent-cone';
+export * from './shape-validation';

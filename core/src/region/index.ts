@@ -1,0 +1,3 @@
+export * from './state-lookup';
+export * from './states';
+export * from './time-zone';
