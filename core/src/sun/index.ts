@@ -1,0 +1,2 @@
+export * from './legal-light';
+export * from './sun-times';
