@@ -1,4 +1,5 @@
 export * from './bearing';
+export * from './coordinate-parser';
 export * from './distance';
 export * from './grid';
 export * from './polygon';
