@@ -1,0 +1,5 @@
+export * from './conditions';
+export * from './grid-builder';
+export * from './layers';
+export * from './signatures';
+export * from './types';
