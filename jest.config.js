@@ -37,7 +37,11 @@ function createNodeProject(workspace) {
         rootDir: workspace,
         testEnvironment: 'node',
         testMatch: ['<rootDir>/test/**/*.test.ts'],
-        moduleNameMapper: WORKSPACE_SOURCES,
+        moduleNameMapper: {
+            // A worker thread loads its file outside Jest, so it needs the compiled one.
+            '^\\./engine\\.worker$': `${__dirname}/api/dist/src/run/engine.worker.js`,
+            ...WORKSPACE_SOURCES,
+        },
         transform: { '\\.[jt]s$': ['ts-jest', { tsconfig: TYPESCRIPT_OPTIONS }] },
         // geotiff depends on quick-lru, which is published only as an ES module.
         transformIgnorePatterns: ['/node_modules/(?!(.*/)?quick-lru/)', '/dist/'],
