@@ -1,5 +1,7 @@
-import type { Forecast, WeatherHour } from '../model';
-import { floorToHour } from '../time';
+import { getNearestCompassPoint } from '../geo';
+import type { Forecast, UnitSystem, WeatherHour } from '../model';
+import { addDays, floorToHour, type LocalDate, resolveLocalTime } from '../time';
+import { formatSpeed } from '../units';
 
 /** Forecasts are immutable, so each is indexed once for all stands and hours. */
 const hourIndexByForecast = new WeakMap<Forecast, Map<number, WeatherHour>>();
@@ -16,4 +18,26 @@ export function findWeatherHour(
         hourIndexByForecast.set(forecast, hourIndex);
     }
     return hourIndex.get(floorToHour(timeMs));
+}
+
+/** Lists today, tomorrow, and each later date whose noon the forecast covers. */
+export function listForecastDates(
+    forecast: Forecast | undefined,
+    today: LocalDate,
+    timeZone: string
+): LocalDate[] {
+    const dates = [today, addDays(today, 1)];
+    let date = addDays(today, 2);
+    while (findWeatherHour(forecast, resolveLocalTime(date, '12:00', timeZone))) {
+        dates.push(date);
+        date = addDays(date, 1);
+    }
+    return dates;
+}
+
+/** "NW 8 mph", "Calm", or "Wind unknown". */
+export function formatWind(hour: WeatherHour | null | undefined, units: UnitSystem): string {
+    if (!hour || hour.windFromDeg === null) return hour?.windMph === 0 ? 'Calm' : 'Wind unknown';
+    const direction = getNearestCompassPoint(hour.windFromDeg);
+    return hour.windMph === null ? direction : `${direction} ${formatSpeed(hour.windMph, units)}`;
 }

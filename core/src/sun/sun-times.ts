@@ -1,6 +1,6 @@
 import { getPosition, getTimes } from 'suncalc';
 import type { LatLon } from '../model';
-import { MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from '../time';
 
 export interface SunTimes {
     /** Null when the sun does not cross the horizon, as in northern Alaska around the solstices. */
@@ -28,6 +28,12 @@ export function getSunTimes({ lat, lon }: LatLon, timeMs: number): SunTimes {
         solarNoonMs: roundToMinute(solarNoon),
         isPolarNight: alwaysDown === true,
     };
+}
+
+/** Returns the mean solar noon nearest to `timeMs`, which identifies its solar day. */
+export function getMeanSolarNoon({ lon }: LatLon, timeMs: number): number {
+    const offsetDays = lon / 360;
+    return (Math.floor(timeMs / DAY_MS + offsetDays) + 0.5 - offsetDays) * DAY_MS;
 }
 
 /** Returns the sun's apparent altitude, which is negative below the horizon. */
