@@ -1,0 +1,55 @@
+import { BlurTargetView, BlurView } from 'expo-blur';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACING, usePalette, useStyles } from '../../../theme';
+import { FloatingHeader } from './FloatingHeader';
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { createStyles } from './style';
+import { useContentStyle } from './useContentStyle';
+
+interface FrostedLayoutProps extends PropsWithChildren {
+    /** Fills the screen, and is blurred behind the panel. */
+    backdrop: ReactNode;
+    /** Displayed on the backdrop, above the panel. */
+    header?: ReactNode;
+    showBack?: boolean;
+}
+
+/** A form on a frosted panel that scrolls over artwork. */
+export function FrostedLayout({ backdrop, header, showBack, children }: FrostedLayoutProps) {
+    const styles = useStyles(createStyles);
+    const palette = usePalette();
+    const insets = useSafeAreaInsets();
+    const contentStyle = useContentStyle();
+    const backdropRef = useRef<View>(null);
+    return (
+        <View style={styles.page}>
+            {/* Android blurs only a BlurTargetView that mounts before the BlurView, outside it. */}
+            <BlurTargetView ref={backdropRef} style={StyleSheet.absoluteFill}>
+                {backdrop}
+            </BlurTargetView>
+            {showBack && <FloatingHeader />}
+            <KeyboardAvoider style={{ paddingTop: insets.top }}>
+                <ScrollView
+                    contentContainerStyle={[
+                        contentStyle,
+                        { maxWidth: SIZE.maxPanelWidth + 2 * SPACING.xl },
+                    ]}
+                    keyboardShouldPersistTaps="handled"
+                >
+                    <View style={styles.frostedHeader}>{header}</View>
+                    <BlurView
+                        blurTarget={backdropRef}
+                        blurMethod="dimezisBlurViewSdk31Plus"
+                        intensity={70}
+                        tint={palette.scheme}
+                        style={styles.frostedPanel}
+                    >
+                        <View style={styles.frostedContent}>{children}</View>
+                    </BlurView>
+                </ScrollView>
+            </KeyboardAvoider>
+        </View>
+    );
+}

@@ -1,0 +1,35 @@
+import type { StandFields } from '@leeside/core/model';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+    NativeStackNavigationProp,
+    NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type MainTabParamList = {
+    Properties: undefined;
+    Settings: undefined;
+};
+
+export type PropertyTabParamList = {
+    Map: undefined;
+    Stands: undefined;
+};
+
+export type RootStackParamList = {
+    SignIn: undefined;
+    Register: undefined;
+    Main: NavigatorScreenParams<MainTabParamList> | undefined;
+    PropertyEditor: { propertyId?: string } | undefined;
+    /** `screen` selects a top tab. */
+    PropertyHome: { propertyId: string; screen?: keyof PropertyTabParamList };
+    StandEditor: { propertyId: string; standId?: string; initialValues?: Partial<StandFields> };
+    StandDetail: { standId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+    RootStackParamList,
+    Name
+>;
+
+/** The type argument of `useNavigation` in a component that is not itself a screen. */
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
