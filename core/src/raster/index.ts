@@ -1,0 +1,5 @@
+export * from './image';
+export * from './png';
+export * from './relief-grid';
+export * from './relief-image';
+export * from './score-image';

@@ -1,0 +1,97 @@
+import type { GridSpec } from '../geo';
+import { UNSCORED } from '../terrain';
+import type { IndexedImage, RasterTheme, Rgba } from './image';
+
+/** The lowest score of each colored band. Poorer ground is left clear, so the topo shows. */
+export const SCORE_BAND_MINIMUMS = [40, 50, 60, 70, 80] as const;
+
+/**
+ * One color per band. Each step moves away from the base map's lightness, so the order can be
+ * read without telling hues apart.
+ */
+export const SCORE_BAND_COLORS: Record<RasterTheme, readonly Rgba[]> = {
+    light: [
+        [150, 195, 235, 70],
+        [105, 155, 228, 110],
+        [92, 104, 214, 145],
+        [94, 52, 178, 180],
+        [66, 10, 112, 215],
+    ],
+    dark: [
+        [70, 70, 170, 70],
+        [66, 104, 208, 115],
+        [62, 156, 224, 150],
+        [112, 208, 232, 185],
+        [218, 250, 244, 220],
+    ],
+};
+
+const TRANSPARENT: Rgba = [0, 0, 0, 0];
+const MAX_PIXELS_PER_CELL = 6;
+/** Bounds the work per image, which is redone on the phone for every hour of the slider. */
+const PIXEL_BUDGET = 200_000;
+
+/** Maps a score to its palette index, where 0 is transparent. */
+const PALETTE_INDEX_BY_SCORE = Uint8Array.from(
+    { length: 101 },
+    (_, score) => SCORE_BAND_MINIMUMS.filter((minimum) => score >= minimum).length
+);
+
+type GridSize = Pick<GridSpec, 'columnCount' | 'rowCount'>;
+
+function choosePixelsPerCell({ columnCount, rowCount }: GridSize): number {
+    const affordable = Math.floor(Math.sqrt(PIXEL_BUDGET / (columnCount * rowCount)));
+    return Math.max(1, Math.min(MAX_PIXELS_PER_CELL, affordable));
+}
+
+/** For each pixel along one axis: its own cell, the next nearest cell, and that cell's weight. */
+function createAxisSamples(cellCount: number, pixelsPerCell: number) {
+    const length = cellCount * pixelsPerCell;
+    const cells = new Int32Array(length);
+    const neighbors = new Int32Array(length);
+    const weights = new Float64Array(length);
+    for (let pixel = 0; pixel < length; pixel++) {
+        const cell = Math.floor(pixel / pixelsPerCell);
+        const offset = (pixel + 0.5) / pixelsPerCell - (cell + 0.5);
+        cells[pixel] = cell;
+        neighbors[pixel] = Math.max(0, Math.min(cellCount - 1, cell + Math.sign(offset)));
+        weights[pixel] = Math.abs(offset);
+    }
+    return { cells, neighbors, weights };
+}
+
+/**
+ * Draws `scores` as colored bands. Scores are interpolated between cell centers before they are
+ * classified, so bands have curved edges. Unscored cells stay clear and affect no neighbor.
+ */
+export function renderScores(scores: Uint8Array, grid: GridSize, theme: RasterTheme): IndexedImage {
+    const { columnCount, rowCount } = grid;
+    const pixelsPerCell = choosePixelsPerCell(grid);
+    const width = columnCount * pixelsPerCell;
+    const height = rowCount * pixelsPerCell;
+    const rows = createAxisSamples(rowCount, pixelsPerCell);
+    const { cells, neighbors, weights } = createAxisSamples(columnCount, pixelsPerCell);
+    const data = new Uint8Array(width * height);
+    const rowScores = new Float64Array(columnCount);
+
+    for (let y = 0; y < height; y++) {
+        const ownStart = rows.cells[y] * columnCount;
+        const neighborStart = rows.neighbors[y] * columnCount;
+        const rowWeight = rows.weights[y];
+        for (let column = 0; column < columnCount; column++) {
+            const own = scores[ownStart + column];
+            const neighbor = scores[neighborStart + column];
+            const hasBoth = own !== UNSCORED && neighbor !== UNSCORED;
+            rowScores[column] = hasBoth ? own + (neighbor - own) * rowWeight : own;
+        }
+        for (let x = 0; x < width; x++) {
+            const own = rowScores[cells[x]];
+            if (own === UNSCORED) continue;
+            const neighbor = rowScores[neighbors[x]];
+            const score = neighbor === UNSCORED ? own : own + (neighbor - own) * weights[x];
+            // Rounds without a call to Math.round, which is slow on an interpreter.
+            data[y * width + x] = PALETTE_INDEX_BY_SCORE[(score + 0.5) | 0];
+        }
+    }
+    return { width, height, data, palette: [TRANSPARENT, ...SCORE_BAND_COLORS[theme]] };
+}
