@@ -28,6 +28,8 @@ const UNTRANSPILED_APP_PACKAGES = [
     'react-redux',
     '@reduxjs',
     'immer',
+    'd3-',
+    'internmap',
     'standard-navigation',
 ];
 
