@@ -1,0 +1,2 @@
+export * from './generated-ground';
+export * from './ground';
