@@ -32,7 +32,7 @@ export interface ScoreInputs {
     /** Undefined before the property's first scouting run. */
     analysis: TerrainAnalysis | undefined;
     /** Every member's sits on the property. */
-    hunts: readonly Pick<HuntLog, 'standId' | 'start'>[];
+    hunts: readonly Pick<HuntLog, 'id' | 'standId' | 'start'>[];
 }
 
 export interface HourScore extends ScoreFactors {

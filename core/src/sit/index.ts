@@ -1,0 +1,3 @@
+export * from './default-interval';
+export * from './history';
+export * from './prediction';
