@@ -1,0 +1,5 @@
+import { useRecords } from './useRecords';
+
+export function useProperties() {
+    return useRecords('properties');
+}

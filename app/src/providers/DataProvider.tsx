@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { AuthService } from '../services/auth.service';
+import { createAxiosTransport } from '../services/http-transport.service';
+import { systemClock, type DataPlatform } from '../services/platform';
+import { fileStore } from '../storage/file-store';
+import { secretStore } from '../storage/secret-store';
+import { SessionProvider } from './SessionProvider';
+
+function createDevicePlatform(apiUrl: string): DataPlatform {
+    return {
+        apiUrl,
+        transport: createAxiosTransport(apiUrl),
+        storage: { keyValues: AsyncStorage, files: fileStore },
+        secrets: secretStore,
+        clock: systemClock,
+        createId: randomUUID,
+    };
+}
+
+interface DataProviderProps {
+    /** Read once, on mount. */
+    apiUrl: string;
+    children: ReactNode;
+}
+
+/** Runs the data layer on the device's own storage and network. */
+export function DataProvider({ apiUrl, children }: DataProviderProps) {
+    const [auth] = useState(() => new AuthService(createDevicePlatform(apiUrl)));
+    return <SessionProvider auth={auth}>{children}</SessionProvider>;
+}

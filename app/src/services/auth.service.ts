@@ -1,0 +1,93 @@
+import type { AuthResponse } from '@leeside/core/model';
+import { StorageWriteError } from './errors';
+import { sendRequest } from './http.service';
+import type { DataPlatform } from './platform';
+import { UserData } from './user-data.service';
+
+export interface Credentials {
+    email: string;
+    password: string;
+}
+
+export interface Registration extends Credentials {
+    displayName: string;
+}
+
+export type SessionState =
+    | { status: 'loading' | 'signedOut'; userData?: undefined }
+    | { status: 'signedIn'; userData: UserData };
+
+/** A token is kept per server. Secure store keys allow only letters, digits, `.`, `-` and `_`. */
+export function getSessionKey(apiUrl: string): string {
+    return `leeside.session.v1.${apiUrl.replace(/[^\w.-]+/g, '_')}`;
+}
+
+/** Owns the stored token and the signed-in user's data. Only the user ever ends a session. */
+export class AuthService {
+    private state: SessionState = { status: 'loading' };
+    private readonly listeners = new Set<() => void>();
+    private readonly sessionKey: string;
+
+    constructor(readonly platform: DataPlatform) {
+        this.sessionKey = getSessionKey(platform.apiUrl);
+    }
+
+    readonly getState = (): SessionState => this.state;
+
+    readonly subscribe = (listener: () => void): (() => void) => {
+        this.listeners.add(listener);
+        return () => this.listeners.delete(listener);
+    };
+
+    /** Opens the stored session, if any, without contacting the server. */
+    async restoreSession(): Promise<void> {
+        const entry = await this.platform.secrets.getItem(this.sessionKey).catch(() => null);
+        if (entry === null) this.setState({ status: 'signedOut' });
+        else await this.openSession(JSON.parse(entry) as AuthResponse);
+    }
+
+    /** Also renews an expired session, keeping its queue. */
+    readonly signIn = (credentials: Credentials): Promise<void> =>
+        this.authenticate('/auth/login', credentials);
+
+    readonly register = (registration: Registration): Promise<void> =>
+        this.authenticate('/auth/register', registration);
+
+    /** Works offline. Unsent writes stay on disk for this user's next sign-in. */
+    readonly signOut = async (): Promise<void> => {
+        const { userData } = this.state;
+        if (!userData) return;
+        await this.platform.secrets.removeItem(this.sessionKey);
+        // Offline, the server's session is left to expire: no copy of its token remains.
+        userData.callApi({ method: 'POST', path: '/auth/logout' }).catch(() => undefined);
+        this.setState({ status: 'signedOut' });
+        await userData.clearCache();
+    };
+
+    private async authenticate(path: string, body: object): Promise<void> {
+        const { transport, secrets } = this.platform;
+        const response = await sendRequest<AuthResponse>(transport, { method: 'POST', path, body });
+        try {
+            await secrets.setItem(this.sessionKey, JSON.stringify(response.body));
+        } catch (cause) {
+            throw new StorageWriteError({ cause });
+        }
+        await this.openSession(response.body);
+    }
+
+    private async openSession(session: AuthResponse): Promise<void> {
+        if (this.state.userData?.getUser().id === session.user.id) {
+            this.state.userData.renewSession(session);
+            return;
+        }
+        const userData = new UserData(this.platform, session);
+        await userData.loadFromDisk();
+        this.setState({ status: 'signedIn', userData });
+    }
+
+    private setState(state: SessionState): void {
+        this.state.userData?.close();
+        this.state = state;
+        for (const listener of this.listeners) listener();
+    }
+}

@@ -1,0 +1,123 @@
+import type { ErrorBody } from '@leeside/core/model';
+import type { AnyRecord } from './collections';
+import {
+    getConflictingRecord,
+    listDependents,
+    listRefusedWrites,
+    type Queue,
+    type QueuedWrite,
+} from './queued-write';
+
+function removeWrites(queue: Queue, writes: Queue): Queue {
+    return queue.filter((write) => !writes.includes(write));
+}
+
+/** Drops each refused write whose record the user has since deleted. */
+function dropObsoleteRefusals(queue: Queue): Queue {
+    return listRefusedWrites(queue).reduce((remaining, refusedWrite) => {
+        const dependents = listDependents(queue, refusedWrite);
+        const isObsolete =
+            dependents.at(-1)?.operation === 'delete' &&
+            dependents.every((write) => write.record.id === refusedWrite.record.id);
+        if (!isObsolete) return remaining;
+        const isOnServer = refusedWrite.operation !== 'create';
+        const obsoleteDependents = isOnServer ? dependents.slice(0, -1) : dependents;
+        return removeWrites(remaining, [refusedWrite, ...obsoleteDependents]);
+    }, queue);
+}
+
+/** An update to a refused record is a correction, so it retries the refusal, except a conflict. */
+export function appendWrite(queue: Queue, write: QueuedWrite): Queue {
+    const refusedWrite = listRefusedWrites(queue).find(
+        ({ record }) => record.id === write.record.id
+    );
+    if (!refusedWrite) return [...queue, write];
+    if (refusedWrite.operation === 'delete') return [...removeWrites(queue, [refusedWrite]), write];
+    return write.operation === 'update' && !getConflictingRecord(refusedWrite)
+        ? requeueWrite([...queue, write], refusedWrite.id, write.id)
+        : dropObsoleteRefusals([...queue, write]);
+}
+
+/** `serverRecord` is the response body, which a delete does not have. */
+export function markAccepted(queue: Queue, writeId: string, serverRecord?: AnyRecord): Queue {
+    const acceptedWrite = queue.find((write) => write.id === writeId);
+    if (!acceptedWrite) return queue;
+    // An update that changes nothing may keep its version, which shifts the predicted chain.
+    const predictedVersion = acceptedWrite.record.version ?? 0;
+    const versionShift = Math.min((serverRecord?.version ?? Infinity) - predictedVersion, 0);
+    return queue.map((write) => {
+        const { record } = write;
+        if (write === acceptedWrite) {
+            return { ...write, status: 'accepted', record: serverRecord ?? record };
+        }
+        const isInChain = write.status === 'pending' && record.id === acceptedWrite.record.id;
+        return isInChain && record.version !== undefined
+            ? { ...write, record: { ...record, version: record.version + versionShift } }
+            : write;
+    });
+}
+
+export function markRefused(queue: Queue, writeId: string, refusal: ErrorBody): Queue {
+    return dropObsoleteRefusals(
+        queue.map((write) =>
+            write.id === writeId ? { ...write, status: 'refused', refusal } : write
+        )
+    );
+}
+
+export interface MergedRefusal {
+    /** The refused write, combined with the later updates of its record. */
+    mergedWrite: QueuedWrite;
+    /** The queue entries that `mergedWrite` combines. */
+    sourceWrites: Queue;
+    otherDependents: Queue;
+}
+
+export function mergeRefusal(queue: Queue, refusedWrite: QueuedWrite): MergedRefusal {
+    const dependents = listDependents(queue, refusedWrite);
+    const updates = dependents.filter(
+        (write) => write.operation === 'update' && write.record.id === refusedWrite.record.id
+    );
+    const mergedWrite = updates.reduce(
+        (merged, update) => ({
+            ...merged,
+            fields: { ...merged.fields, ...update.fields },
+            record: { ...update.record, version: merged.record.version },
+        }),
+        refusedWrite
+    );
+    return {
+        mergedWrite,
+        sourceWrites: [refusedWrite, ...updates],
+        otherDependents: removeWrites(dependents, updates),
+    };
+}
+
+/**
+ * Makes a refused write pending under `newWriteId`, and moves it and its dependents to the end,
+ * behind whatever was queued to resolve the refusal. A conflict is rebased on the server's version.
+ */
+export function requeueWrite(queue: Queue, writeId: string, newWriteId: string): Queue {
+    const refusedWrite = listRefusedWrites(queue).find((write) => write.id === writeId);
+    if (!refusedWrite) return queue;
+    const { mergedWrite, sourceWrites, otherDependents } = mergeRefusal(queue, refusedWrite);
+    const { refusal, record, ...request } = mergedWrite;
+    const serverVersion = getConflictingRecord(refusedWrite)?.version;
+    const retry: QueuedWrite = {
+        ...request,
+        id: newWriteId,
+        status: 'pending',
+        record: serverVersion === undefined ? record : { ...record, version: serverVersion + 1 },
+    };
+    const otherWrites = removeWrites(queue, [...sourceWrites, ...otherDependents]);
+    return [...otherWrites, retry, ...otherDependents];
+}
+
+/** Drops a refused write. Its children go too only if their parent never reached the server. */
+export function dropRefusedWrite(queue: Queue, writeId: string): Queue {
+    const refusedWrite = listRefusedWrites(queue).find((write) => write.id === writeId);
+    if (!refusedWrite) return queue;
+    const { sourceWrites, otherDependents } = mergeRefusal(queue, refusedWrite);
+    const orphans = refusedWrite.operation === 'create' ? otherDependents : [];
+    return removeWrites(queue, [...sourceWrites, ...orphans]);
+}
