@@ -1,0 +1,117 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { toPosition } from '@leeside/core/geo';
+import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { CAMERA_DURATION_MS, MAX_ZOOM, MIN_ZOOM, toBoundsArray } from './camera';
+import { BACKGROUND_LAYER_ID, ROOT_STYLE } from './levels';
+import type { LatLon } from '@leeside/core/model';
+import type { MapViewProps } from './types';
+import { addPressListeners, PRESS_TOLERANCE } from './web/gestures';
+import { type WebMap, WebMapContext } from './web/WebMapContext';
+
+// scripts/copy-map-worker.mjs puts this file in the public directory.
+setWorkerUrl('/maplibre-gl-worker.mjs');
+
+const CONTAINER_STYLE = { flex: 1 };
+
+export function MapView({
+    initialBounds,
+    fitPadding,
+    backgroundColor,
+    onPress,
+    onLongPress,
+    onViewportChange,
+    ref,
+    children,
+}: MapViewProps) {
+    const containerRef = useRef<HTMLDivElement>(null);
+    const mapRef = useRef<MapLibreMap>(null);
+    const [initialCamera] = useState({
+        bounds: toBoundsArray(initialBounds),
+        fitBoundsOptions: { padding: fitPadding },
+    });
+    const [loadedMap, setLoadedMap] = useState<WebMap | null>(null);
+
+    useImperativeHandle(ref, () => ({
+        fitBounds(bounds) {
+            mapRef.current?.fitBounds(toBoundsArray(bounds), {
+                padding: fitPadding,
+                duration: CAMERA_DURATION_MS,
+            });
+        },
+        flyTo(location, zoom) {
+            const { top, right, bottom, left } = fitPadding;
+            mapRef.current?.flyTo({
+                center: toPosition(location),
+                zoom: zoom ?? mapRef.current.getZoom(),
+                offset: [(left - right) / 2, (top - bottom) / 2],
+                duration: CAMERA_DURATION_MS,
+            });
+        },
+    }));
+
+    const handlePress = useEffectEvent((location: LatLon) => onPress?.(location));
+    const handleLongPress = useEffectEvent((location: LatLon) => {
+        onLongPress?.(location);
+        return onLongPress !== undefined;
+    });
+    const reportViewport = useEffectEvent((map: MapLibreMap) => {
+        const [[west, south], [east, north]] = map.getBounds().toArray();
+        onViewportChange?.({ bounds: { west, south, east, north }, zoom: map.getZoom() });
+    });
+
+    useEffect(() => {
+        if (!containerRef.current) return undefined;
+        const map = new MapLibreMap({
+            ...initialCamera,
+            container: containerRef.current,
+            style: ROOT_STYLE,
+            minZoom: MIN_ZOOM,
+            maxZoom: MAX_ZOOM,
+            maxPitch: 0,
+            dragRotate: false,
+            touchPitch: false,
+            renderWorldCopies: false,
+            attributionControl: false,
+            clickTolerance: PRESS_TOLERANCE,
+        });
+        map.touchZoomRotate.disableRotation();
+        map.keyboard.disableRotation();
+        mapRef.current = map;
+
+        const webMap: WebMap = { map, pressHandlers: new Map(), isRemoved: false };
+        const removePressListeners = addPressListeners(webMap, {
+            onPress: (location) => handlePress(location),
+            onLongPress: (location) => handleLongPress(location),
+        });
+        map.on('moveend', () => reportViewport(map));
+        map.on('style.load', () => {
+            setLoadedMap(webMap);
+            reportViewport(map);
+        });
+        map.on('error', (event) => {
+            // A tile that cannot be fetched is normal without a signal.
+            if (!('tile' in event)) console.error(event.error);
+        });
+
+        return () => {
+            removePressListeners();
+            webMap.isRemoved = true;
+            mapRef.current = null;
+            map.remove();
+        };
+    }, [initialCamera]);
+
+    useEffect(() => {
+        if (!loadedMap || loadedMap.isRemoved) return;
+        loadedMap.map.setPaintProperty(BACKGROUND_LAYER_ID, 'background-color', backgroundColor);
+        loadedMap.map.setPaintProperty(BACKGROUND_LAYER_ID, 'background-opacity', 1);
+    }, [loadedMap, backgroundColor]);
+
+    return (
+        <>
+            <div ref={containerRef} style={CONTAINER_STYLE} />
+            {loadedMap && <WebMapContext value={loadedMap}>{children}</WebMapContext>}
+        </>
+    );
+}

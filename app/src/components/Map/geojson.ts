@@ -1,0 +1,8 @@
+import type { FeatureCollection, Geometry } from 'geojson';
+
+export function createFeatureCollection(geometries: Geometry[]): FeatureCollection {
+    return {
+        type: 'FeatureCollection',
+        features: geometries.map((geometry) => ({ type: 'Feature', properties: {}, geometry })),
+    };
+}

@@ -1,0 +1,14 @@
+export * from './BoundaryLayer';
+export { getMetersPerPoint } from './camera';
+export * from './CasedLine';
+export * from './DeviceLocationLayer';
+export * from './geojson';
+export * from './ImageLayer';
+export * from './MapCanvas';
+export * from './MapMarker';
+export * from './ScentConeLayer';
+export * from './ShapeLayer';
+export * from './StandMarker';
+export type { LayerStyle, MapHandle, MapPadding, MapViewport } from './types';
+export type { BaseMapName } from './useBaseMap';
+export * from './usePngUri';
