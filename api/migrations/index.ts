@@ -1,0 +1,9 @@
+import { CreateAccounts1799300000000 } from './1799300000000-create-accounts';
+import { CreateWriteHistory1799300001000 } from './1799300001000-create-write-history';
+import { CreateProperties1799300002000 } from './1799300002000-create-properties';
+
+export const MIGRATIONS = [
+    CreateAccounts1799300000000,
+    CreateWriteHistory1799300001000,
+    CreateProperties1799300002000,
+];

@@ -1,0 +1,40 @@
+import { Body, Controller, HttpCode, HttpStatus, Post, Req, UseGuards } from '@nestjs/common';
+import { ApiBody, ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import type { UserEntity } from '../user/interfaces/user.entity';
+import { AuthService } from './auth.service';
+import { type AuthenticatedUser, CurrentUser, Public } from './decorators';
+import { LocalAuthGuard } from './guards/local-auth.guard';
+import { AuthDto } from './interfaces/auth.dto';
+import { LoginInput, RegisterInput } from './interfaces/auth.input';
+import { SessionService } from './session.service';
+
+@Controller('auth')
+export class AuthController {
+    constructor(
+        private readonly authService: AuthService,
+        private readonly sessionService: SessionService
+    ) {}
+
+    @Public()
+    @Post('register')
+    @ApiCreatedResponse({ type: AuthDto })
+    register(@Body() input: RegisterInput): Promise<AuthDto> {
+        return this.authService.register(input);
+    }
+
+    @Public()
+    @UseGuards(LocalAuthGuard)
+    @Post('login')
+    @HttpCode(HttpStatus.OK)
+    @ApiBody({ type: LoginInput })
+    @ApiOkResponse({ type: AuthDto })
+    logIn(@Req() request: { user: UserEntity }): Promise<AuthDto> {
+        return this.authService.logIn(request.user);
+    }
+
+    @Post('logout')
+    @HttpCode(HttpStatus.NO_CONTENT)
+    logOut(@CurrentUser() user: AuthenticatedUser): Promise<void> {
+        return this.sessionService.endSession(user.sessionId);
+    }
+}

@@ -1,0 +1,63 @@
+import { Logger, Module } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { TypeOrmModule, type TypeOrmModuleOptions } from '@nestjs/typeorm';
+import Joi from 'joi';
+import { DataSource, type DataSourceOptions, MigrationExecutor } from 'typeorm';
+import { MIGRATIONS } from '../../migrations';
+import { readSettings } from '../settings/read-settings';
+
+const CONNECTION_TIMEOUT_MS = 30_000;
+
+const DATABASE_SETTINGS_SCHEMA = Joi.object<{ DATABASE_URL: string; DATABASE_POOL_SIZE: number }>({
+    DATABASE_URL: Joi.string()
+        .pattern(/^postgres(ql)?:\/\//)
+        // Joi's own message would print the value, which can hold a password.
+        .message('"DATABASE_URL" must start with postgres://')
+        .required(),
+    DATABASE_POOL_SIZE: Joi.number().integer().min(1).default(10),
+});
+
+function createOptions(config: ConfigService): TypeOrmModuleOptions {
+    const settings = readSettings(config, DATABASE_SETTINGS_SCHEMA);
+    return {
+        type: 'postgres',
+        url: settings.DATABASE_URL,
+        poolSize: settings.DATABASE_POOL_SIZE,
+        connectTimeoutMS: CONNECTION_TIMEOUT_MS,
+        poolErrorHandler: (error: Error) => new Logger('Database').warn(error.message),
+        installExtensions: false,
+        autoLoadEntities: true,
+        migrations: MIGRATIONS,
+        retryAttempts: 3,
+    };
+}
+
+/** Processes that start together queue on the lock, and all but the first find nothing to do. */
+async function runMigrations(dataSource: DataSource): Promise<void> {
+    await dataSource.transaction(async (manager) => {
+        await manager.query(`SELECT pg_advisory_xact_lock(hashtext('leeside migrations'))`);
+        await new MigrationExecutor(dataSource, manager.queryRunner).executePendingMigrations();
+    });
+}
+
+async function createDataSource(options: DataSourceOptions): Promise<DataSource> {
+    const dataSource = await new DataSource(options).initialize();
+    try {
+        await runMigrations(dataSource);
+        return dataSource;
+    } catch (error) {
+        await dataSource.destroy();
+        throw error;
+    }
+}
+
+@Module({
+    imports: [
+        TypeOrmModule.forRootAsync({
+            inject: [ConfigService],
+            useFactory: createOptions,
+            dataSourceFactory: (options) => createDataSource(options!),
+        }),
+    ],
+})
+export class DatabaseModule {}

@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import { getAcres, getCentroid } from '@leeside/core/geo';
+import {
+    DEFAULT_LIGHT_OFFSET_MINUTES,
+    type Polygon,
+    type VersionedRecord,
+} from '@leeside/core/model';
+import { find as findTimeZones } from 'geo-tz';
+import { Any } from 'typeorm';
+import { AccessService } from '../access/access.service';
+import { generateCode } from '../auth/secrets';
+import { EntitlementService } from '../entitlement/entitlement.service';
+import { MembershipEntity } from '../membership/interfaces/membership.entity';
+import { CREATION_ORDER } from '../record/interfaces/record.entity';
+import { RecordService, type Scope } from '../record/record.service';
+import { PropertyDto } from './interfaces/property.dto';
+import { PropertyEntity } from './interfaces/property.entity';
+import type { PropertyInput } from './interfaces/property.input';
+
+function deriveBoundaryColumns(boundary: Polygon): Pick<PropertyEntity, 'acres' | 'timeZone'> {
+    const { lat, lon } = getCentroid(boundary);
+    return { acres: getAcres(boundary), timeZone: findTimeZones(lat, lon)[0] };
+}
+
+@Injectable()
+export class PropertyService extends RecordService<PropertyEntity, PropertyInput, PropertyDto> {
+    constructor(
+        private readonly accessService: AccessService,
+        private readonly entitlementService: EntitlementService
+    ) {
+        super(PropertyEntity, 'property');
+    }
+
+    async listProperties(
+        userId: string,
+        manager = this.dataSource.manager
+    ): Promise<PropertyDto[]> {
+        const ids = await this.accessService.listReadablePropertyIds(manager, userId);
+        const properties = await manager.find(PropertyEntity, {
+            where: { id: Any(ids) },
+            order: CREATION_ORDER,
+        });
+        return properties.map(
+            (property) =>
+                new PropertyDto(property, property.ownerId === userId ? 'owner' : 'member')
+        );
+    }
+
+    protected async authorizeRead({ manager, userId }: Scope, property: PropertyEntity) {
+        const { role } = await this.accessService.authorize(manager, userId, property.id, 'read');
+        return new PropertyDto(property, role);
+    }
+
+    protected async authorizeChange({ manager, userId }: Scope, property: PropertyEntity) {
+        await this.accessService.authorizeWrite(manager, userId, property.id, 'manage');
+    }
+
+    protected async prepareInsert({ manager, userId }: Scope, fields: PropertyInput) {
+        const ownedCount = await manager.countBy(PropertyEntity, { ownerId: userId });
+        await this.entitlementService.assertWithinLimit(manager, userId, 'properties', ownedCount);
+        return {
+            minutesBeforeSunrise: DEFAULT_LIGHT_OFFSET_MINUTES,
+            minutesAfterSunset: DEFAULT_LIGHT_OFFSET_MINUTES,
+            ...fields,
+            ...deriveBoundaryColumns(fields.boundary),
+            ownerId: userId,
+            inviteCode: generateCode(),
+        };
+    }
+
+    /** Stands that a new boundary leaves outside are kept, so a slip in drawing loses nothing. */
+    protected prepareUpdate(
+        _scope: Scope,
+        _property: PropertyEntity,
+        changes: Partial<PropertyInput>
+    ) {
+        return { ...changes, ...(changes.boundary && deriveBoundaryColumns(changes.boundary)) };
+    }
+
+    protected override async insertEntity(
+        scope: Scope,
+        columns: Partial<PropertyEntity> & VersionedRecord
+    ) {
+        await super.insertEntity(scope, columns);
+        await scope.manager.insert(MembershipEntity, {
+            propertyId: columns.id,
+            userId: scope.userId,
+            role: 'owner',
+        });
+    }
+}

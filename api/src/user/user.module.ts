@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { EntitlementModule } from '../entitlement/entitlement.module';
+import { AccountController } from './account.controller';
+import { UserEntity } from './interfaces/user.entity';
+import { UserService } from './user.service';
+
+@Module({
+    imports: [TypeOrmModule.forFeature([UserEntity]), EntitlementModule],
+    controllers: [AccountController],
+    providers: [UserService],
+    exports: [UserService],
+})
+export class UserModule {}

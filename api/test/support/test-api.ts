@@ -1,0 +1,81 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { AuthResponse } from '@leeside/core/model';
+import supertest from 'supertest';
+import { DataSource } from 'typeorm';
+import { createTemporaryDatabase, dropDatabase } from '../../../dev/src/database';
+import type { AppOptions } from '../../src/app.module';
+import { createApp } from '../../src/create-app';
+
+export const TEST_PASSWORD = 'correct horse battery';
+const JWT_SECRET = randomBytes(32).toString('hex');
+
+export type HttpClient = ReturnType<typeof supertest.agent>;
+
+export interface TestUser {
+    id: string;
+    email: string;
+    token: string;
+    /** Sends this user's token with every request. */
+    http: HttpClient;
+}
+
+export interface TestApi {
+    app: NestExpressApplication;
+    url: string;
+    databaseUrl: string;
+    dataSource: DataSource;
+    /** Sends no token. */
+    http: HttpClient;
+    createClient(token: string): HttpClient;
+    registerUser(displayName?: string): Promise<TestUser>;
+    stop(): Promise<void>;
+}
+
+/**
+ * Starts the real API on a loopback port. It gets a database of its own, which `stop` drops,
+ * unless `environment.DATABASE_URL` names one to share.
+ */
+export async function startTestApi(options: Partial<AppOptions> = {}): Promise<TestApi> {
+    const sharedDatabaseUrl = options.environment?.DATABASE_URL;
+    const databaseUrl = sharedDatabaseUrl ?? (await createTemporaryDatabase());
+    const releaseDatabase = async () => {
+        if (sharedDatabaseUrl === undefined) await dropDatabase(databaseUrl);
+    };
+    const environment = {
+        DATABASE_URL: databaseUrl,
+        JWT_SECRET,
+        LOG_LEVEL: 'error',
+        ...options.environment,
+    };
+    const app = await createApp({ ...options, environment }).catch(async (error: unknown) => {
+        await releaseDatabase();
+        throw error;
+    });
+    await app.listen(0, '127.0.0.1');
+    const url = await app.getUrl();
+    const http = supertest.agent(url);
+    const createClient = (token: string) => supertest.agent(url).auth(token, { type: 'bearer' });
+
+    return {
+        app,
+        url,
+        databaseUrl,
+        dataSource: app.get(DataSource),
+        http,
+        createClient,
+        async registerUser(displayName = 'Sam') {
+            const email = `${randomUUID()}@example.com`;
+            const response = await http
+                .post('/auth/register')
+                .send({ email, password: TEST_PASSWORD, displayName })
+                .expect(201);
+            const { token, user } = response.body as AuthResponse;
+            return { id: user.id, email, token, http: createClient(token) };
+        },
+        async stop() {
+            await app.close();
+            await releaseDatabase();
+        },
+    };
+}
