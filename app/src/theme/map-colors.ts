@@ -10,3 +10,8 @@ export const MAP_COLORS = {
     scentCone: '#F4691E',
     deviceLocation: '#1C68D1',
 } as const;
+
+export const PICTURE_COLORS = {
+    light: { ground: '#C3DCCB', parcel: '#EEE6C8', contour: 'rgba(38, 70, 83, 0.4)' },
+    dark: { ground: '#1C3836', parcel: '#35504A', contour: 'rgba(160, 214, 200, 0.35)' },
+} as const;

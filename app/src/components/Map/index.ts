@@ -11,4 +11,3 @@ export * from './ShapeLayer';
 export * from './StandMarker';
 export type { LayerStyle, MapHandle, MapPadding, MapViewport } from './types';
 export type { BaseMapName } from './useBaseMap';
-export * from './usePngUri';

@@ -1,0 +1,62 @@
+import { type Bounds, getBounds, getBoundsCenter, getMetersPerDegree } from '@leeside/core/geo';
+import type { LatLon, Polygon, Position } from '@leeside/core/model';
+
+/** The share of the picture that the boundary fills along its tighter axis. */
+const BOUNDARY_FILL = 0.78;
+const FOCUS_METERS_PER_POINT = 2.4;
+/** A tall picture is a backdrop whose lower part is covered by cards. */
+const TALL_FOCUS_TOP_FRACTION = 0.16;
+
+export interface Size {
+    width: number;
+    height: number;
+}
+
+/** The ground that a picture of `width` by `height` points covers. */
+export interface Frame extends Size, Bounds {}
+
+function measureBoundsM(bounds: Bounds): Size {
+    const scale = getMetersPerDegree(getBoundsCenter(bounds).lat);
+    return {
+        width: (bounds.east - bounds.west) * scale.lon,
+        height: (bounds.north - bounds.south) * scale.lat,
+    };
+}
+
+function createFrame(size: Size, anchor: LatLon, metersPerPoint: number, topFraction = 0.5): Frame {
+    const scale = getMetersPerDegree(anchor.lat);
+    const widthDeg = (size.width * metersPerPoint) / scale.lon;
+    const heightDeg = (size.height * metersPerPoint) / scale.lat;
+    const west = anchor.lon - widthDeg / 2;
+    const north = anchor.lat + heightDeg * topFraction;
+    return { ...size, west, east: west + widthDeg, north, south: north - heightDeg };
+}
+
+/** Frames the whole boundary, unless that would show ground beyond `terrainBounds`. */
+export function frameBoundary(size: Size, boundary: Polygon, terrainBounds?: Bounds): Frame {
+    const bounds = getBounds(boundary.coordinates[0]);
+    const boundaryM = measureBoundsM(bounds);
+    let metersPerPoint =
+        Math.max(boundaryM.width / size.width, boundaryM.height / size.height) / BOUNDARY_FILL;
+    if (terrainBounds) {
+        const terrainM = measureBoundsM(terrainBounds);
+        metersPerPoint = Math.min(
+            metersPerPoint,
+            terrainM.width / size.width,
+            terrainM.height / size.height
+        );
+    }
+    return createFrame(size, getBoundsCenter(bounds), metersPerPoint);
+}
+
+export function frameFocus(size: Size, focus: LatLon): Frame {
+    const topFraction = size.height > size.width ? TALL_FOCUS_TOP_FRACTION : 0.5;
+    return createFrame(size, focus, FOCUS_METERS_PER_POINT, topFraction);
+}
+
+export function projectPosition(frame: Frame, [lon, lat]: Position): [x: number, y: number] {
+    return [
+        ((lon - frame.west) / (frame.east - frame.west)) * frame.width,
+        ((frame.north - lat) / (frame.north - frame.south)) * frame.height,
+    ];
+}
