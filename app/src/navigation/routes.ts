@@ -1,4 +1,5 @@
 import type { StandFields } from '@leeside/core/model';
+import type { TimeInterval } from '@leeside/core/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
     NativeStackNavigationProp,
@@ -17,13 +18,14 @@ export type PropertyTabParamList = {
 
 export type RootStackParamList = {
     SignIn: undefined;
-    Register: undefined;
+    Register: { email: string };
     Main: NavigatorScreenParams<MainTabParamList> | undefined;
     PropertyEditor: { propertyId?: string } | undefined;
     /** `screen` selects a top tab. */
     PropertyHome: { propertyId: string; screen?: keyof PropertyTabParamList };
     StandEditor: { propertyId: string; standId?: string; initialValues?: Partial<StandFields> };
     StandDetail: { standId: string };
+    SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
