@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const DEV_DIRECTORY = path.resolve(__dirname, '..');
+export const ROOT_DIRECTORY = path.resolve(DEV_DIRECTORY, '..');
+export const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data');

@@ -1,0 +1,3 @@
+export * from './mail-server';
+export * from './scenario';
+export * from './start-stand-ins';
