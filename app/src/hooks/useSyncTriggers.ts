@@ -15,8 +15,12 @@ export function useSyncTriggers(engine: SyncEngine | undefined): void {
             if (appState === 'active') engine.startPolling();
             else if (appState === 'background') engine.stopPolling();
         });
-        const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
-            if (isConnected !== null) void engine.syncNow();
+        // NetInfo also reports changes of signal strength, which are too frequent to sync on.
+        let previousNetwork: string | undefined;
+        const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
+            const network = isConnected ? type : 'none';
+            if (previousNetwork !== undefined && network !== previousNetwork) void engine.syncNow();
+            previousNetwork = network;
         });
         return () => {
             unsubscribeFromNetwork();

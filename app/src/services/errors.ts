@@ -14,7 +14,7 @@ export class ApiError extends DisplayableError {
 export class UnreachableError extends DisplayableError {
     constructor(options?: ErrorOptions) {
         super(
-            "Can't reach the server. This needs a connection, so try again with signal.",
+            'Can’t reach the server. This needs a connection, so try again with signal.',
             options
         );
     }
@@ -22,13 +22,13 @@ export class UnreachableError extends DisplayableError {
 
 export class StorageWriteError extends DisplayableError {
     constructor(options?: ErrorOptions) {
-        super("Couldn't save. This phone is out of space: free some, then try again.", options);
+        super('Couldn’t save. This phone is out of space: free some, then try again.', options);
     }
 }
 
 export class StorageReadError extends DisplayableError {
     constructor(options?: ErrorOptions) {
-        super("Couldn't read your saved work. Restart or update Leeside, then try again.", options);
+        super('Couldn’t read your saved work. Restart or update Leeside, then try again.', options);
     }
 }
 

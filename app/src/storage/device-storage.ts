@@ -11,6 +11,8 @@ export type SecretStore = Omit<KeyValueStore, 'getAllKeys'>;
 /** A flat directory of binary files. `writeFile` never leaves a partial file under `fileName`. */
 export interface FileStore {
     readFile(fileName: string): Promise<Uint8Array | undefined>;
+    /** Returns the file in the form that this platform's `FormData.append` takes. */
+    readFormPart(fileName: string, mimeType: string): Promise<Blob | undefined>;
     writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
     deleteFile(fileName: string): Promise<void>;
     listFiles(): Promise<StoredFile[]>;
@@ -41,6 +43,7 @@ export function scopeStorage({ keyValues, files }: DeviceStorage, scope: string)
         },
         files: {
             readFile: (fileName) => files.readFile(prefix + fileName),
+            readFormPart: (fileName, mimeType) => files.readFormPart(prefix + fileName, mimeType),
             writeFile: (fileName, bytes) => files.writeFile(prefix + fileName, bytes),
             deleteFile: (fileName) => files.deleteFile(prefix + fileName),
             listFiles: async () =>

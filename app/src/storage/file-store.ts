@@ -23,6 +23,14 @@ export const fileStore: FileStore = {
         return file.exists ? file.bytes() : undefined;
     },
 
+    readFormPart: (fileName, mimeType) =>
+        runAsPromise(() => {
+            const file = new File(getDataDirectory(), fileName);
+            // React Native's FormData streams a file from this descriptor, and takes no real Blob.
+            const descriptor = { uri: file.uri, name: 'upload', type: mimeType };
+            return file.exists ? (descriptor as unknown as Blob) : undefined;
+        }),
+
     async writeFile(fileName, bytes) {
         const partialFileName = `${fileName}.partial`;
         try {

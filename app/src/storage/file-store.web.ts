@@ -10,6 +10,11 @@ export const fileStore: FileStore = {
         return blob && new Uint8Array(await blob.arrayBuffer());
     },
 
+    async readFormPart(fileName, mimeType) {
+        const blob = await get<Blob>(fileName, database);
+        return blob && new Blob([blob], { type: mimeType });
+    },
+
     writeFile: (fileName, bytes) => set(fileName, new Blob([bytes.slice()]), database),
 
     deleteFile: (fileName) => del(fileName, database),

@@ -15,6 +15,10 @@ export class MemoryStorage implements DeviceStorage {
 
     readonly files: FileStore = {
         readFile: async (fileName) => this.fileContents.get(fileName),
+        readFormPart: async (fileName, mimeType) => {
+            const bytes = this.fileContents.get(fileName);
+            return bytes && new Blob([bytes.slice()], { type: mimeType });
+        },
         writeFile: async (fileName, bytes) => this.writeEntry(this.fileContents, fileName, bytes),
         deleteFile: async (fileName) => void this.fileContents.delete(fileName),
         listFiles: async () =>

@@ -33,6 +33,8 @@ interface Collection<Name extends CollectionName> {
     path: string;
     /** The record that contains each record of this collection, and the field that holds its id. */
     parent?: { collection: CollectionName; field: string };
+    /** If set, a create is a multipart upload, with a file of this MIME type in the `file` part. */
+    uploadType?: string;
     /** Predicts the record that the server will create from `fields`. */
     predictRecord: (fields: CreateFields[Name], context: CreateContext) => ServerRecord<Name>;
     /** Predicts the read-only fields that the server derives from an update's `changes`. */
@@ -129,6 +131,7 @@ export const COLLECTIONS: { [Name in CollectionName]: Collection<Name> } = {
     },
     photos: {
         path: '/photos',
+        uploadType: 'image/jpeg',
         parent: { collection: 'buckYears', field: 'buckYearId' },
         predictRecord: (fields, { id }) => ({ ...fields, id, version: 1, path: `/photos/${id}` }),
     },
@@ -152,4 +155,14 @@ export function getField(record: object | undefined, field: string): unknown {
 export function getParentId(collection: CollectionName, record: object): string | undefined {
     const { parent } = COLLECTIONS[collection];
     return parent && (getField(record, parent.field) as string | undefined);
+}
+
+/** Predicts `record` after the server applies an update of `fields`. */
+export function predictUpdate(
+    collection: CollectionName,
+    record: AnyRecord,
+    fields: FieldValues,
+    version: number | undefined
+): AnyRecord {
+    return { ...record, ...fields, ...COLLECTIONS[collection].deriveFields?.(fields), version };
 }

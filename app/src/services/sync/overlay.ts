@@ -3,6 +3,7 @@ import {
     COLLECTION_NAMES,
     COLLECTIONS,
     getParentId,
+    predictUpdate,
     type AnyRecord,
     type CollectionName,
     type ServerRecord,
@@ -33,10 +34,9 @@ function getWrittenRecord(write: QueuedWrite, existing?: AnyRecord): AnyRecord |
     if (!existing) return write.operation === 'create' ? write.record : undefined;
     if (write.operation !== 'update') return existing;
     if (write.status === 'accepted') {
-        return (existing.version ?? 0) < (write.record.version ?? 0) ? write.record : existing;
+        return (existing.version ?? 0) <= (write.record.version ?? 0) ? write.record : existing;
     }
-    const derivedFields = COLLECTIONS[write.collection].deriveFields?.(write.fields);
-    return { ...existing, ...write.fields, ...derivedFields, version: write.record.version };
+    return predictUpdate(write.collection, existing, write.fields, write.record.version);
 }
 
 /** The server archives a stand that has hunt logs instead of deleting it. */

@@ -1,5 +1,5 @@
 import type { ErrorBody } from '@leeside/core/model';
-import type { AnyRecord } from './collections';
+import { COLLECTIONS, getParentId, type AnyRecord } from './collections';
 import {
     getConflictingRecord,
     listDependents,
@@ -40,21 +40,11 @@ export function appendWrite(queue: Queue, write: QueuedWrite): Queue {
 
 /** `serverRecord` is the response body, which a delete does not have. */
 export function markAccepted(queue: Queue, writeId: string, serverRecord?: AnyRecord): Queue {
-    const acceptedWrite = queue.find((write) => write.id === writeId);
-    if (!acceptedWrite) return queue;
-    // An update that changes nothing may keep its version, which shifts the predicted chain.
-    const predictedVersion = acceptedWrite.record.version ?? 0;
-    const versionShift = Math.min((serverRecord?.version ?? Infinity) - predictedVersion, 0);
-    return queue.map((write) => {
-        const { record } = write;
-        if (write === acceptedWrite) {
-            return { ...write, status: 'accepted', record: serverRecord ?? record };
-        }
-        const isInChain = write.status === 'pending' && record.id === acceptedWrite.record.id;
-        return isInChain && record.version !== undefined
-            ? { ...write, record: { ...record, version: record.version + versionShift } }
-            : write;
-    });
+    return queue.map((write) =>
+        write.id === writeId
+            ? { ...write, status: 'accepted', record: serverRecord ?? write.record }
+            : write
+    );
 }
 
 export function markRefused(queue: Queue, writeId: string, refusal: ErrorBody): Queue {
@@ -111,6 +101,32 @@ export function requeueWrite(queue: Queue, writeId: string, newWriteId: string):
     };
     const otherWrites = removeWrites(queue, [...sourceWrites, ...otherDependents]);
     return [...otherWrites, retry, ...otherDependents];
+}
+
+function replaceRecordId(write: QueuedWrite, oldId: string, newId: string): QueuedWrite {
+    const { collection, record, fields } = write;
+    if (record.id === oldId) return { ...write, record: { ...record, id: newId } };
+    const { parent } = COLLECTIONS[collection];
+    if (!parent || getParentId(collection, record) !== oldId) return write;
+    const reference = { [parent.field]: newId };
+    return { ...write, record: { ...record, ...reference }, fields: { ...fields, ...reference } };
+}
+
+/**
+ * Turns a refused write whose record was deleted on the server into a create of the whole record.
+ * A deleted id stays deleted, so the record, and the write, take `newId`.
+ */
+export function recreateRecord(queue: Queue, writeId: string, newId: string): Queue {
+    const nextQueue = requeueWrite(queue, writeId, newId);
+    const retryIndex = nextQueue.findIndex((write) => write.id === newId);
+    if (retryIndex === -1) return queue;
+    const [retry, ...dependents] = nextQueue.slice(retryIndex);
+    const { id: oldId, version, ...fields } = retry.record;
+    return [
+        ...nextQueue.slice(0, retryIndex),
+        { ...retry, operation: 'create', fields, record: { ...fields, id: newId, version: 1 } },
+        ...dependents.map((write) => replaceRecordId(write, oldId, newId)),
+    ];
 }
 
 /** Drops a refused write. Its children go too only if their parent never reached the server. */

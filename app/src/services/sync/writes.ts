@@ -3,7 +3,7 @@ import { selectRecord } from '../../store/selectors';
 import { DisplayableError } from '../errors';
 import {
     COLLECTIONS,
-    getField,
+    predictUpdate,
     type AnyRecord,
     type CollectionName,
     type CreateFields,
@@ -12,10 +12,11 @@ import {
 } from './collections';
 import type { ServiceContext } from './context';
 import type { Local } from './overlay';
-import { appendWrite, dropRefusedWrite, requeueWrite } from './queue-transitions';
+import { appendWrite, dropRefusedWrite, recreateRecord, requeueWrite } from './queue-transitions';
 import { listRefusedWrites, type Queue, type QueuedWrite } from './queued-write';
-import { cloneJson, isDeepEqual } from './json';
-import type { WriteQueue } from './write-queue';
+import { cloneJson } from './json';
+import { planUpdate } from './plan-update';
+import type { Upload, WriteQueue } from './write-queue';
 
 export type NewRecord<Names extends CollectionName = CollectionName> = {
     [Name in Names]: {
@@ -23,6 +24,8 @@ export type NewRecord<Names extends CollectionName = CollectionName> = {
         fields: CreateFields[Name];
         /** A UUID from `createId`, for a record that a later one in the batch refers to. */
         id?: string;
+        /** The contents of the file, for a collection that has an `uploadType`. */
+        file?: Uint8Array;
     };
 }[Names];
 
@@ -35,9 +38,14 @@ export function createWrites(
     onQueued: () => void
 ) {
     const { userId, store, clock, createId } = context;
+    /** The field values that this device has queued since launch, by record id. */
+    const ownChanges = new Map<string, FieldValues>();
 
-    async function changeQueue(transition: (queue: Queue) => Queue): Promise<void> {
-        await writeQueue.updateQueue(transition);
+    async function changeQueue(
+        transition: (queue: Queue) => Queue,
+        uploads?: Upload[]
+    ): Promise<void> {
+        await writeQueue.updateQueue(transition, uploads);
         onQueued();
     }
 
@@ -73,7 +81,10 @@ export function createWrites(
         newRecords: NewRecord<Name>[]
     ): Promise<string[]> {
         const writes = newRecords.map(buildCreate);
-        await changeQueue((queue) => [...queue, ...writes]);
+        const uploads = newRecords.flatMap(({ file }, index) =>
+            file ? [{ recordId: writes[index].record.id, bytes: file }] : []
+        );
+        await changeQueue((queue) => [...queue, ...writes], uploads);
         return writes.map((write) => write.record.id);
     }
 
@@ -89,33 +100,24 @@ export function createWrites(
      * Queues the fields of `changes` that differ from `baseRecord`, the record that the form opened
      * with. If someone else has changed one of them since, the update is sent as a conflict.
      */
-    function updateRecord<Name extends CollectionName>(
+    async function updateRecord<Name extends CollectionName>(
         collection: Name,
         id: string,
         changes: Partial<CreateFields[Name]>,
         baseRecord?: ServerRecord<Name>
     ): Promise<void> {
-        return changeQueue((queue) => {
-            const current: AnyRecord | undefined =
-                selectRecord(store.getState(), collection, id) ?? baseRecord;
-            if (!current)
-                throw new DisplayableError("This has been deleted, so it can't be changed.");
-            const base: AnyRecord = baseRecord ?? current;
-            const entries = Object.entries(cloneJson(changes)).filter(
-                ([field, value]) =>
-                    !isDeepEqual(getField(base, field), value) &&
-                    !isDeepEqual(getField(current, field), value)
-            );
-            if (entries.length === 0) return queue;
-            const isConflict = entries.some(
-                ([field]) => !isDeepEqual(getField(base, field), getField(current, field))
-            );
-            const fields = Object.fromEntries(entries);
-            const version = ((isConflict ? base : current).version ?? 0) + 1;
-            const derivedFields = COLLECTIONS[collection].deriveFields?.(changes);
-            const record = { ...current, ...fields, ...derivedFields, version };
+        let fields: FieldValues = {};
+        await changeQueue((queue) => {
+            const current = selectRecord(store.getState(), collection, id) ?? baseRecord;
+            if (!current) throw new DisplayableError('This was deleted, so it can’t be changed.');
+            const base = baseRecord ?? current;
+            const update = planUpdate(cloneJson(changes), base, current, ownChanges.get(id));
+            fields = update.fields;
+            if (Object.keys(fields).length === 0) return queue;
+            const record = predictUpdate(collection, current, fields, update.baseVersion + 1);
             return appendWrite(queue, buildWrite(collection, 'update', record, fields));
         });
+        ownChanges.set(id, { ...ownChanges.get(id), ...fields });
     }
 
     /** Deleting a property needs the server: see `deleteProperty`. */
@@ -141,6 +143,11 @@ export function createWrites(
         return changeQueue((queue) => dropRefusedWrite(queue, writeId));
     }
 
+    /** Adds the record of a refused write again, after someone deleted it on the server. */
+    function restoreRecord(writeId: string): Promise<void> {
+        return changeQueue((queue) => recreateRecord(queue, writeId, createId()));
+    }
+
     /** Sends every write that a free limit refused again. */
     function retryLimitRefusals(): Promise<void> {
         return changeQueue((queue) =>
@@ -158,6 +165,7 @@ export function createWrites(
         deleteRecord,
         retryWrite,
         discardWrite,
+        restoreRecord,
         retryLimitRefusals,
     };
 }
