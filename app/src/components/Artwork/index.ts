@@ -1,0 +1,3 @@
+export * from './Backdrop';
+export * from './Emblem';
+export * from './LandscapePicture';
