@@ -1,3 +1,4 @@
+import type { LimitName } from '@leeside/core/limits';
 import type { StandFields } from '@leeside/core/model';
 import type { TimeInterval } from '@leeside/core/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -26,6 +27,8 @@ export type RootStackParamList = {
     StandEditor: { propertyId: string; standId?: string; initialValues?: Partial<StandFields> };
     StandDetail: { standId: string };
     SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
+    Changes: undefined;
+    Paywall: { limit?: LimitName } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

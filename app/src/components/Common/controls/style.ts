@@ -25,6 +25,13 @@ export function createStyles(palette: Palette) {
         dangerButton: { backgroundColor: palette.danger },
         cardButton: { backgroundColor: palette.card },
         linkButton: { backgroundColor: 'transparent' },
+        inlineAction: {
+            alignSelf: 'flex-start',
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: SPACING.sm,
+            minHeight: SIZE.touchTarget,
+        },
 
         chipContainer: { maxWidth: '100%' },
         chip: {

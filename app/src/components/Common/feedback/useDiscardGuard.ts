@@ -14,7 +14,10 @@ export const DISCARD_CONFIRMATION: ConfirmOptions = {
  * Asks before the screen is left, by button, gesture or Android back, while `isDirty` is true.
  * Call `allowLeaving` after a save, before navigating.
  */
-export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } {
+export function useDiscardGuard(
+    isDirty: boolean,
+    onDiscard?: () => void
+): { allowLeaving: () => void } {
     const navigation = useNavigation();
     const confirm = useConfirm();
     const isLeavingAllowed = useRef(false);
@@ -25,7 +28,9 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
             return;
         }
         void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => {
-            if (isConfirmed) navigation.dispatch(action);
+            if (!isConfirmed) return;
+            onDiscard?.();
+            navigation.dispatch(action);
         });
     });
 

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useStyles } from '../../theme';
+import { LandscapePicture } from '../Artwork';
+import { Button, Card, EmptyState, Icon, Loading, Typography, type IconName } from '../Common';
+import { createStyles } from './style';
+
+const FIRST_STEPS: readonly { icon: IconName; text: string }[] = [
+    { icon: 'vector-polygon', text: 'Tap the corners of the ground you hunt.' },
+    { icon: 'terrain', text: 'Scout it for likely bedding and travel.' },
+    { icon: 'weather-windy', text: 'Place stands and see the hour to sit each.' },
+];
+
+/** An empty list means "no properties" only after the first sync; until then it is unknown. */
+export function EmptyProperties({ onCreate }: { onCreate: () => void }) {
+    const styles = useStyles(createStyles);
+    const { hasSnapshot, connection, refresh } = useSyncStatus();
+
+    if (!hasSnapshot && connection !== 'connecting') {
+        return (
+            <EmptyState
+                icon="cloud-off-outline"
+                title="Can't load your properties"
+                message="Leeside needs a signal once to put them on this phone. After that they open anywhere."
+                action={{ title: 'Try again', onPress: () => void refresh() }}
+            />
+        );
+    }
+    if (!hasSnapshot) return <Loading message="Loading your properties" />;
+
+    return (
+        <View style={styles.welcomeCard}>
+            <View style={styles.welcomePicture}>
+                <LandscapePicture />
+            </View>
+            <Card>
+                <Typography variant="modalTitle">Draw your first property</Typography>
+                {FIRST_STEPS.map(({ icon, text }) => (
+                    <View key={icon} style={styles.row}>
+                        <Icon name={icon} color="selection" />
+                        <Typography style={styles.rowText}>{text}</Typography>
+                    </View>
+                ))}
+                <Button
+                    icon="plus"
+                    title="New property"
+                    onPress={onCreate}
+                    style={styles.welcomeButton}
+                />
+            </Card>
+        </View>
+    );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useProperties } from '../../hooks/useProperties';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { RootNavigation } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { InlineAction, Screen, useContentStyle } from '../Common';
+import { EmptyProperties } from './EmptyProperties';
+import { PropertyCard } from './PropertyCard';
+import { createStyles } from './style';
+
+export function PropertiesScreen() {
+    const styles = useStyles(createStyles);
+    const contentStyle = useContentStyle();
+    const navigation = useNavigation<RootNavigation>();
+    const properties = useProperties();
+    const { refresh } = useSyncStatus();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    const openEditor = () => navigation.navigate('PropertyEditor');
+
+    const refreshProperties = () => {
+        setIsRefreshing(true);
+        void refresh().finally(() => setIsRefreshing(false));
+    };
+
+    const actions = (
+        <View style={styles.actions}>
+            <InlineAction icon="plus-circle" title="New property" onPress={openEditor} />
+        </View>
+    );
+
+    return (
+        <Screen title="Properties" scrollable={false}>
+            <FlatList
+                data={properties}
+                keyExtractor={(property) => property.id}
+                renderItem={({ item }) => <PropertyCard property={item} />}
+                // Each card draws its terrain, and about two fit on a screen.
+                initialNumToRender={2}
+                windowSize={5}
+                ListHeaderComponent={properties.length > 0 ? actions : null}
+                ListEmptyComponent={<EmptyProperties onCreate={openEditor} />}
+                refreshing={isRefreshing}
+                onRefresh={refreshProperties}
+                contentContainerStyle={contentStyle}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,61 @@
+import Constants from 'expo-constants';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { useStyles } from '../../theme';
+import { Avatar, Card, MenuRow, Screen, Typography } from '../Common';
+import { DataSourcesModal } from './DataSourcesModal';
+import { SignOutRow } from './SignOutRow';
+import { createStyles } from './style';
+import { UnitsCard } from './UnitsCard';
+
+export function SettingsScreen() {
+    const styles = useStyles(createStyles);
+    const { user } = useSession();
+    const [areSourcesVisible, setAreSourcesVisible] = useState(false);
+    return (
+        <Screen title="Settings">
+            {user && (
+                <Card style={styles.profile}>
+                    <Avatar name={user.displayName} />
+                    <View style={styles.profileText}>
+                        <Typography variant="cardTitle">{user.displayName}</Typography>
+                        <Typography color="caption">{user.email}</Typography>
+                    </View>
+                </Card>
+            )}
+
+            <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                Units
+            </Typography>
+            <UnitsCard />
+
+            <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                About
+            </Typography>
+            <Card style={styles.menu}>
+                <MenuRow
+                    icon="database-outline"
+                    title="Data sources"
+                    subtitle="Who supplies the weather and maps"
+                    onPress={() => setAreSourcesVisible(true)}
+                />
+            </Card>
+
+            <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                Account
+            </Typography>
+            <Card style={styles.menu}>
+                <SignOutRow />
+            </Card>
+
+            <Typography variant="caption" align="center">
+                Leeside {Constants.expoConfig?.version}
+            </Typography>
+            <DataSourcesModal
+                visible={areSourcesVisible}
+                onClose={() => setAreSourcesVisible(false)}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,45 @@
+import {
+    createBottomTabNavigator,
+    type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { Icon, type IconName } from '../components/Common';
+import { PropertiesScreen } from '../components/Properties/PropertiesScreen';
+import { SettingsScreen } from '../components/Settings/SettingsScreen';
+import { BottomTabBar } from './BottomTabBar';
+import type { MainTabParamList } from './routes';
+import { TabScene } from './TabScene';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+function createIconOptions(selectedIcon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
+    return {
+        tabBarIcon: ({ focused, size }) => (
+            <Icon
+                name={focused ? selectedIcon : idleIcon}
+                color={focused ? 'activeTab' : 'onControl'}
+                size={size}
+            />
+        ),
+    };
+}
+
+export function MainTabs() {
+    return (
+        <Tabs.Navigator
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <BottomTabBar {...props} />}
+            screenLayout={({ children }) => <TabScene tabBarEdge="bottom">{children}</TabScene>}
+        >
+            <Tabs.Screen
+                name="Properties"
+                component={PropertiesScreen}
+                options={createIconOptions('map', 'map-outline')}
+            />
+            <Tabs.Screen
+                name="Settings"
+                component={SettingsScreen}
+                options={createIconOptions('cog', 'cog-outline')}
+            />
+        </Tabs.Navigator>
+    );
+}

@@ -1,0 +1,41 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useMemo } from 'react';
+import { RegisterScreen } from '../components/SignIn/RegisterScreen';
+import { SignInScreen } from '../components/SignIn/SignInScreen';
+import { useSession } from '../hooks/useSession';
+import { createNavigationTheme, usePalette } from '../theme';
+import { MainTabs } from './MainTabs';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The session decides which screens exist, so signing in or out needs no navigation call. */
+export function RootNavigator() {
+    const { status } = useSession();
+    const palette = usePalette();
+    const theme = useMemo(() => createNavigationTheme(palette), [palette]);
+    if (status === 'loading') return null;
+
+    return (
+        <NavigationContainer
+            theme={theme}
+            documentTitle={{ enabled: false }}
+            onReady={SplashScreen.hide}
+        >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                {status === 'signedIn' ? (
+                    <>
+                        <Stack.Screen name="Main" component={MainTabs} />
+                    </>
+                ) : (
+                    <>
+                        <Stack.Screen name="SignIn" component={SignInScreen} />
+                        <Stack.Screen name="Register" component={RegisterScreen} />
+                    </>
+                )}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}
