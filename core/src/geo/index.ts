@@ -5,3 +5,4 @@ export * from './grid';
 export * from './polygon';
 export * from './scent-cone';
 export * from './shape-validation';
+export * from './vertex-insertion';

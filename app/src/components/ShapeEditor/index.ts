@@ -1,0 +1,3 @@
+export * from './ShapeEditorLayout';
+export * from './useShapeEditor';
+export * from './useDraftForm';
