@@ -1,7 +1,5 @@
-import { getNearestCompassPoint } from '../geo';
-import type { Forecast, UnitSystem, WeatherHour } from '../model';
+import type { Forecast, WeatherHour } from '../model';
 import { addDays, floorToHour, type LocalDate, resolveLocalTime } from '../time';
-import { formatSpeed } from '../units';
 
 /** Forecasts are immutable, so each is indexed once for all stands and hours. */
 const hourIndexByForecast = new WeakMap<Forecast, Map<number, WeatherHour>>();
@@ -33,11 +31,4 @@ export function listForecastDates(
         date = addDays(date, 1);
     }
     return dates;
-}
-
-/** "NW 8 mph", "Calm", or "Wind unknown". */
-export function formatWind(hour: WeatherHour | null | undefined, units: UnitSystem): string {
-    if (!hour || hour.windFromDeg === null) return hour?.windMph === 0 ? 'Calm' : 'Wind unknown';
-    const direction = getNearestCompassPoint(hour.windFromDeg);
-    return hour.windMph === null ? direction : `${direction} ${formatSpeed(hour.windMph, units)}`;
 }

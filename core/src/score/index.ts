@@ -5,3 +5,4 @@ export * from './formula';
 export * from './notices';
 export * from './stand-scorer';
 export * from './weather-factor';
+export * from './wind-format';

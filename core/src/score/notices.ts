@@ -3,7 +3,7 @@ import { formatClockTime, formatDate, getLocalDate } from '../time';
 import { UNKNOWN_TERRAIN_FACTOR } from './stand-scorer';
 import { UNKNOWN_WEATHER_FACTOR } from './weather-factor';
 
-export const NO_RUN_NOTICE = `Terrain counts as ${UNKNOWN_TERRAIN_FACTOR} until you run scouting on the Map tab.`;
+export const NO_RUN_NOTICE = `No scouting results yet, so terrain counts as ${UNKNOWN_TERRAIN_FACTOR}.`;
 
 export const UNSCORED_CELL_NOTICE = `Scouting has no score for this spot, so terrain counts as ${UNKNOWN_TERRAIN_FACTOR}.`;
 

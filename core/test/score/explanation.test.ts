@@ -54,7 +54,7 @@ test('counts the recent sits', () => {
 });
 
 test('says that terrain is a default before the first run', () => {
-    expect(explainAt('07:00').terrain.sentence).toMatch(/counts as 50 until you run scouting/);
+    expect(explainAt('07:00').terrain.sentence).toMatch(/^No scouting results.*counts as 50/);
 });
 
 test.each([

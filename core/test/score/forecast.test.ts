@@ -1,12 +1,6 @@
-import { findWeatherHour, formatWind, getWeatherNotice, listForecastDates } from '../../src/score';
+import { findWeatherHour, getWeatherNotice, listForecastDates } from '../../src/score';
 import { toTimestamp } from '../../src/time';
-import {
-    buildForecast,
-    buildWeatherHour,
-    DATE,
-    resolveTime,
-    TIME_ZONE,
-} from '../support/score-fixtures';
+import { buildForecast, DATE, resolveTime, TIME_ZONE } from '../support/score-fixtures';
 
 const FORECAST = buildForecast();
 
@@ -30,16 +24,6 @@ describe('listForecastDates', () => {
     test('has today and tomorrow without a forecast', () => {
         expect(listForecastDates(undefined, DATE, TIME_ZONE)).toEqual(['2027-11-11', '2027-11-12']);
     });
-});
-
-test.each([
-    [{}, 'imperial', 'NW 8 mph'],
-    [{}, 'metric', 'NW 13 km/h'],
-    [{ windMph: null }, 'imperial', 'NW'],
-    [{ windFromDeg: null, windMph: 0 }, 'imperial', 'Calm'],
-    [{ windFromDeg: null }, 'imperial', 'Wind unknown'],
-] as const)('formatWind writes %j in %s units as %s', (overrides, units, expected) => {
-    expect(formatWind(buildWeatherHour(0, overrides), units)).toBe(expected);
 });
 
 describe('getWeatherNotice', () => {
