@@ -8,6 +8,9 @@ export const MAP_COLORS = {
     boundary: '#F4691E',
     stand: '#F4691E',
     scentCone: '#F4691E',
+    scentPlume: '#E0218A',
+    corridor: '#FFD23F',
+    flow: '#FFFFFF',
     deviceLocation: '#1C68D1',
 } as const;
 

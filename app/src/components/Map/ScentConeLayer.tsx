@@ -34,5 +34,5 @@ export function ScentConeLayer({ origins, windFromDeg }: ScentConeLayerProps) {
                 : origins.map((origin) => createScentCone(origin, windFromDeg));
         return createFeatureCollection(cones);
     }, [origins, windFromDeg]);
-    return <ShapeLayer shape={shape} layers={LAYERS} level="areas" />;
+    return <ShapeLayer shape={shape} layers={LAYERS} level="cones" />;
 }

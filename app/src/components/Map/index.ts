@@ -6,6 +6,7 @@ export * from './geojson';
 export * from './ImageLayer';
 export * from './MapCanvas';
 export * from './MapMarker';
+export * from './ReliefLayer';
 export * from './ScentConeLayer';
 export * from './ShapeLayer';
 export * from './StandMarker';

@@ -1,7 +1,16 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 
 /** The stacking order of layers, from bottom to top. Markers are above all of them. */
-const MAP_LEVELS = ['relief', 'tiles', 'scores', 'areas', 'flow', 'lines', 'points'] as const;
+const MAP_LEVELS = [
+    'relief',
+    'tiles',
+    'scores',
+    'areas',
+    'flow',
+    'lines',
+    'cones',
+    'points',
+] as const;
 export type MapLevel = (typeof MAP_LEVELS)[number];
 
 export const BACKGROUND_LAYER_ID = 'background';

@@ -1,0 +1,2 @@
+export * from './CellExplanationModal';
+export * from './ScoreSummary';

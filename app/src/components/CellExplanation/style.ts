@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { type Palette, RADIUS, SPACING } from '../../theme';
+
+export function createStyles(palette: Palette) {
+    return StyleSheet.create({
+        summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+        scoreSquare: {
+            minWidth: 68,
+            minHeight: 68,
+            padding: SPACING.xs,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderRadius: RADIUS.card,
+            backgroundColor: palette.control,
+        },
+        fill: { flex: 1 },
+        factor: {
+            gap: SPACING.xs,
+            paddingTop: SPACING.md,
+            borderTopWidth: 2,
+            borderTopColor: palette.divider,
+        },
+        factorLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+        arithmetic: { minWidth: 116 },
+    });
+}

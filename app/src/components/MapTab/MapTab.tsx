@@ -1,0 +1,155 @@
+import type { Property, StandFields } from '@leeside/core/model';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useStands } from '../../hooks/useStands';
+import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
+import type { RootNavigation } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { Card, SquareButton } from '../Common';
+import { BoundaryLayer, DeviceLocationLayer, MapCanvas, ScentConeLayer } from '../Map';
+import { CameraButtons } from './controls/CameraButtons';
+import { HourSlider } from './controls/HourSlider';
+import { ScentAlert } from './controls/ScentAlert';
+import { ScoutingPanel } from './controls/ScoutingPanel';
+import { WeatherStatus } from './controls/WeatherStatus';
+import { WindReadout } from './controls/WindReadout';
+import { AnalysisLayers } from './layers/AnalysisLayers';
+import { StandLayer } from './layers/StandLayer';
+import { type MapModal, MapModals } from './modals/MapModals';
+import { traceStandScents } from './stand-scent';
+import { selectDetailedStands, selectPinnedStands } from './stand-selection';
+import { CONTROL_MARGIN, createStyles, TOP_CONTROLS_HEIGHT, TYPICAL_CARD_HEIGHT } from './style';
+import { useLayerSettings } from './useLayerSettings';
+import { useMapHour } from './useMapHour';
+import { usePropertyCamera } from './usePropertyCamera';
+
+export function MapTab({ property }: { property: Property }) {
+    const styles = useStyles(createStyles);
+    const navigation = useNavigation<RootNavigation>();
+    const stands = useStands(property.id);
+    const analysis = useTerrainAnalysis(property.id);
+    const device = useDeviceLocation();
+    const settings = useLayerSettings();
+    const hour = useMapHour(property);
+    const camera = usePropertyCamera(property.boundary);
+    const { mapRef, viewport } = camera;
+    const [modal, setModal] = useState<MapModal | null>(null);
+    const [cardHeight, setCardHeight] = useState(TYPICAL_CARD_HEIGHT);
+    const cardBottom = Math.max(CONTROL_MARGIN, useSafeAreaInsets().bottom);
+
+    // Deferred, so that the slider answers at once and a fast drag skips the hours in between.
+    const conditions = useDeferredValue(hour.conditions);
+    const detailedStands = useMemo(
+        () => selectDetailedStands(stands, viewport),
+        [stands, viewport]
+    );
+    const scents = useMemo(
+        () => (analysis ? traceStandScents(analysis, conditions, detailedStands) : []),
+        [analysis, conditions, detailedStands]
+    );
+
+    const openLayers = () => setModal({ kind: 'layers' });
+    const openScent = () => setModal({ kind: 'scent' });
+    const showProperty = () => mapRef.current?.fitBounds(camera.bounds);
+    const openStand = useCallback(
+        (standId: string) => navigation.navigate('StandDetail', { standId }),
+        [navigation]
+    );
+
+    function openStandEditor(initialValues?: Partial<StandFields>) {
+        setModal(null);
+        navigation.navigate('StandEditor', { propertyId: property.id, initialValues });
+    }
+
+    return (
+        <View style={styles.fill}>
+            <MapCanvas
+                ref={mapRef}
+                initialBounds={camera.bounds}
+                padding={{ top: TOP_CONTROLS_HEIGHT, bottom: cardBottom + cardHeight }}
+                onLongPress={(location) => setModal({ kind: 'cell', location })}
+                onViewportChange={camera.setViewport}
+            >
+                <BoundaryLayer boundary={property.boundary} />
+                {analysis && (
+                    <AnalysisLayers
+                        analysis={analysis}
+                        conditions={conditions}
+                        settings={settings}
+                        stands={stands}
+                        scents={scents}
+                        viewport={viewport}
+                        onOpenModal={setModal}
+                    />
+                )}
+                <ScentConeLayer origins={stands} windFromDeg={conditions.windFromDeg} />
+                <StandLayer
+                    stands={stands}
+                    pinnedStands={selectPinnedStands(detailedStands, viewport)}
+                    onPress={openStand}
+                />
+                {device.location && <DeviceLocationLayer location={device.location} />}
+            </MapCanvas>
+
+            <View style={styles.topControls}>
+                <View style={styles.readouts}>
+                    <View style={styles.topRow}>
+                        <WindReadout weather={hour.weather} onPress={openScent} />
+                        <SquareButton icon="layers" label="Layers" onPress={openLayers} />
+                        {property.role === 'owner' && (
+                            <SquareButton
+                                icon="map-marker-plus"
+                                label="Add a stand"
+                                onPress={openStandEditor}
+                            />
+                        )}
+                    </View>
+                    {settings.overlayIds.includes('plumes') && (
+                        <ScentAlert scents={scents} onPress={openScent} />
+                    )}
+                </View>
+                <View style={styles.stack}>
+                    <CameraButtons
+                        device={device}
+                        onShowProperty={camera.isPropertyFramed ? undefined : showProperty}
+                        onLocated={(location) => mapRef.current?.flyTo(location)}
+                    />
+                </View>
+            </View>
+
+            <View style={[styles.bottomControls, { bottom: cardBottom }]}>
+                <Card
+                    onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
+                    style={styles.card}
+                >
+                    <ScoutingPanel
+                        propertyId={property.id}
+                        hasAnalysis={analysis !== undefined}
+                        modelId={settings.modelId}
+                        onOpenLayers={openLayers}
+                    />
+                    {hour.hourStarts.length > 1 && (
+                        <HourSlider hour={hour} timeZone={property.timeZone} />
+                    )}
+                    <WeatherStatus property={property} />
+                </Card>
+            </View>
+
+            {modal && (
+                <MapModals
+                    modal={modal}
+                    property={property}
+                    analysis={analysis}
+                    hour={hour}
+                    settings={settings}
+                    scents={scents}
+                    onPlaceStand={openStandEditor}
+                    onClose={() => setModal(null)}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,20 @@
+import type { Property } from '@leeside/core/model';
+import { getWeatherNotice } from '@leeside/core/score';
+import { useForecast } from '../../../hooks/useForecast';
+import { useNow } from '../../../hooks/useNow';
+import { Typography } from '../../Common';
+
+/** Renders nothing while the forecast is fresh. */
+export function WeatherStatus({ property }: { property: Property }) {
+    const forecast = useForecast(property.id);
+    const nowMs = useNow();
+    const notice = forecast
+        ? getWeatherNotice(forecast, nowMs, property.timeZone)
+        : 'No weather on this phone yet, so no scent cones.';
+    if (!notice) return null;
+    return (
+        <Typography variant="caption" color="warning" align="center">
+            {notice}
+        </Typography>
+    );
+}
