@@ -20,7 +20,7 @@ const LIGHT_COLORS = {
     blaze: '#F4691E',
     chartTop: '#42636F',
     chartBottom: '#264653',
-    frost: 'rgba(244, 249, 247, 0.62)',
+    frost: 'rgba(246, 250, 248, 0.8)',
     scrim: 'rgba(38, 70, 83, 0.4)',
 };
 
@@ -55,6 +55,6 @@ export const DARK_PALETTE: Palette = {
     blaze: '#F4691E',
     chartTop: '#24404B',
     chartBottom: '#14252C',
-    frost: 'rgba(13, 24, 28, 0.62)',
+    frost: 'rgba(33, 54, 62, 0.72)',
     scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -30,7 +30,7 @@ function drawBuck(paints: Record<string, string> = emblem.paints): string {
 
 /** Android reads only the alpha channel of these icons, so the markings are holes. */
 function drawMonochromeBuck(): string {
-    return `<mask id="buck">${drawBuck({ coat: 'white', marking: 'black' })}</mask>
+    return `<mask id="buck">${drawBuck({ coat: 'white', neck: 'white', marking: 'black' })}</mask>
         <circle r="${emblem.radius}" fill="white" mask="url(#buck)"/>`;
 }
 

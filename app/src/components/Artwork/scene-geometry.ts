@@ -102,8 +102,10 @@ function buildGrassPath(): string {
 
 function buildStarPath(): string {
     const stars = listPositions(9).map((x, index) => {
-        const radius = index % 5 === 0 ? 1.1 : 0.6;
-        const center = formatPoint(x, 230 * getJitter(index));
+        const y = 240 * getJitter(index);
+        // Stars are faintest at the top, where text is displayed over them.
+        const radius = y > 140 && index % 2 === 0 ? 1 : 0.5;
+        const center = formatPoint(x, y);
         return `M${center}a${radius} ${radius} 0 1 0 0.1 0Z`;
     });
     return stars.join('');
