@@ -1,0 +1,4 @@
+export { ChangesScreen } from './ChangesScreen';
+export { ConnectionBanner } from './ConnectionBanner';
+export { SyncMarker } from './SyncMarker';
+export { useSignOut } from './useSignOut';
