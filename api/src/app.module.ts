@@ -2,10 +2,18 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { DatabaseModule } from './database/database.module';
 import type { ReceiptVerifier } from './entitlement/receipt-verifier';
+import { ReceiptModule } from './entitlement/receipt.module';
+import { FeatureModule } from './feature/feature.module';
 import { HealthModule } from './health/health.module';
+import { HuntModule } from './hunt/hunt.module';
 import { LoggingModule } from './logging/logging.module';
+import { MembershipModule } from './membership/membership.module';
 import { PropertyModule } from './property/property.module';
+import { RecoveryModule } from './recovery/recovery.module';
+import { RetentionModule } from './retention/retention.module';
 import { type Environment, SettingsModule } from './settings/settings.module';
+import { StandModule } from './stand/stand.module';
+import { SyncModule } from './sync/sync.module';
 
 export interface AppOptions {
     environment: Environment;
@@ -15,7 +23,7 @@ export interface AppOptions {
 
 @Module({})
 export class AppModule {
-    static register({ environment }: AppOptions): DynamicModule {
+    static register({ environment, receiptVerifier }: AppOptions): DynamicModule {
         return {
             module: AppModule,
             imports: [
@@ -24,7 +32,15 @@ export class AppModule {
                 DatabaseModule,
                 HealthModule,
                 AuthModule,
+                RecoveryModule,
+                ReceiptModule.register(receiptVerifier),
                 PropertyModule,
+                MembershipModule,
+                StandModule,
+                HuntModule,
+                FeatureModule,
+                SyncModule,
+                RetentionModule,
             ],
         };
     }

@@ -3,6 +3,7 @@ import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
+import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule, type AppOptions } from './app.module';
@@ -13,6 +14,12 @@ import { useJsonBody } from './http/json-body';
 import { readSettings } from './settings/read-settings';
 
 const CORS_MAX_AGE_SECONDS = 7200;
+
+/** Keeps stand locations and tokens out of HTTP caches. A cacheable route sets its own header. */
+const disableCaching: RequestHandler = (_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+};
 
 function serveOpenApi(app: NestExpressApplication): void {
     const config = new DocumentBuilder()
@@ -43,7 +50,7 @@ export async function createApp(options: AppOptions): Promise<NestExpressApplica
         exposedHeaders: ['ETag', 'Retry-After'],
         maxAge: CORS_MAX_AGE_SECONDS,
     });
-    app.use(compression());
+    app.use(compression(), disableCaching);
     useJsonBody(app);
     app.useGlobalPipes(new InputPipe());
     app.useGlobalFilters(new ErrorFilter());

@@ -1,5 +1,6 @@
-import { Body, Controller, HttpCode, HttpStatus, Post, Req, UseGuards } from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Ip, Post, Req, UseGuards } from '@nestjs/common';
 import { ApiBody, ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ThrottleService } from '../throttle/throttle.service';
 import type { UserEntity } from '../user/interfaces/user.entity';
 import { AuthService } from './auth.service';
 import { type AuthenticatedUser, CurrentUser, Public } from './decorators';
@@ -12,14 +13,17 @@ import { SessionService } from './session.service';
 export class AuthController {
     constructor(
         private readonly authService: AuthService,
-        private readonly sessionService: SessionService
+        private readonly sessionService: SessionService,
+        private readonly throttleService: ThrottleService
     ) {}
 
     @Public()
     @Post('register')
     @ApiCreatedResponse({ type: AuthDto })
-    register(@Body() input: RegisterInput): Promise<AuthDto> {
-        return this.authService.register(input);
+    register(@Ip() address: string, @Body() input: RegisterInput): Promise<AuthDto> {
+        return this.throttleService.limitFailures({ registrationByAddress: address }, () =>
+            this.authService.register(input)
+        );
     }
 
     @Public()

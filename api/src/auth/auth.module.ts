@@ -4,6 +4,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { readSettings } from '../settings/read-settings';
+import { ThrottleModule } from '../throttle/throttle.module';
 import { UserModule } from '../user/user.module';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
@@ -23,6 +24,7 @@ import { LocalStrategy } from './strategy/local.strategy';
                 secret: readSettings(config, AUTH_SETTINGS_SCHEMA).JWT_SECRET,
             }),
         }),
+        ThrottleModule,
         UserModule,
     ],
     controllers: [AuthController],

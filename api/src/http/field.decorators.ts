@@ -1,6 +1,6 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
-import type { FieldRule } from '@leeside/core/validation';
+import { type FieldRule, isTimestamp } from '@leeside/core/validation';
 import { Transform } from 'class-transformer';
 import { isObject, isUUID, ValidateBy, ValidateIf } from 'class-validator';
 
@@ -58,6 +58,18 @@ export function IdField(noun: string, options: FieldOptions = {}): PropertyDecor
         schema: { type: String, format: 'uuid' },
         ...options,
     });
+}
+
+/** Declares a field that is sent as an ISO 8601 instant and parsed into a `Date`. */
+export function DateField(noun: string): PropertyDecorator {
+    const rule: FieldRule = (value) =>
+        value instanceof Date ? undefined : `The ${noun} must be a date and time with a time zone.`;
+    return applyDecorators(
+        Transform(({ value }: { value: unknown }) =>
+            isTimestamp(value) ? new Date(value) : value
+        ),
+        Field(rule, { schema: { type: Date } })
+    );
 }
 
 /** Declares a field whose value is one of the lower-case `choices`. */

@@ -27,8 +27,7 @@ export class WriteService {
         context: WriteContext,
         write: Write<Result>
     ): Promise<Result> {
-        return runTransaction(this.dataSource, async (manager) => {
-            await this.lockUser(manager, context.userId);
+        return this.runWithUserLock(context.userId, async (manager) => {
             const previousWrite = await this.findPreviousWrite(manager, context);
             if (previousWrite?.recordId) {
                 const current = await write.replay(manager, previousWrite.recordId);
@@ -46,21 +45,27 @@ export class WriteService {
         context: WriteContext,
         apply: (manager: EntityManager) => Promise<void>
     ): Promise<void> {
-        return runTransaction(this.dataSource, async (manager) => {
-            await this.lockUser(manager, context.userId);
+        return this.runWithUserLock(context.userId, async (manager) => {
             if (await this.findPreviousWrite(manager, context)) return;
             await apply(manager);
             await this.storeKey(manager, context, null);
         });
     }
 
-    private async lockUser(manager: EntityManager, id: string): Promise<void> {
-        const user = await manager.findOne(UserEntity, {
-            select: { id: true },
-            where: { id },
-            lock: { mode: 'for_no_key_update' },
+    /** Runs a transaction that no other write by `userId` overlaps. */
+    runWithUserLock<Result>(
+        userId: string,
+        operation: (manager: EntityManager) => Promise<Result>
+    ): Promise<Result> {
+        return runTransaction(this.dataSource, async (manager) => {
+            const user = await manager.findOne(UserEntity, {
+                select: { id: true },
+                where: { id: userId },
+                lock: { mode: 'for_no_key_update' },
+            });
+            if (!user) throw new SignedOutException();
+            return operation(manager);
         });
-        if (!user) throw new SignedOutException();
     }
 
     private async findPreviousWrite(

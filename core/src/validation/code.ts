@@ -2,6 +2,7 @@
 export const CODE_LENGTH = 8;
 /** Omits the characters that are easily confused: 0 and O, 1, I and L, 5 and S, U and V. */
 export const CODE_ALPHABET = '2346789ABCDEFGHJKMNPQRTWXYZ';
+export const RECOVERY_CODE_LIFETIME_MINUTES = 15;
 
 /** Accepts a code in any case, with spaces or dashes. */
 export function normalizeCode(code: string): string {

@@ -13,7 +13,3 @@ export function isTimestamp(value: unknown): value is string {
     const match = typeof value === 'string' ? TIMESTAMP_PATTERN.exec(value) : null;
     return match !== null && isCalendarDate(match[1]) && !Number.isNaN(Date.parse(match[0]));
 }
-
-export function validateTimestamp(value: unknown): string | undefined {
-    return isTimestamp(value) ? undefined : 'Choose a valid date and time.';
-}
