@@ -1,0 +1,48 @@
+import { hasPermission } from '@leeside/core/access';
+import { useNavigation } from '@react-navigation/native';
+import { useProperty } from '../../hooks/useProperty';
+import { useStand } from '../../hooks/useStand';
+import type { RootNavigation, RootScreenProps } from '../../navigation/routes';
+import { Button, DetailLayout, SquareButton, Tag } from '../Common';
+import { SitHistory } from '../Sit/SitHistory';
+import { MissingRecordScreen } from '../Stands/MissingRecordScreen';
+import { TerrainPicture } from '../TerrainPicture';
+import { StandCard } from './StandCard';
+import { StandForecast } from './StandForecast';
+
+export function StandDetailScreen({ route }: Pick<RootScreenProps<'StandDetail'>, 'route'>) {
+    const { standId } = route.params;
+    const navigation = useNavigation<RootNavigation>();
+    const stand = useStand(standId);
+    const property = useProperty(stand?.propertyId);
+    if (!stand || !property) return <MissingRecordScreen noun="stand" />;
+
+    const isArchived = stand.archivedAt !== null;
+    const canEdit = hasPermission(property.role, 'manage') && !isArchived;
+    const editStand = () =>
+        navigation.navigate('StandEditor', { propertyId: property.id, standId });
+    const logSit = () => navigation.navigate('SitEditor', { standId });
+
+    return (
+        <DetailLayout
+            picture={<TerrainPicture property={property} focus={stand} />}
+            actions={
+                canEdit && <SquareButton icon="pencil" label="Edit stand" onPress={editStand} />
+            }
+            footer={
+                !isArchived && (
+                    <Button icon="notebook-edit-outline" title="Log a sit" onPress={logSit} />
+                )
+            }
+        >
+            {isArchived ? (
+                <StandCard property={property} stand={stand}>
+                    <Tag tone="neutral" icon="archive-outline" label="Archived" />
+                </StandCard>
+            ) : (
+                <StandForecast property={property} stand={stand} />
+            )}
+            <SitHistory property={property} standId={standId} />
+        </DetailLayout>
+    );
+}

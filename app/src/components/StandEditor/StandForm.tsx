@@ -1,0 +1,122 @@
+import { STAND_TYPES } from '@leeside/core/model';
+import { validateName } from '@leeside/core/validation';
+import { useRef } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { useStyles } from '../../theme';
+import {
+    Button,
+    Card,
+    ChipGroup,
+    FieldError,
+    FormTextField,
+    Notice,
+    Screen,
+    SquareButton,
+    Typography,
+    useContentStyle,
+} from '../Common';
+import { STAND_TYPE_LABELS } from '../Stands/labels';
+import { StandLocationMap } from './StandLocationMap';
+import { createStyles } from './style';
+import { type StandFormOptions, type StandFormValues, useStandForm } from './useStandForm';
+import { WindCompass } from './WindCompass';
+import { WindSuggestion } from './WindSuggestion';
+
+const TYPE_OPTIONS = STAND_TYPES.map((value) => ({ value, label: STAND_TYPE_LABELS[value] }));
+
+export function StandForm(options: StandFormOptions) {
+    const { property, stand } = options;
+    const styles = useStyles(createStyles);
+    const contentStyle = useContentStyle({ hasFooter: true });
+    const { form, location, type, goodWinds, saveStand, removeStand } = useStandForm(options);
+    const { errors, isSubmitting } = form.formState;
+    const scrollViewRef = useRef<ScrollView>(null);
+    const windsOffsetRef = useRef(0);
+
+    function scrollToError({ name, goodWinds: winds }: FieldErrors<StandFormValues>) {
+        if (name || winds)
+            scrollViewRef.current?.scrollTo({ y: name ? 0 : windsOffsetRef.current });
+    }
+
+    return (
+        <Screen
+            showBack
+            scrollable={false}
+            title={stand ? 'Edit stand' : 'New stand'}
+            actions={
+                stand && (
+                    <SquareButton
+                        variant="card"
+                        icon="trash-can-outline"
+                        label="Remove stand"
+                        onPress={() => void removeStand(stand)}
+                    />
+                )
+            }
+            footer={
+                <>
+                    {errors.root?.message ? (
+                        <Notice tone="error" message={errors.root.message} />
+                    ) : null}
+                    <Button
+                        title="Save stand"
+                        loading={isSubmitting}
+                        onPress={() => void form.handleSubmit(saveStand, scrollToError)()}
+                    />
+                </>
+            }
+        >
+            {/* Outside the ScrollView, so that panning the map never scrolls the form. */}
+            <StandLocationMap
+                property={property}
+                location={location.field.value}
+                error={location.fieldState.error?.message}
+                onChange={location.field.onChange}
+            />
+            <ScrollView
+                ref={scrollViewRef}
+                style={styles.fields}
+                contentContainerStyle={contentStyle}
+                keyboardShouldPersistTaps="handled"
+            >
+                <Card>
+                    <FormTextField
+                        control={form.control}
+                        name="name"
+                        rules={{ validate: validateName }}
+                        label="Name"
+                        autoCapitalize="words"
+                        returnKeyType="done"
+                    />
+                    <ChipGroup
+                        label="Type"
+                        options={TYPE_OPTIONS}
+                        value={type.field.value}
+                        onChange={type.field.onChange}
+                    />
+                </Card>
+                <Card
+                    title="Good winds"
+                    onLayout={({ nativeEvent }) => {
+                        windsOffsetRef.current = nativeEvent.layout.y;
+                    }}
+                >
+                    <Typography color="caption">
+                        Tap each direction that the wind can blow from when you sit here.
+                    </Typography>
+                    <FieldError message={goodWinds.fieldState.error?.message} />
+                    <WindSuggestion
+                        propertyId={property.id}
+                        location={location.fieldState.invalid ? null : location.field.value}
+                        onAccept={goodWinds.field.onChange}
+                    />
+                    <WindCompass
+                        value={goodWinds.field.value}
+                        onChange={goodWinds.field.onChange}
+                    />
+                </Card>
+            </ScrollView>
+        </Screen>
+    );
+}

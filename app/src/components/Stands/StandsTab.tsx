@@ -1,0 +1,68 @@
+import { hasPermission } from '@leeside/core/access';
+import type { Property } from '@leeside/core/model';
+import { rankStands } from '@leeside/core/score';
+import { getLocalDate } from '@leeside/core/time';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { FlatList } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { useStands } from '../../hooks/useStands';
+import { useStandScorer } from '../../hooks/useStandScorer';
+import type { RootNavigation } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { Button, EmptyState, Screen, useContentStyle } from '../Common';
+import { ArchivedStands } from './ArchivedStands';
+import { ScoreNotices } from './ScoreNotices';
+import { StandRow } from './StandRow';
+import { createStyles } from './style';
+
+export function StandsTab({ property }: { property: Property }) {
+    const styles = useStyles(createStyles);
+    const navigation = useNavigation<RootNavigation>();
+    const stands = useStands(property.id);
+    const scorer = useStandScorer(property);
+    const nowMs = useNow();
+    const rankedStands = useMemo(() => rankStands(scorer, stands, nowMs), [scorer, stands, nowMs]);
+
+    const canAddStands = hasPermission(property.role, 'manage');
+    const contentStyle = useContentStyle({ hasFooter: canAddStands });
+    const today = getLocalDate(nowMs, property.timeZone);
+    const addStand = () => navigation.navigate('StandEditor', { propertyId: property.id });
+
+    return (
+        <Screen
+            scrollable={false}
+            footer={canAddStands && <Button icon="plus" title="Add stand" onPress={addStand} />}
+        >
+            <FlatList
+                data={rankedStands}
+                keyExtractor={({ stand }) => stand.id}
+                contentContainerStyle={contentStyle}
+                renderItem={({ item, index }) => (
+                    <StandRow
+                        {...item}
+                        isFirst={index === 0}
+                        today={today}
+                        timeZone={property.timeZone}
+                    />
+                )}
+                ListHeaderComponent={
+                    stands.length > 0 ? <ScoreNotices property={property} /> : null
+                }
+                ListHeaderComponentStyle={styles.notices}
+                ListEmptyComponent={
+                    <EmptyState
+                        icon="ladder"
+                        title="No stands yet"
+                        message={
+                            canAddStands
+                                ? 'Add a stand and its good winds to see the best hour to sit it.'
+                                : 'Stands show up here once the owner adds them.'
+                        }
+                    />
+                }
+                ListFooterComponent={<ArchivedStands propertyId={property.id} />}
+            />
+        </Screen>
+    );
+}

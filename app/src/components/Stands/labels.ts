@@ -1,0 +1,16 @@
+import type { StandType } from '@leeside/core/model';
+import type { WindMatch } from '@leeside/core/score';
+
+export const STAND_TYPE_LABELS: Record<StandType, string> = {
+    ladder: 'Ladder',
+    'hang-on': 'Hang-on',
+    blind: 'Blind',
+    ground: 'Ground',
+};
+
+export const WIND_MATCH_LABELS: Record<WindMatch, string> = {
+    good: 'Good wind',
+    marginal: 'Marginal wind',
+    wrong: 'Wrong wind',
+    unknown: 'Wind unknown',
+};
