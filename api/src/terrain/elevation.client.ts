@@ -1,0 +1,35 @@
+import type { GridSpec } from '@leeside/core/geo';
+import { Injectable } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { UpstreamClient } from '../upstream/upstream-client';
+import { type ProviderSettings, readUpstreamSettings } from '../upstream/upstream.settings';
+import { createExportImageRequest, fetchRaster, type SourcedRaster } from './raster-request';
+
+const DEFAULT_SETTINGS: ProviderSettings = {
+    url: 'https://elevation.nationalmap.gov/arcgis/rest/services/3DEPElevation/ImageServer',
+    name: 'USGS 3DEP elevation',
+    timeoutMs: 45_000,
+};
+
+const ELEVATION_M_RANGE = { min: -500, max: 9000 };
+
+/** Reads bare-earth elevation in meters from the USGS 3DEP image service. */
+@Injectable()
+export class ElevationClient {
+    private readonly client: UpstreamClient;
+
+    constructor(configService: ConfigService) {
+        const settings = readUpstreamSettings(configService, 'ELEVATION', DEFAULT_SETTINGS);
+        this.client = new UpstreamClient('elevation', settings);
+    }
+
+    async fetchElevation(grid: GridSpec): Promise<SourcedRaster> {
+        const request = createExportImageRequest(grid, {
+            pixelType: 'F32',
+            noData: '-9999',
+            interpolation: 'RSP_BilinearInterpolation',
+        });
+        const raster = await fetchRaster(this.client, request, grid, ELEVATION_M_RANGE);
+        return { raster, source: this.client.settings.name };
+    }
+}
