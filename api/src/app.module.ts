@@ -7,13 +7,16 @@ import { FeatureModule } from './feature/feature.module';
 import { HealthModule } from './health/health.module';
 import { HuntModule } from './hunt/hunt.module';
 import { LoggingModule } from './logging/logging.module';
+import { MapModule } from './map/map.module';
 import { MembershipModule } from './membership/membership.module';
 import { PropertyModule } from './property/property.module';
 import { RecoveryModule } from './recovery/recovery.module';
 import { RetentionModule } from './retention/retention.module';
+import { RunModule } from './run/run.module';
 import { type Environment, SettingsModule } from './settings/settings.module';
 import { StandModule } from './stand/stand.module';
 import { SyncModule } from './sync/sync.module';
+import { WeatherModule } from './weather/weather.module';
 
 export interface AppOptions {
     environment: Environment;
@@ -35,6 +38,9 @@ export class AppModule {
                 RecoveryModule,
                 ReceiptModule.register(receiptVerifier),
                 PropertyModule,
+                WeatherModule,
+                RunModule,
+                MapModule,
                 MembershipModule,
                 StandModule,
                 HuntModule,

@@ -5,6 +5,7 @@ import { FeatureService } from '../feature/feature.service';
 import { HuntService } from '../hunt/hunt.service';
 import { MembershipService } from '../membership/membership.service';
 import { PropertyService } from '../property/property.service';
+import { RunService } from '../run/run.service';
 import { StandService } from '../stand/stand.service';
 import { UserService } from '../user/user.service';
 
@@ -17,7 +18,8 @@ export class SyncService {
         private readonly membershipService: MembershipService,
         private readonly standService: StandService,
         private readonly huntService: HuntService,
-        private readonly featureService: FeatureService
+        private readonly featureService: FeatureService,
+        private readonly runService: RunService
     ) {}
 
     /** REPEATABLE READ makes every query see the same instant, so no record lacks its parent. */
@@ -28,14 +30,14 @@ export class SyncService {
             const stands = await this.standService.listByProperties(manager, propertyIds);
             return {
                 user: await this.userService.getUser(manager, userId),
-                runUsage: { month: new Date().toISOString().slice(0, 7), runCount: 0 },
+                runUsage: await this.runService.getRunUsage(manager, userId),
                 properties,
                 memberships: await this.membershipService.listByProperties(manager, propertyIds),
                 stands,
                 hunts: await this.huntService.listByStands(manager, stands),
                 features: await this.featureService.listByProperties(manager, propertyIds),
                 claims: [],
-                runs: [],
+                runs: await this.runService.listLatestRuns(manager, propertyIds),
                 bucks: [],
                 buckYears: [],
                 photos: [],

@@ -1,0 +1,11 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('run_terrains')
+export class RunTerrainEntity {
+    @PrimaryColumn('uuid')
+    runId!: string;
+
+    /** The output of `encodeAnalysis`, stored as it is sent. */
+    @Column('bytea')
+    gzippedBytes!: Buffer;
+}

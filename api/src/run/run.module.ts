@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from '../access/access.module';
+import { EntitlementModule } from '../entitlement/entitlement.module';
+import { WriteModule } from '../write/write.module';
+import { RunProcessingModule } from './processing/processing.module';
+import { RunController } from './run.controller';
+import { RunService } from './run.service';
+
+@Module({
+    imports: [RunProcessingModule, AccessModule, EntitlementModule, WriteModule],
+    controllers: [RunController],
+    providers: [RunService],
+    exports: [RunService],
+})
+export class RunModule {}
