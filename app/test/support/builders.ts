@@ -16,6 +16,26 @@ export const BUCK_ID = '00000000-0000-4000-8000-000000000004';
 
 const CREATED_AT = '2026-09-01T12:00:00.000Z';
 
+export const PROPERTY_FIELDS = {
+    name: 'Home Farm',
+    state: 'WI',
+    boundary: createSquare(PROPERTY_CENTER, 160),
+};
+
+export const STAND_FIELDS: Omit<Model.StandFields, 'propertyId'> = {
+    name: 'Oak Saddle',
+    ...PROPERTY_CENTER,
+    type: 'ladder',
+    goodWinds: ['NW'],
+};
+
+/** Three hours on the morning before `NOW_MS`. */
+export const HUNT_FIELDS = {
+    start: toTimestamp(NOW_MS - 22.5 * HOUR_MS),
+    end: toTimestamp(NOW_MS - 19.5 * HOUR_MS),
+    deerSeen: 2,
+};
+
 export function buildUser(overrides: Partial<Model.User> = {}): Model.User {
     return {
         id: USER_ID,
@@ -29,18 +49,16 @@ export function buildUser(overrides: Partial<Model.User> = {}): Model.User {
 }
 
 export function buildProperty(overrides: Partial<Model.Property> = {}): Model.Property {
-    const boundary = overrides.boundary ?? createSquare(PROPERTY_CENTER, 160);
+    const boundary = overrides.boundary ?? PROPERTY_FIELDS.boundary;
     return {
         id: PROPERTY_ID,
         version: 1,
         ownerId: USER_ID,
-        name: 'Home Farm',
-        state: 'WI',
-        boundary,
+        ...PROPERTY_FIELDS,
         acres: getAcres(boundary),
         timeZone: 'America/Chicago',
         role: 'owner',
-        ...(overrides.role !== 'member' && { inviteCode: 'ABCD2345' }),
+        ...(overrides.role !== 'member' && { inviteCode: 'ABCD2346' }),
         rutRegion: null,
         rutPeakDate: null,
         minutesBeforeSunrise: 30,
@@ -67,25 +85,19 @@ export function buildStand(overrides: Partial<Model.Stand> = {}): Model.Stand {
         id: STAND_ID,
         version: 1,
         propertyId: PROPERTY_ID,
-        name: 'Oak Saddle',
-        ...PROPERTY_CENTER,
-        type: 'ladder',
-        goodWinds: ['NW'],
+        ...STAND_FIELDS,
         archivedAt: null,
         ...overrides,
     };
 }
 
-/** Builds a three-hour hunt log on the morning before `NOW_MS`. */
 export function buildHunt(overrides: Partial<Model.HuntLog> = {}): Model.HuntLog {
     return {
         id: randomUUID(),
         version: 1,
         standId: STAND_ID,
         userId: USER_ID,
-        start: toTimestamp(NOW_MS - 22.5 * HOUR_MS),
-        end: toTimestamp(NOW_MS - 19.5 * HOUR_MS),
-        deerSeen: 2,
+        ...HUNT_FIELDS,
         notes: null,
         forecast: null,
         predictedScore: null,

@@ -8,8 +8,6 @@ import { ConfirmProvider } from '../../src/components/Common';
 import { useSession } from '../../src/hooks/useSession';
 import { SessionProvider } from '../../src/providers/SessionProvider';
 import type { Transport } from '../../src/services/http.service';
-import type { CollectionName } from '../../src/services/sync/collections';
-import { selectRecords } from '../../src/store/selectors';
 import { ThemeProvider } from '../../src/theme';
 import { buildSnapshot } from './builders';
 import { ManualClock, TestDevice, type CachedDownloads } from './test-device';
@@ -76,8 +74,7 @@ export async function renderOnDevice(element: ReactElement, device: TestDevice) 
         ...result,
         device,
         navigationActions,
-        getRecords: <Name extends CollectionName>(collection: Name) =>
-            selectRecords(device.userData.store.getState(), collection),
+        getRecords: device.getRecords,
     };
 }
 

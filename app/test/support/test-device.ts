@@ -4,9 +4,13 @@ import { encodeAnalysis, type TerrainAnalysis } from '@leeside/core/terrain';
 import { AuthService, getSessionKey } from '../../src/services/auth.service';
 import type { Transport } from '../../src/services/http.service';
 import type { Clock } from '../../src/services/platform';
+import type { CollectionName } from '../../src/services/sync/collections';
+import type { Writes } from '../../src/services/sync/writes';
 import type { UserData } from '../../src/services/user-data.service';
 import { scopeStorage } from '../../src/storage/device-storage';
 import { DocumentStore } from '../../src/storage/document-store';
+import { selectRecords } from '../../src/store/selectors';
+import type { RootState } from '../../src/store/store';
 import { NOW_MS } from './builders';
 import { MemoryStorage } from './memory-storage';
 
@@ -65,6 +69,21 @@ export class TestDevice {
         const { status, userData } = this.auth.getState();
         if (!userData) throw new Error(`Expected session status signedIn, got ${status}`);
         return userData;
+    }
+
+    get writes(): Writes {
+        return this.userData.writes;
+    }
+
+    get state(): RootState {
+        return this.userData.store.getState();
+    }
+
+    readonly getRecords = <Name extends CollectionName>(collection: Name) =>
+        selectRecords(this.state, collection);
+
+    syncNow(): Promise<void> {
+        return this.userData.engine.syncNow();
     }
 
     /** Starts the app, or restarts it, from what is on disk. */
