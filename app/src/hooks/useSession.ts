@@ -5,6 +5,15 @@ import { useSessionContext } from './useSessionContext';
 export function useSession() {
     const { status, auth } = useSessionContext();
     const user = useAppSelector((state) => state.records.view?.user ?? null);
-    const { signIn, register, signOut } = auth;
-    return { status, user, signIn, register, signOut };
+    const { signIn, register, signOut, requestRecoveryCode, recoverAccount, deleteAccount } = auth;
+    return {
+        status,
+        user,
+        signIn,
+        register,
+        signOut,
+        requestRecoveryCode,
+        recoverAccount,
+        deleteAccount,
+    };
 }

@@ -13,6 +13,11 @@ export interface Registration extends Credentials {
     displayName: string;
 }
 
+/** `password` is the new password. */
+export interface Recovery extends Credentials {
+    code: string;
+}
+
 export type SessionState =
     | { status: 'loading' | 'signedOut'; userData?: undefined }
     | { status: 'signedIn'; userData: UserData };
@@ -53,6 +58,16 @@ export class AuthService {
     readonly register = (registration: Registration): Promise<void> =>
         this.authenticate('/auth/register', registration);
 
+    /** Resolves whether or not `email` is registered. */
+    readonly requestRecoveryCode = async (email: string): Promise<void> => {
+        const { transport } = this.platform;
+        await sendRequest(transport, { method: 'POST', path: '/auth/recovery', body: { email } });
+    };
+
+    /** Sets a new password and signs in. */
+    readonly recoverAccount = (recovery: Recovery): Promise<void> =>
+        this.authenticate('/auth/recovery/confirm', recovery);
+
     /** Works offline. Unsent writes stay on disk for this user's next sign-in. */
     readonly signOut = async (): Promise<void> => {
         const { userData } = this.state;
@@ -62,6 +77,15 @@ export class AuthService {
         userData.callApi({ method: 'POST', path: '/auth/logout' }).catch(() => undefined);
         this.setState({ status: 'signedOut' });
         await userData.clearCache();
+    };
+
+    readonly deleteAccount = async (): Promise<void> => {
+        const { userData } = this.state;
+        if (!userData) return;
+        await userData.callApi({ method: 'DELETE', path: '/account' });
+        await this.platform.secrets.removeItem(this.sessionKey);
+        this.setState({ status: 'signedOut' });
+        await userData.clearAllData();
     };
 
     private async authenticate(path: string, body: object): Promise<void> {

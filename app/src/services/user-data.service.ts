@@ -7,6 +7,7 @@ import { sendRequest, type HttpRequest } from './http.service';
 import type { DataPlatform } from './platform';
 import { AnalysisCache } from './run-analysis.service';
 import { TerrainCache } from './run.service';
+import { createServerActions, type ServerActions } from './server-actions.service';
 import { StoredValues } from './stored-value.service';
 import type { ServiceContext } from './sync/context';
 import { SnapshotCache } from './sync/snapshot-cache';
@@ -21,6 +22,7 @@ export class UserData {
     readonly writeQueue: WriteQueue;
     readonly writes: Writes;
     readonly engine: SyncEngine;
+    readonly serverActions: ServerActions;
     readonly values: StoredValues;
     readonly analyses: AnalysisCache;
     private readonly storage: DeviceStorage;
@@ -49,6 +51,7 @@ export class UserData {
             snapshotCache: this.snapshotCache,
             onSnapshotFetched: () => void this.prefetchDownloads(),
         });
+        this.serverActions = createServerActions(queueContext, this);
     }
 
     /** After `close`, no request starts and no response is delivered, so nothing is cached again. */

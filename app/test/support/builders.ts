@@ -36,6 +36,15 @@ export const HUNT_FIELDS = {
     deerSeen: 2,
 };
 
+export const TRAIL_FIELDS: Omit<Model.FeatureFields, 'propertyId'> = {
+    kind: 'trail',
+    name: 'Logging Road',
+    geometry: {
+        type: 'LineString',
+        coordinates: [PROPERTY_CENTER, getDestination(PROPERTY_CENTER, 90, 200)].map(toPosition),
+    },
+};
+
 export function buildUser(overrides: Partial<Model.User> = {}): Model.User {
     return {
         id: USER_ID,
@@ -121,18 +130,13 @@ export function buildClaim(overrides: Partial<Model.Claim> = {}): Model.Claim {
 /** Builds a 200 m trail, or a two-acre zone if `overrides.kind` is another kind. */
 export function buildFeature(overrides: Partial<Model.Feature> = {}): Model.Feature {
     const { kind = 'trail' } = overrides;
-    const coordinates = [PROPERTY_CENTER, getDestination(PROPERTY_CENTER, 90, 200)].map(toPosition);
     return {
         id: randomUUID(),
         version: 1,
         propertyId: PROPERTY_ID,
         userId: USER_ID,
-        kind,
-        name: 'Logging Road',
-        geometry:
-            kind === 'trail'
-                ? { type: 'LineString', coordinates }
-                : createSquare(PROPERTY_CENTER, 2),
+        ...TRAIL_FIELDS,
+        ...(kind !== 'trail' && { geometry: createSquare(PROPERTY_CENTER, 2) }),
         ...overrides,
     };
 }

@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@leeside/core/model';
+import type { ErrorBody, Stand } from '@leeside/core/model';
 import { COLLECTIONS, getParentId, type AnyRecord } from './collections';
 import {
     getConflictingRecord,
@@ -34,7 +34,7 @@ export function appendWrite(queue: Queue, write: QueuedWrite): Queue {
     if (!refusedWrite) return [...queue, write];
     if (refusedWrite.operation === 'delete') return [...removeWrites(queue, [refusedWrite]), write];
     return write.operation === 'update' && !getConflictingRecord(refusedWrite)
-        ? requeueWrite([...queue, write], refusedWrite.id, write.id)
+        ? requeueWrite([...queue, write], refusedWrite.id, `${write.id}-retry`)
         : dropObsoleteRefusals([...queue, write]);
 }
 
@@ -100,7 +100,11 @@ export function requeueWrite(queue: Queue, writeId: string, newWriteId: string):
         record: serverVersion === undefined ? record : { ...record, version: serverVersion + 1 },
     };
     const otherWrites = removeWrites(queue, [...sourceWrites, ...otherDependents]);
-    return [...otherWrites, retry, ...otherDependents];
+    // A 403 can answer the replay of a create that did reach the server. Repeating that create
+    // changes nothing, so its updates are also sent separately.
+    const mayBeOnServer = request.operation === 'create' && refusal?.statusCode === 403;
+    const updates = mayBeOnServer ? sourceWrites.slice(1) : [];
+    return [...otherWrites, retry, ...updates, ...otherDependents];
 }
 
 function replaceRecordId(write: QueuedWrite, oldId: string, newId: string): QueuedWrite {
@@ -136,4 +140,15 @@ export function dropRefusedWrite(queue: Queue, writeId: string): Queue {
     const { sourceWrites, otherDependents } = mergeRefusal(queue, refusedWrite);
     const orphans = refusedWrite.operation === 'create' ? otherDependents : [];
     return removeWrites(queue, [...sourceWrites, ...orphans]);
+}
+
+/** Drops every write to a deleted property, or to a record on it. */
+export function dropPropertyWrites(queue: Queue, propertyId: string, stands: Stand[]): Queue {
+    const propertyStands = stands.filter((stand) => stand.propertyId === propertyId);
+    const deletedIds = new Set([propertyId, ...propertyStands.map((stand) => stand.id)]);
+    // A feature can move between properties, so each record's last write says where it belongs.
+    const parentIds = new Map(
+        queue.map(({ collection, record }) => [record.id, getParentId(collection, record)])
+    );
+    return queue.filter(({ record }) => !deletedIds.has(parentIds.get(record.id) ?? record.id));
 }

@@ -1,0 +1,1 @@
+export { InMemoryApi } from './in-memory-api';
