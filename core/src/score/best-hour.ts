@@ -20,7 +20,7 @@ export interface BestHour extends HourScore {
     isRecommended: boolean;
 }
 
-export interface RankedStand<StandRecord = Stand> {
+export interface RankedStand<StandRecord> {
     stand: StandRecord;
     /** Null during polar night. */
     bestHour: BestHour | null;

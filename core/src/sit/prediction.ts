@@ -1,8 +1,17 @@
 import type { HuntLog, HuntLogFields } from '../model';
 import { type ScorableStand, type ScoreInputs, StandScorer } from '../score';
 import { floorToHour, listHours, type TimeInterval } from '../time';
+import { getSitInterval } from './history';
 
 export type SitPrediction = Pick<HuntLogFields, 'forecast' | 'predictedScore'>;
+
+function getMiddleHour({ startMs, endMs }: TimeInterval): number {
+    return floorToHour((startMs + endMs) / 2);
+}
+
+function getPredictedHour(sit: HuntLog): number {
+    return sit.forecast ? Date.parse(sit.forecast.hourStart) : getMiddleHour(getSitInterval(sit));
+}
 
 /**
  * Returns the forecast and score to store with a sit: those of its middle hour, or nulls when no
@@ -15,15 +24,13 @@ export function getSitPrediction(
     interval: TimeInterval,
     editedSit?: HuntLog
 ): SitPrediction {
-    const storedHour = editedSit?.forecast;
-    if (storedHour && listHours(interval).includes(Date.parse(storedHour.hourStart))) {
-        return { forecast: storedHour, predictedScore: editedSit.predictedScore };
+    if (editedSit && listHours(interval).includes(getPredictedHour(editedSit))) {
+        return { forecast: editedSit.forecast, predictedScore: editedSit.predictedScore };
     }
 
     // A sit adds no pressure to its own prediction.
     const hunts = inputs.hunts.filter((hunt) => hunt.id !== editedSit?.id);
-    const middleHourMs = floorToHour((interval.startMs + interval.endMs) / 2);
-    const hour = new StandScorer({ ...inputs, hunts }).scoreHour(stand, middleHourMs);
+    const hour = new StandScorer({ ...inputs, hunts }).scoreHour(stand, getMiddleHour(interval));
     return hour.weatherHour
         ? { forecast: hour.weatherHour, predictedScore: hour.score }
         : { forecast: null, predictedScore: null };

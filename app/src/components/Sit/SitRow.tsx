@@ -1,5 +1,5 @@
 import { getEditPermission, hasPermission } from '@leeside/core/access';
-import type { HuntLog, Property } from '@leeside/core/model';
+import type { Property } from '@leeside/core/model';
 import { formatWind } from '@leeside/core/score';
 import { getSitInterval } from '@leeside/core/sit';
 import { formatRelativeDate, formatTimeRange, getLocalDate } from '@leeside/core/time';
@@ -10,12 +10,14 @@ import { useNow } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSession } from '../../hooks/useSession';
 import type { RootNavigation } from '../../navigation/routes';
+import type { LocalRecord } from '../../services/sync/overlay';
 import { useStyles } from '../../theme';
 import { Icon, Touchable, Typography } from '../Common';
+import { SyncMarker } from '../Sync';
 import { createStyles } from './style';
 
 /** One logged sit. Its author and the property's owner can tap it to edit it. */
-export function SitRow({ property, sit }: { property: Property; sit: HuntLog }) {
+export function SitRow({ property, sit }: { property: Property; sit: LocalRecord<'hunts'> }) {
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const { units } = usePreferences();
@@ -49,6 +51,7 @@ export function SitRow({ property, sit }: { property: Property; sit: HuntLog }) 
                     <Typography variant="caption">{details.join(' · ')}</Typography>
                 )}
                 {sit.notes ? <Typography color="caption">{sit.notes}</Typography> : null}
+                <SyncMarker record={sit} />
             </View>
         </>
     );

@@ -1,13 +1,15 @@
-import type { Property, Stand } from '@leeside/core/model';
+import type { Property } from '@leeside/core/model';
 import { formatWindList } from '@leeside/core/score';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import type { LocalRecord } from '../../services/sync/overlay';
 import { Card, Typography } from '../Common';
 import { STAND_TYPE_LABELS } from '../Stands/labels';
+import { SyncMarker } from '../Sync';
 
 interface StandCardProps extends PropsWithChildren {
     property: Property;
-    stand: Stand;
+    stand: LocalRecord<'stands'>;
 }
 
 export function StandCard({ property, stand, children }: StandCardProps) {
@@ -22,6 +24,7 @@ export function StandCard({ property, stand, children }: StandCardProps) {
                     Good winds: {formatWindList(stand.goodWinds)}
                 </Typography>
             </View>
+            <SyncMarker record={stand} />
             {children}
         </Card>
     );

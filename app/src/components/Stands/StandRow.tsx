@@ -2,10 +2,12 @@ import type { RankedStand } from '@leeside/core/score';
 import { formatRelativeDate, formatTimeRange, type LocalDate } from '@leeside/core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '../../navigation/routes';
+import type { LocalRecord } from '../../services/sync/overlay';
 import { RowCard, Typography } from '../Common';
+import { SyncMarker } from '../Sync';
 import { WindSummary } from './WindSummary';
 
-interface StandRowProps extends RankedStand {
+interface StandRowProps extends RankedStand<LocalRecord<'stands'>> {
     isFirst: boolean;
     today: LocalDate;
     timeZone: string;
@@ -40,6 +42,7 @@ export function StandRow({ stand, bestHour, isFirst, today, timeZone }: StandRow
             onPress={() => navigation.navigate('StandDetail', { standId: stand.id })}
         >
             {bestHour && <WindSummary hour={bestHour} />}
+            <SyncMarker record={stand} />
         </RowCard>
     );
 }
