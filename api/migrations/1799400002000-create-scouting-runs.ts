@@ -26,10 +26,10 @@ export class CreateScoutingRuns1799400002000 implements MigrationInterface {
 
             CREATE TABLE run_terrains (
                 "runId" uuid PRIMARY KEY REFERENCES runs ON DELETE CASCADE,
-                "gzippedBytes" bytea NOT NULL
+                "bytes" bytea NOT NULL
             );
             -- The bytes are already compressed.
-            ALTER TABLE run_terrains ALTER "gzippedBytes" SET STORAGE EXTERNAL;
+            ALTER TABLE run_terrains ALTER "bytes" SET STORAGE EXTERNAL;
 
             CREATE TABLE run_charges (
                 "runId" uuid PRIMARY KEY,

@@ -1,8 +1,6 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
-import { Body, Controller, Get, Post, Req, Res } from '@nestjs/common';
+import { Body, Controller, Get, Post, Res } from '@nestjs/common';
 import { ApiBody, ApiCreatedResponse, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
-import type { Request, Response } from 'express';
+import type { Response } from 'express';
 import { type AuthenticatedUser, CurrentUser } from '../auth/decorators';
 import { IdParam } from '../http/id-param';
 import { CurrentWrite, type WriteContext } from '../write/write-context';
@@ -11,8 +9,6 @@ import { StartRunInput } from './interfaces/run.input';
 import { RunService } from './run.service';
 
 const BINARY_MEDIA_TYPE = 'application/octet-stream';
-
-const decompress = promisify(gunzip);
 
 @Controller()
 export class RunController {
@@ -41,20 +37,15 @@ export class RunController {
     async sendTerrain(
         @CurrentUser() user: AuthenticatedUser,
         @IdParam() id: string,
-        @Req() request: Request,
         @Res() response: Response
     ): Promise<void> {
         const run = await this.runService.getRun(user.id, id);
-        const gzippedBytes = await this.runService.getGzippedTerrain(run);
-        const acceptsGzip = request.acceptsEncodings('gzip') !== false;
-        const body = acceptsGzip ? gzippedBytes : await decompress(gzippedBytes);
-        if (acceptsGzip) response.set('Content-Encoding', 'gzip');
+        const bytes = await this.runService.getTerrainBytes(run);
         // A run's binary never changes. Express answers 304 when If-None-Match has this ETag.
         response
             .type(BINARY_MEDIA_TYPE)
             .set({ ETag: `W/"${id}"`, 'Cache-Control': 'private, max-age=31536000, immutable' })
-            .vary('Accept-Encoding')
             .vary('Authorization')
-            .send(body);
+            .send(bytes);
     }
 }

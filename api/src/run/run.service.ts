@@ -56,11 +56,11 @@ export class RunService {
     }
 
     /** Returns the binary of a run that `getRun` has authorized. */
-    async getGzippedTerrain(run: RunDto): Promise<Buffer> {
+    async getTerrainBytes(run: RunDto): Promise<Buffer> {
         const terrain = await this.dataSource.manager.findOneBy(RunTerrainEntity, {
             runId: run.id,
         });
-        if (terrain) return terrain.gzippedBytes;
+        if (terrain) return terrain.bytes;
         throw new NotFoundException(
             run.status === 'done'
                 ? 'A newer scouting run has replaced these results.'

@@ -5,7 +5,7 @@ export class RunTerrainEntity {
     @PrimaryColumn('uuid')
     runId!: string;
 
-    /** The output of `encodeAnalysis`, stored as it is sent. */
+    /** The output of `encodeAnalysis`, which is compressed. */
     @Column('bytea')
-    gzippedBytes!: Buffer;
+    bytes!: Buffer;
 }

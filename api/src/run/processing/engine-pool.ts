@@ -14,7 +14,7 @@ export class EnginePool implements OnApplicationShutdown {
         idleTimeout: 10 * MINUTE_MS,
     }).on('error', (error) => this.logger.error(error));
 
-    /** Resolves to the gzipped run binary. Aborting `signal` terminates the task's thread. */
+    /** Resolves to the run binary. Aborting `signal` terminates the task's thread. */
     async executeTask(task: EngineTask, signal: AbortSignal): Promise<Buffer> {
         const filename = require.resolve('./engine.worker');
         const bytes = await this.pool.run(task, { filename, name: 'executeEngineTask', signal });

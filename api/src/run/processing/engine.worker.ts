@@ -1,4 +1,3 @@
-import { gzipSync } from 'node:zlib';
 import type { GridSpec } from '@leeside/core/geo';
 import {
     analyzeTerrain,
@@ -13,8 +12,8 @@ export interface EngineTask extends Omit<TerrainInput, 'grid'> {
     rasters: TerrainRasters;
 }
 
-/** Returns the gzipped run binary. Piscina calls this on a worker thread. */
+/** Returns the run binary. Piscina calls this on a worker thread. */
 export function executeEngineTask({ spec, rasters, ...input }: EngineTask): Uint8Array {
     const analysis = analyzeTerrain({ ...input, grid: buildTerrainGrid(spec, rasters) });
-    return gzipSync(encodeAnalysis(analysis));
+    return encodeAnalysis(analysis);
 }

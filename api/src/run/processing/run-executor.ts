@@ -45,12 +45,12 @@ export class RunExecutor {
         const { rasters, sources, notices } = await this.terrainService.fetchTerrain(spec);
         if (!(await this.lifecycle.reportProgress(claim, { stage: 'models' }))) return;
 
-        const gzippedBytes = await this.enginePool.executeTask(
+        const bytes = await this.enginePool.executeTask(
             { spec, rasters, boundary, features },
             AbortSignal.timeout(ENGINE_TIMEOUT_MS)
         );
         await this.lifecycle.completeRun(claim, {
-            gzippedBytes,
+            bytes,
             sources: [...new Set([...sources, weatherSnapshot.source])],
             notices: weatherSnapshot.hasObservations
                 ? notices

@@ -17,7 +17,7 @@ export type RunClaim = Pick<RunEntity, 'id' | 'propertyId' | 'attempt'>;
 export type RunProgress = Partial<Pick<RunEntity, 'stage' | 'inputsDigest' | 'weatherSnapshot'>>;
 
 export interface RunResult extends Pick<RunEntity, 'notices' | 'sources'> {
-    gzippedBytes: Buffer;
+    bytes: Buffer;
 }
 
 type RunChanges = Partial<Omit<RunEntity, 'lastActiveAt' | 'finishedAt'>>;
@@ -55,11 +55,11 @@ export class RunLifecycle {
         return updateRun(this.dataSource.manager, claim, 'running', progress);
     }
 
-    async completeRun(claim: RunClaim, { gzippedBytes, ...result }: RunResult): Promise<void> {
+    async completeRun(claim: RunClaim, { bytes, ...result }: RunResult): Promise<void> {
         await this.dataSource.transaction(async (manager) => {
             const changes: RunChanges = { ...result, status: 'done', stage: null };
             if (!(await updateRun(manager, claim, 'running', changes))) return;
-            await manager.insert(RunTerrainEntity, { runId: claim.id, gzippedBytes });
+            await manager.insert(RunTerrainEntity, { runId: claim.id, bytes });
             await manager.query(
                 `DELETE FROM run_terrains WHERE "runId" IN (
                      SELECT "id" FROM runs WHERE "propertyId" = $1 AND "status" = 'done'
