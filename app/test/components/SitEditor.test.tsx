@@ -1,6 +1,6 @@
 import type { HuntLog } from '@leeside/core/model';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SitEditorScreen } from '../../src/components/Sit/SitEditorScreen';
 import type { RootStackParamList } from '../../src/navigation/routes';
@@ -13,8 +13,6 @@ import {
     STAND_ID,
 } from '../support/builders';
 import { renderWithProviders } from '../support/render';
-
-const openAndroidPicker = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
 
 /** Parses a date and time in the property's zone, which is on standard time in these tests. */
 function parsePropertyTime(localDateTime: string): Date {
@@ -37,16 +35,20 @@ function renderEditor(
     );
 }
 
-function pressButton(name: string | RegExp) {
-    return userEvent.press(screen.getByRole('button', { name }));
+async function pressButton(name: string | RegExp) {
+    await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+async function enterText(label: string, text: string) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 /** Opens the platform's picker for the field `label`, and returns the picker's props. */
 async function openPicker(label: string) {
     await pressButton(new RegExp(`^${label}:`));
     return Platform.OS === 'android'
-        ? openAndroidPicker.mock.lastCall![0]
-        : screen.UNSAFE_getByType(DateTimePicker).props;
+        ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+        : screen.getByTestId('date-time-picker').props;
 }
 
 async function pickValue(label: string, localDateTime: string) {
@@ -129,7 +131,7 @@ describe('a new sit', () => {
 
     test.each(['', '2.5', '-1', '1e2'])('with "%s" deer is refused', async (text) => {
         await renderEditor();
-        await userEvent.paste(screen.getByLabelText('Deer seen'), text);
+        await enterText('Deer seen', text);
         await pressButton('Save sit');
         expect(screen.getByRole('alert')).toHaveTextContent(/whole number/);
     });
@@ -145,7 +147,7 @@ describe('an existing sit', () => {
 
     test('keeps its exact times and its prediction when only the notes change', async () => {
         const { getRecords } = await renderExistingSit();
-        await userEvent.paste(screen.getByLabelText('Notes'), 'Eight-point on the bench');
+        await enterText('Notes', 'Eight-point on the bench');
         await pressButton('Save sit');
 
         expect(getRecords('hunts')).toMatchObject([

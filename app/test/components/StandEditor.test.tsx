@@ -1,6 +1,6 @@
 import { getDestination } from '@leeside/core/geo';
 import type { LatLon } from '@leeside/core/model';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StandEditorScreen } from '../../src/components/StandEditor/StandEditorScreen';
 import type { RootStackParamList } from '../../src/navigation/routes';
 import { getCurrentLocation } from '../../src/services/location.service';
@@ -42,15 +42,19 @@ function renderEditor(
     );
 }
 
-function pressControl(name: string, role = 'button') {
-    return userEvent.press(screen.getByRole(role, { name }));
+async function pressControl(name: string, role = 'button') {
+    await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+async function enterText(label: string, text: string) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 describe('a new stand', () => {
     test('is saved with its name, point, type and winds', async () => {
         const { getRecords } = await renderEditor();
         await act(async () => pressMap(NEARBY_POINT));
-        await userEvent.paste(screen.getByLabelText('Name'), ' Creek Crossing ');
+        await enterText('Name', ' Creek Crossing ');
         await pressControl('Blind', 'radio');
         await pressControl('NW', 'checkbox');
         await pressControl('N', 'checkbox');
@@ -137,7 +141,7 @@ describe('an existing stand', () => {
 
     test('stays open with its changes when the save fails', async () => {
         const { device, navigationActions } = await renderEditor({ standId: STAND_ID });
-        await userEvent.paste(screen.getByLabelText('Name'), 'White Oak');
+        await enterText('Name', 'White Oak');
         device.storage.isFull = true;
         await pressControl('Save stand');
 
