@@ -1,11 +1,11 @@
 import { createNoise } from './noise';
 import type { PlanePoint } from './plane';
 
-export const DRAINAGE_CELL_SIZE_M = 30;
+export const DRAINAGE_CELL_SIZE_M = 36;
 
 const ROTATION_COSINE = Math.cos(0.47);
 const ROTATION_SINE = Math.sin(0.47);
-const SHEAR_AMPLITUDE_CELLS = 130;
+const SHEAR_AMPLITUDE_CELLS = 45;
 
 const sampleShearNoise = createNoise(4, 1700);
 

@@ -7,7 +7,7 @@ import type { PlanePoint } from './plane';
 /** The side of a 40-acre parcel. Four of them span a one-mile section. */
 export const PARCEL_SIZE_M = 402.3;
 
-const MAX_FIELD_SLOPE = 0.125;
+const MAX_FIELD_SLOPE = 0.13;
 const MAX_POND_SLOPE = 0.06;
 const FENCEROW_WIDTH_M = 20;
 
@@ -80,7 +80,7 @@ function getLandUse(point: PlanePoint, parcel: Parcel): Cover {
     const offsetM = hashParcel(parcel, SEEDS.split) < 0.5 ? parcel.eastM : parcel.northM;
     const halfIndex = offsetM < PARCEL_SIZE_M / 2 ? 0 : 1;
     const choice = hashParcel(parcel, SEEDS.use + halfIndex);
-    if (choice < interpolate(0.11, 0.2, getHilliness(point))) return getTimber(point);
+    if (choice < interpolate(0.11, 0.15, getHilliness(point))) return getTimber(point);
     if (choice < 0.68) return CROPS;
     if (choice < 0.86) return HAY;
     return choice < 0.94 ? GRASS : BRUSH;

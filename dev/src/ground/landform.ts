@@ -12,10 +12,10 @@ import { createNoise } from './noise';
 import type { PlanePoint } from './plane';
 
 /** A channel carries water once it drains this many cells. */
-export const CREEK_AREA = 330;
+export const CREEK_AREA = 240;
 
 const FARMLAND_RELIEF_M = 20;
-const HILL_RELIEF_M = 105;
+const HILL_RELIEF_M = 100;
 
 const sampleRegionNoise = createNoise(5, 110_000);
 const sampleBaseNoise = createNoise(6, 260_000);
@@ -32,8 +32,8 @@ function getReliefM(point: PlanePoint): number {
 
 /** Shapes a height into a valley floor, a lower slope, a bench, an upper slope and a ridge top. */
 function getReliefFraction(height: number): number {
-    const lowerSlope = 0.42 * getSmoothStep(4.5, 12.5, height);
-    const upperSlope = 0.36 * getSmoothStep(12, 18.5, height);
+    const lowerSlope = 0.42 * getSmoothStep(5, 12, height);
+    const upperSlope = 0.36 * getSmoothStep(11.5, 16.5, height);
     return lowerSlope + upperSlope + height / 110;
 }
 
@@ -71,13 +71,13 @@ export interface Landform {
 export function createLandform({ heights, areas, receivers }: Drainage): Landform {
     const smoothHeights = blurField(
         createField((index) => heights[index]),
-        2
+        1
     );
     const relief = blurField(
         createField((index) => getReliefFraction(smoothHeights.values[index])),
         1
     );
-    const gradient = blurField(createGradientField(relief), 6);
+    const gradient = blurField(createGradientField(relief), 4);
     const river = blurField(
         createField((index) => Number(receivers[index] === index)),
         1

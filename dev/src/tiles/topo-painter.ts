@@ -21,7 +21,7 @@ const COLORS = {
     light: 0xfffbe8,
 };
 
-const CONTOUR_INTERVALS_FT: Partial<Record<number, number>> = { 13: 80, 14: 40, 15: 20, 16: 20 };
+const CONTOUR_INTERVALS_FT: Partial<Record<number, number>> = { 13: 50, 14: 20, 15: 20, 16: 20 };
 
 function getCoverColor({ landClass, canopyPct }: Cover): Color {
     if (landClass === LAND_CLASSES.water) return COLORS.water;
