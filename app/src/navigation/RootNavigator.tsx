@@ -2,6 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { PropertyEditorScreen } from '../components/PropertyEditor/PropertyEditorScreen';
+import { PropertyHomeScreen } from '../components/PropertyHome/PropertyHomeScreen';
 import { RegisterScreen } from '../components/SignIn/RegisterScreen';
 import { SignInScreen } from '../components/SignIn/SignInScreen';
 import { useSession } from '../hooks/useSession';
@@ -28,6 +30,8 @@ export function RootNavigator() {
                 {status === 'signedIn' ? (
                     <>
                         <Stack.Screen name="Main" component={MainTabs} />
+                        <Stack.Screen name="PropertyHome" component={PropertyHomeScreen} />
+                        <Stack.Screen name="PropertyEditor" component={PropertyEditorScreen} />
                     </>
                 ) : (
                     <>
