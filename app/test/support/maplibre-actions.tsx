@@ -3,7 +3,7 @@ import type { LatLon } from '@leeside/core/model';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { GeoJSON, Geometry } from 'geojson';
 import { toBoundsArray } from '../../src/components/Map/camera';
-import type { MapViewport } from '../../src/components/Map/types';
+import type { LayerStyle, MapViewport } from '../../src/components/Map/types';
 import { getViewState } from './maplibre';
 
 function createEvent(location?: LatLon) {
@@ -35,13 +35,14 @@ export function dragMarker(accessibilityLabel: string | RegExp, destination: Lat
     fireEvent(screen.getByLabelText(accessibilityLabel), 'dragEnd', createEvent(destination));
 }
 
-/** Lists the geometries of every GeoJSON source, or of those with a layer painted in `color`. */
-export function listDrawnGeometries(color?: string): Geometry[] {
+/** Lists the geometries of every GeoJSON source, or of those with a matching layer. */
+export function listDrawnGeometries(color?: string, layerType?: LayerStyle['type']): Geometry[] {
     return screen
         .queryAllByTestId('map-geojson-source')
         .filter((source) =>
             source
                 .findAllByProps({ testID: 'map-layer' })
+                .filter((layer) => !layerType || layer.props.type === layerType)
                 .some((layer) => !color || Object.values(layer.props.paint).includes(color))
         )
         .flatMap((source) => {

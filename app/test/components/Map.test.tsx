@@ -1,0 +1,135 @@
+import { getDestination, toPosition } from '@leeside/core/geo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { createRef, type ComponentProps } from 'react';
+import {
+    BoundaryLayer,
+    ImageLayer,
+    MapCanvas,
+    type MapHandle,
+    StandMarker,
+} from '../../src/components/Map';
+import type { Transport } from '../../src/services/http.service';
+import { buildProperty, buildSnapshot, PROPERTY_CENTER } from '../support/builders';
+import { setCameraStop } from '../support/maplibre';
+import { dragMarker, listDrawnGeometries, loadMap } from '../support/maplibre-actions';
+import { renderWithProviders } from '../support/render';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+
+const BOUNDS = { west: -90.81, south: 43.59, east: -90.79, north: 43.61 };
+const TILE_URL = 'http://tiles.test/{z}/{y}/{x}';
+const TOPO_STYLE = {
+    version: 8,
+    sources: { base: { type: 'raster', tiles: [TILE_URL], attribution: 'Synthetic topo' } },
+    layers: [{ id: 'base', type: 'raster', source: 'base' }],
+};
+
+function TestMap(props: Partial<ComponentProps<typeof MapCanvas>>) {
+    return <MapCanvas initialBounds={BOUNDS} {...props} />;
+}
+
+beforeEach(() => setCameraStop.mockClear());
+
+describe('MapCanvas', () => {
+    it("draws and credits the tiles of the API's style", async () => {
+        const transport: Transport = async ({ path }) => ({
+            status: 200,
+            body: path === '/map/styles/topo' ? TOPO_STYLE : buildSnapshot(),
+        });
+        await renderWithProviders(<TestMap />, { transport });
+
+        expect(await screen.findByText('Synthetic topo')).toBeOnTheScreen();
+        expect(screen.getByTestId('map-raster-source')).toHaveProp('tiles', [TILE_URL]);
+    });
+
+    it('uses the stored style while the server is unreachable', async () => {
+        await renderWithProviders(<TestMap />, { values: { 'map-style.topo.light': TOPO_STYLE } });
+
+        expect(screen.getByTestId('map-raster-source')).toHaveProp('tiles', [TILE_URL]);
+    });
+
+    it('draws overlays on an inline style when no style was ever fetched', async () => {
+        const { boundary } = buildProperty();
+        await renderWithProviders(
+            <TestMap>
+                <BoundaryLayer boundary={boundary} />
+            </TestMap>
+        );
+
+        expect(screen.getByTestId('map').props.mapStyle.sources).toEqual({});
+        expect(listDrawnGeometries()).toEqual([boundary]);
+    });
+
+    it('defers a camera move until the map has loaded', async () => {
+        const ref = createRef<MapHandle>();
+        await renderWithProviders(<TestMap ref={ref} />);
+
+        act(() => ref.current?.flyTo(PROPERTY_CENTER, 15));
+        expect(setCameraStop).not.toHaveBeenCalled();
+
+        await loadMap({ bounds: BOUNDS, zoom: 13 });
+        expect(setCameraStop).toHaveBeenCalledWith(
+            expect.objectContaining({ center: toPosition(PROPERTY_CENTER), zoom: 15 })
+        );
+    });
+});
+
+describe('a draggable marker', () => {
+    const destination = getDestination(PROPERTY_CENTER, 90, 100);
+
+    function createMap(location = PROPERTY_CENTER, onDragEnd = jest.fn()) {
+        return (
+            <TestMap>
+                <StandMarker location={location} onDragEnd={onDragEnd} />
+            </TestMap>
+        );
+    }
+
+    it('reports where it was dropped', async () => {
+        const onDragEnd = jest.fn();
+        await renderWithProviders(createMap(PROPERTY_CENTER, onDragEnd));
+
+        dragMarker('Stand', destination);
+
+        expect(onDragEnd).toHaveBeenCalledWith(destination);
+    });
+
+    it('ignores location changes during a drag', async () => {
+        await renderWithProviders(createMap());
+
+        fireEvent(screen.getByLabelText('Stand'), 'dragStart');
+        screen.rerender(createMap(destination));
+
+        expect(screen.getByTestId('map-marker')).toHaveProp('lngLat', toPosition(PROPERTY_CENTER));
+    });
+});
+
+describe('ImageLayer', () => {
+    function createMap(png: Uint8Array) {
+        return (
+            <TestMap>
+                <ImageLayer png={png} bounds={BOUNDS} level="scores" />
+            </TestMap>
+        );
+    }
+
+    const getImageFile = () => new File(screen.getByTestId('map-image-source').props.url);
+
+    it('hands the image to the map as a file', async () => {
+        await renderWithProviders(createMap(Uint8Array.of(1, 2, 3)));
+
+        expect(getImageFile().uri).toMatch(/^file:/);
+        expect([...getImageFile().bytesSync()]).toEqual([1, 2, 3]);
+    });
+
+    it('deletes the previous file when the image changes', async () => {
+        await renderWithProviders(createMap(Uint8Array.of(1)));
+        const previousFile = getImageFile();
+
+        screen.rerender(createMap(Uint8Array.of(2)));
+
+        expect(previousFile.exists).toBe(false);
+        expect([...getImageFile().bytesSync()]).toEqual([2]);
+    });
+});
