@@ -6,6 +6,10 @@ import { PropertyEditorScreen } from '../components/PropertyEditor/PropertyEdito
 import { PropertyHomeScreen } from '../components/PropertyHome/PropertyHomeScreen';
 import { RegisterScreen } from '../components/SignIn/RegisterScreen';
 import { SignInScreen } from '../components/SignIn/SignInScreen';
+import { SitEditorScreen } from '../components/Sit/SitEditorScreen';
+import { StandDetailScreen } from '../components/StandDetail/StandDetailScreen';
+import { StandEditorScreen } from '../components/StandEditor/StandEditorScreen';
+import { ChangesScreen } from '../components/Sync';
 import { useSession } from '../hooks/useSession';
 import { createNavigationTheme, usePalette } from '../theme';
 import { MainTabs } from './MainTabs';
@@ -32,6 +36,10 @@ export function RootNavigator() {
                         <Stack.Screen name="Main" component={MainTabs} />
                         <Stack.Screen name="PropertyHome" component={PropertyHomeScreen} />
                         <Stack.Screen name="PropertyEditor" component={PropertyEditorScreen} />
+                        <Stack.Screen name="StandEditor" component={StandEditorScreen} />
+                        <Stack.Screen name="StandDetail" component={StandDetailScreen} />
+                        <Stack.Screen name="SitEditor" component={SitEditorScreen} />
+                        <Stack.Screen name="Changes" component={ChangesScreen} />
                     </>
                 ) : (
                     <>
