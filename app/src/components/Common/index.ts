@@ -19,6 +19,7 @@ export * from './feedback/ConfirmProvider';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorBoundary';
 export * from './feedback/Loading';
+export * from './feedback/MissingRecordScreen';
 export * from './feedback/ModalCard';
 export * from './feedback/Notice';
 export { useConfirm, type ConfirmOptions } from './feedback/useConfirm';

@@ -20,7 +20,7 @@ export function EmptyProperties({ onCreate }: { onCreate: () => void }) {
         return (
             <EmptyState
                 icon="cloud-off-outline"
-                title="Can't load your properties"
+                title="Can’t load your properties"
                 message="Leeside needs a signal once to put them on this phone. After that they open anywhere."
                 action={{ title: 'Try again', onPress: () => void refresh() }}
             />

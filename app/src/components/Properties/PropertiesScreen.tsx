@@ -6,6 +6,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { InlineAction, Screen, useContentStyle } from '../Common';
+import { ConnectionBanner } from '../Sync';
 import { EmptyProperties } from './EmptyProperties';
 import { PropertyCard } from './PropertyCard';
 import { createStyles } from './style';
@@ -40,7 +41,13 @@ export function PropertiesScreen() {
                 // Each card draws its terrain, and about two fit on a screen.
                 initialNumToRender={2}
                 windowSize={5}
-                ListHeaderComponent={properties.length > 0 ? actions : null}
+                ListHeaderComponent={
+                    <>
+                        {properties.length > 0 && actions}
+                        <ConnectionBanner />
+                    </>
+                }
+                ListHeaderComponentStyle={styles.listHeader}
                 ListEmptyComponent={<EmptyProperties onCreate={openEditor} />}
                 refreshing={isRefreshing}
                 onRefresh={refreshProperties}

@@ -1,27 +1,28 @@
+import { hasPermission } from '@leeside/core/access';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useProperty } from '../../hooks/useProperty';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EmptyState, Screen, SquareButton } from '../Common';
+import { useStyles } from '../../theme';
+import { MissingRecordScreen, Screen, SquareButton } from '../Common';
 import { describeProperty } from '../Properties/describe-property';
+import { ConnectionBanner } from '../Sync';
+import { CONNECTION_PROBLEMS } from '../Sync/connection-text';
 import { PropertyTabs } from './PropertyTabs';
+import { createStyles } from './style';
 
 export function PropertyHomeScreen({ navigation, route }: RootScreenProps<'PropertyHome'>) {
     const { propertyId } = route.params;
+    const styles = useStyles(createStyles);
     const property = useProperty(propertyId);
     const { units } = usePreferences();
+    const { connection, refusedCount } = useSyncStatus();
+    if (!property) return <MissingRecordScreen noun="property" />;
 
-    if (!property) {
-        return (
-            <Screen>
-                <EmptyState
-                    icon="map-marker-off-outline"
-                    title="This property is gone"
-                    message="It was deleted, or it is no longer shared with you."
-                    action={{ title: 'Back to Properties', onPress: () => navigation.popToTop() }}
-                />
-            </Screen>
-        );
-    }
+    // Having no signal is normal in the field, so it takes the subtitle and no room from the map.
+    const problem = CONNECTION_PROBLEMS[connection];
+    const needsBanner = refusedCount > 0 || problem?.needsUser === true;
+    const subtitle = problem && !needsBanner ? problem.title : describeProperty(property, units);
 
     const editButton = (
         <SquareButton
@@ -36,10 +37,11 @@ export function PropertyHomeScreen({ navigation, route }: RootScreenProps<'Prope
         <Screen
             showBack
             title={property.name}
-            subtitle={describeProperty(property, units)}
-            actions={property.role === 'owner' && editButton}
+            subtitle={subtitle}
+            actions={hasPermission(property.role, 'manage') && editButton}
             scrollable={false}
         >
+            {needsBanner && <ConnectionBanner style={styles.banner} />}
             <PropertyTabs property={property} />
         </Screen>
     );

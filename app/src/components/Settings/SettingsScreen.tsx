@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
 import { Avatar, Card, MenuRow, Screen, Typography } from '../Common';
+import { AccountCard } from './AccountCard';
 import { DataSourcesModal } from './DataSourcesModal';
-import { SignOutRow } from './SignOutRow';
 import { createStyles } from './style';
 import { UnitsCard } from './UnitsCard';
 
@@ -45,9 +45,7 @@ export function SettingsScreen() {
             <Typography variant="sectionTitle" style={styles.sectionTitle}>
                 Account
             </Typography>
-            <Card style={styles.menu}>
-                <SignOutRow />
-            </Card>
+            <AccountCard />
 
             <Typography variant="caption" align="center">
                 Leeside {Constants.expoConfig?.version}

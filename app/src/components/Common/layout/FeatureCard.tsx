@@ -12,39 +12,39 @@ interface FeatureCardProps extends PropsWithChildren {
     caption: string;
     title: string;
     onPress: () => void;
-    accessibilityLabel?: string;
+    /** Follows the body, outside its button, so it can hold a control. */
+    footer?: ReactNode;
 }
 
-/** A large picture over a title. The whole card is one button, so `children` holds no control. */
+/** A large picture over a title. The picture and the body are one button. */
 export function FeatureCard({
     picture,
     caption,
     title,
     onPress,
-    accessibilityLabel,
+    footer,
     children,
 }: FeatureCardProps) {
     const styles = useStyles(createStyles);
     return (
-        <Touchable
-            aria-label={accessibilityLabel}
-            onPress={() => onPress()}
-            style={styles.featureCard}
-        >
-            <View aria-hidden style={styles.featureCardPicture}>
-                {picture}
-            </View>
-            <View style={styles.featureCardBody}>
-                <View>
-                    <Typography variant="chip" color="caption">
-                        {caption}
-                    </Typography>
-                    <Typography variant="number" numberOfLines={2}>
-                        {title}
-                    </Typography>
+        <View style={styles.featureCard}>
+            <Touchable onPress={() => onPress()}>
+                <View aria-hidden style={styles.featureCardPicture}>
+                    {picture}
                 </View>
-                {children}
-            </View>
-        </Touchable>
+                <View style={styles.featureCardBody}>
+                    <View>
+                        <Typography variant="chip" color="caption">
+                            {caption}
+                        </Typography>
+                        <Typography variant="number" numberOfLines={2}>
+                            {title}
+                        </Typography>
+                    </View>
+                    {children}
+                </View>
+            </Touchable>
+            {footer}
+        </View>
     );
 }

@@ -1,0 +1,41 @@
+import { formatCount } from '@leeside/core/units';
+import { useNavigation } from '@react-navigation/native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { RootNavigation } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { Card, MenuRow, Notice } from '../Common';
+import { useSignOut } from '../Sync';
+import { createStyles } from './style';
+
+export function AccountCard() {
+    const styles = useStyles(createStyles);
+    const navigation = useNavigation<RootNavigation>();
+    const { pendingCount, refusedCount } = useSyncStatus();
+    const { runAction, errorMessage } = useAsyncAction();
+    const signOut = useSignOut();
+    const unsentCount = pendingCount + refusedCount;
+    return (
+        <>
+            <Card style={styles.menu}>
+                <MenuRow
+                    icon={unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'}
+                    title="Unsent changes"
+                    subtitle={
+                        unsentCount > 0
+                            ? `${formatCount(unsentCount, 'change')} on this phone only`
+                            : 'Everything is sent'
+                    }
+                    onPress={() => navigation.navigate('Changes')}
+                />
+                <MenuRow
+                    destructive
+                    icon="logout"
+                    title="Sign out"
+                    onPress={() => runAction(signOut)}
+                />
+            </Card>
+            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+        </>
+    );
+}
