@@ -3,7 +3,7 @@ import { useProperty } from '../../hooks/useProperty';
 import { useRecord } from '../../hooks/useRecord';
 import { useStand } from '../../hooks/useStand';
 import type { RootScreenProps } from '../../navigation/routes';
-import { MissingRecordScreen } from '../Stands/MissingRecordScreen';
+import { MissingRecordScreen } from '../Common';
 import { SitForm } from './SitForm';
 
 export function SitEditorScreen({ route }: Pick<RootScreenProps<'SitEditor'>, 'route'>) {

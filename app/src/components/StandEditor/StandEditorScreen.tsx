@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useProperty } from '../../hooks/useProperty';
 import { useStand } from '../../hooks/useStand';
 import type { RootScreenProps } from '../../navigation/routes';
-import { MissingRecordScreen } from '../Stands/MissingRecordScreen';
+import { MissingRecordScreen } from '../Common';
 import { StandForm } from './StandForm';
 
 export function StandEditorScreen({ route }: Pick<RootScreenProps<'StandEditor'>, 'route'>) {
