@@ -1,5 +1,13 @@
+export { computeWindField, getLocalWind, listFlowArrows } from './air/local-wind';
+export { traceScentPlume } from './air/scent-plume';
+export { analyzeTerrain, analyzeWindResponse } from './analyze';
+export { getTerrainCell } from './cell';
+export * from './codec';
 export * from './conditions';
+export * from './explain';
 export * from './grid-builder';
+export { isFunnel } from './ground/funnels';
 export * from './layers';
-export * from './signatures';
+export { scoreCell, scoreLayer } from './scoring/score';
+export * from './suggestions';
 export * from './types';

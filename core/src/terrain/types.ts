@@ -1,6 +1,6 @@
 import type { Bounds, GridSpec } from '../geo';
 import type { CompassPoint, FeatureFields, LatLon, Polygon, Position } from '../model';
-import type { TerrainLayers } from './layers';
+import type { TerrainLayers, WindLayers } from './layers';
 
 /** A north-up raster in EPSG:4326. `bounds` are outer pixel edges; row 0 is the northernmost. */
 export interface Raster {
@@ -37,7 +37,7 @@ export interface Corridor {
     /** From bedding to food. */
     path: Position[];
     lengthM: number;
-    /** Display text without units, such as "From North Thicket through a saddle to the crops." */
+    /** Display text without units, such as "From Thicket, east through a saddle to Beans." */
     description: string;
 }
 
@@ -53,6 +53,23 @@ export interface TerrainAnalysis {
     /** NaN marks a gap. */
     elevationM: Float32Array;
     layers: TerrainLayers;
+}
+
+/** The part of an analysis that determines the local wind. */
+export interface WindResponse {
+    spec: GridSpec;
+    layers: WindLayers;
+}
+
+/** A view of one cell of an analysis. */
+export interface TerrainCell {
+    row: number;
+    col: number;
+    elevM: number;
+    slopeDeg: number;
+    /** The bearing that the slope faces, or 0 on level ground. */
+    aspectDeg: number;
+    coverPct: number;
 }
 
 export const MODEL_IDS = [
@@ -106,16 +123,18 @@ export interface CellExplanation {
     notices: string[];
 }
 
+/** The velocity of the air in each cell: positive `eastMph` moves toward the east. */
+export interface WindField {
+    eastMph: Float32Array;
+    northMph: Float32Array;
+}
+
 export interface LocalWind {
     fromDeg: number;
     mph: number;
     /** True on lee ground where the flow separates, so that `fromDeg` is unreliable. */
     isSwirling: boolean;
     thermal: 'downhill' | 'uphill' | 'none';
-}
-
-export interface FlowArrow extends LocalWind {
-    location: LatLon;
 }
 
 export interface ScentContact {
@@ -130,6 +149,8 @@ export interface ScentPlume {
     /** The bearing from the origin to the far end of the plume. */
     towardDeg: number;
     isSwirling: boolean;
+    /** True in still air, where `polygon` is a circle and `towardDeg` has no meaning. */
+    isPooling: boolean;
     /** Nearest first. */
     contacts: ScentContact[];
     /** Display text for the ground that the plume mostly crosses, such as "the pasture". */

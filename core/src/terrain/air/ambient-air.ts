@@ -1,0 +1,79 @@
+import { getBoundsCenter, type GridSpec, RADIANS_PER_DEGREE } from '../../geo';
+import { getSunAltitudeDeg } from '../../sun';
+import { smoothstep } from '../kernels/curve';
+import type { HourConditions } from '../types';
+
+/** Slopes drain until the sun is up, and draw air uphill fully once it reaches this altitude. */
+const FULL_HEATING_ALTITUDE_DEG = 18;
+
+interface SlopeFlow {
+    calmMph: number;
+    /** The forecast wind that mixes the flow down to 1/e of `calmMph`. */
+    mixingMph: number;
+}
+
+/** The thin sheet of cool air on any slope, which a breeze strips from stand height. */
+const SHALLOW_DRAINAGE: SlopeFlow = { calmMph: 1, mixingMph: 1.1 };
+/** The deep current at the foot of a long slope. */
+const DEEP_DRAINAGE: SlopeFlow = { calmMph: 2.2, mixingMph: 8 };
+const UPSLOPE_FLOW: SlopeFlow = { calmMph: 2.5, mixingMph: 5 };
+/** The thermal at a deer's nose height, where the ground shelters it from the wind. */
+const GROUND_FLOW: SlopeFlow = { calmMph: 1.5, mixingMph: 8 };
+
+/** The state of the air over the whole grid for one hour. */
+export interface AmbientAir {
+    isWindKnown: boolean;
+    windMph: number;
+    /** The unit vector that the forecast wind blows toward. */
+    towardEast: number;
+    towardNorth: number;
+    /** From -1 (slopes drain) to 1 (slopes draw air uphill). */
+    heating: number;
+    /** Slope flow on every hillside, at stand height. Positive is downhill. */
+    slopeFlowMph: number;
+    /** Further downhill flow where `drainageStrength` is 100. */
+    deepDrainageMph: number;
+    /** Slope flow along the ground. Positive is downhill. */
+    groundFlowMph: number;
+}
+
+export function createAmbientAir(
+    windFromDeg: number,
+    windMph: number,
+    heating: number
+): AmbientAir {
+    const getSpeed = ({ calmMph, mixingMph }: SlopeFlow) =>
+        calmMph * Math.exp(-((windMph / mixingMph) ** 2));
+    return {
+        isWindKnown: true,
+        windMph,
+        towardEast: -Math.sin(windFromDeg * RADIANS_PER_DEGREE),
+        towardNorth: -Math.cos(windFromDeg * RADIANS_PER_DEGREE),
+        heating,
+        slopeFlowMph: -heating * getSpeed(heating > 0 ? UPSLOPE_FLOW : SHALLOW_DRAINAGE),
+        deepDrainageMph: Math.max(0, -heating) * getSpeed(DEEP_DRAINAGE),
+        groundFlowMph: -heating * getSpeed(GROUND_FLOW),
+    };
+}
+
+export function resolveAmbientAir(spec: GridSpec, conditions: HourConditions): AmbientAir {
+    assertConditionsAreValid(conditions);
+    const { timeMs, windFromDeg, windMph } = conditions;
+    const sunAltitudeDeg = getSunAltitudeDeg(getBoundsCenter(spec), timeMs);
+    const heating = 2 * smoothstep(0, FULL_HEATING_ALTITUDE_DEG, sunAltitudeDeg) - 1;
+    // A calm is reported without a direction.
+    if (windMph === null || (windFromDeg === null && windMph > 0)) {
+        return { ...createAmbientAir(0, 0, heating), isWindKnown: false };
+    }
+    return createAmbientAir(windFromDeg ?? 0, windMph, heating);
+}
+
+function assertConditionsAreValid({ timeMs, windFromDeg, windMph }: HourConditions): void {
+    if (!Number.isFinite(timeMs)) throw new RangeError(`timeMs must be finite; got ${timeMs}.`);
+    if (windFromDeg !== null && !Number.isFinite(windFromDeg)) {
+        throw new RangeError(`windFromDeg must be finite or null; got ${windFromDeg}.`);
+    }
+    if (windMph !== null && !(Number.isFinite(windMph) && windMph >= 0)) {
+        throw new RangeError(`windMph must be at least 0, or null; got ${windMph}.`);
+    }
+}

@@ -1,0 +1,187 @@
+import { CELL_SIZE_M, type GridSpec } from '../../geo';
+import { createCurveTable, type Knots } from '../kernels/curve';
+import { getCellDistance } from '../kernels/grid-size';
+import { createPathFinder } from '../kernels/path-finder';
+import { CellFlag, CellStatus } from '../layers';
+import type { TerrainInput } from '../types';
+import { type Endpoint, listInferredEndpoints, listZoneEndpoints } from './corridor-endpoints';
+import type { RoutingLayers } from './habitat';
+import { BEDDING_KINDS, getBoundarySideM, type Inference } from './zones';
+
+const CORRIDOR_COUNT = 5;
+const MAX_ROUNDS = 14;
+const SEARCHES_PER_ROUND = 3;
+
+/** Costs are per cell of distance, and add to a base of 1. */
+const EXPOSURE_COST = 3;
+const SIDEHILL_COST = 6;
+const FEATURELESS_COST = 0.6;
+// prettier-ignore
+const EXPOSURE_BY_CONCEALMENT: Knots = [[0, 100], [55, 0]];
+// prettier-ignore
+const SIDEHILL_BY_SLOPE: Knots = [[22, 0], [48, 100]];
+/** The cost assumed for a pair of endpoints until it has been searched. */
+const ESTIMATED_COST = 2;
+
+/** Ground this close to a route counts as the same route, and costs more in later searches. */
+const ROUTE_RADIUS_CELLS = 2;
+const SHARED_GROUND_COST = 4;
+const MAX_SHARED_SHARE = 0.5;
+/** Inferred bedding often touches food, so endpoints are kept apart, more so on large ground. */
+const MIN_SEPARATION_M = 200;
+const MAX_SEPARATION_M = 900;
+
+interface EndpointPair {
+    bedding: Endpoint;
+    food: Endpoint;
+    /** The latest path cost, or an estimate, divided by the pair's relevance to the property. */
+    cost: number;
+    /** The latest route. Empty until the pair has been searched. */
+    cells: number[];
+}
+
+/**
+ * Returns the cells of up to five distinct least-cost routes from bedding to food, best first.
+ * Each round searches the most promising pairs of endpoints and takes the cheapest new route.
+ */
+export function routeCorridors(
+    input: TerrainInput,
+    layers: RoutingLayers,
+    inference: Inference,
+    elevationM: Float32Array
+): number[][] {
+    const { spec } = input.grid;
+    const cellCosts = computeCellCosts(spec, layers);
+    const findPath = createPathFinder(spec, cellCosts, elevationM);
+    const isNearRoute = new Uint8Array(cellCosts.length);
+    const routes: number[][] = [];
+    let pairs = listEndpointPairs(input, layers, inference, cellCosts);
+
+    for (let round = 0; round < MAX_ROUNDS && routes.length < CORRIDOR_COUNT; round++) {
+        const searched = pairs.sort(comparePairs).slice(0, SEARCHES_PER_ROUND);
+        for (const pair of searched) {
+            const path = findPath(pair.bedding.cellIndex, pair.food.cellIndex);
+            pair.cells = path ? trimToZones(path.cells, layers.flags) : [];
+            pair.cost =
+                path && pair.cells.length >= 2
+                    ? path.cost / getRelevance(pair.cells, layers)
+                    : Infinity;
+        }
+        pairs = pairs.filter(isConnected);
+        const candidates = searched.filter(isConnected).sort(comparePairs);
+        if (candidates.length === 0) continue;
+
+        const accepted = candidates.find(
+            ({ cells }) => getShare(cells, isNearRoute) <= MAX_SHARED_SHARE
+        );
+        // A repeated route is penalized too, which pushes the next search off it.
+        for (const cell of collectNearbyCells(spec, (accepted ?? candidates[0]).cells)) {
+            if (!(layers.flags[cell] & (CellFlag.beddingZone | CellFlag.foodZone))) {
+                cellCosts[cell] += SHARED_GROUND_COST;
+            }
+            if (accepted) isNearRoute[cell] = 1;
+        }
+        if (accepted) {
+            routes.push(accepted.cells);
+            accepted.bedding.useCount++;
+            accepted.food.useCount++;
+        }
+    }
+    return routes;
+}
+
+function isConnected(pair: EndpointPair): boolean {
+    return pair.cost < Infinity;
+}
+
+function getPriority({ cost, bedding, food }: EndpointPair): number {
+    return cost * (1 + bedding.useCount + food.useCount);
+}
+
+function comparePairs(first: EndpointPair, second: EndpointPair): number {
+    return getPriority(first) - getPriority(second);
+}
+
+function getShare(cells: number[], mask: Uint8Array): number {
+    return cells.reduce((count, cell) => count + mask[cell], 0) / cells.length;
+}
+
+/** A route on the neighbor's ground has a fifth of the relevance of one that can be hunted. */
+function getRelevance(cells: number[], { insideBoundary }: RoutingLayers): number {
+    return 0.2 + 0.8 * getShare(cells, insideBoundary);
+}
+
+function computeCellCosts(
+    { columnCount, rowCount }: GridSpec,
+    layers: RoutingLayers
+): Float32Array {
+    const { status, concealmentPct, slopeDeg, travelLandformStrength } = layers;
+    const exposurePct = createCurveTable(EXPOSURE_BY_CONCEALMENT);
+    const sidehillPct = createCurveTable(SIDEHILL_BY_SLOPE);
+    const cellCosts = new Float32Array(status.length).fill(Infinity);
+    for (let row = 1; row < rowCount - 1; row++) {
+        for (let cell = row * columnCount + 1; cell < (row + 1) * columnCount - 1; cell++) {
+            if (status[cell] !== CellStatus.land) continue;
+            const addedCostPct =
+                EXPOSURE_COST * exposurePct[concealmentPct[cell]] +
+                SIDEHILL_COST * sidehillPct[slopeDeg[cell]] +
+                FEATURELESS_COST * (100 - travelLandformStrength[cell]);
+            cellCosts[cell] = 1 + addedCostPct / 100;
+        }
+    }
+    return cellCosts;
+}
+
+function listEndpointPairs(
+    { grid: { spec }, boundary, features }: TerrainInput,
+    layers: RoutingLayers,
+    { isBeddingInferred, isFoodInferred }: Inference,
+    cellCosts: Float32Array
+): EndpointPair[] {
+    const spacingM = Math.min(
+        MAX_SEPARATION_M,
+        Math.max(MIN_SEPARATION_M, getBoundarySideM(boundary) / 4)
+    );
+    const beddingEndpoints = isBeddingInferred
+        ? listInferredEndpoints(spec, layers, CellFlag.bedding, layers.beddingLikelihood, spacingM)
+        : listZoneEndpoints(spec, features, BEDDING_KINDS, cellCosts);
+    const foodEndpoints = isFoodInferred
+        ? listInferredEndpoints(spec, layers, CellFlag.food, layers.foodLikelihood, spacingM)
+        : listZoneEndpoints(spec, features, ['food'], cellCosts);
+    const minDistance = isBeddingInferred || isFoodInferred ? spacingM / CELL_SIZE_M : 1;
+
+    return beddingEndpoints.flatMap((bedding) =>
+        foodEndpoints.flatMap((food) => {
+            const distance = getCellDistance(spec, bedding.cellIndex, food.cellIndex);
+            const relevance = getRelevance([bedding.cellIndex, food.cellIndex], layers);
+            const cost = (ESTIMATED_COST * distance) / relevance;
+            return distance >= minDistance ? [{ bedding, food, cost, cells: [] }] : [];
+        })
+    );
+}
+
+/** Keeps the part of a path from where it last leaves drawn bedding to where it enters drawn food. */
+function trimToZones(cells: number[], flags: Uint8Array): number[] {
+    let startIndex = 0;
+    for (let index = 0; index < cells.length; index++) {
+        if (flags[cells[index]] & CellFlag.foodZone) return cells.slice(startIndex, index + 1);
+        if (flags[cells[index]] & CellFlag.beddingZone) startIndex = index;
+    }
+    return cells.slice(startIndex);
+}
+
+function collectNearbyCells({ columnCount, rowCount }: GridSpec, cells: number[]): Set<number> {
+    const nearbyCells = new Set<number>();
+    for (const cell of cells) {
+        for (let rows = -ROUTE_RADIUS_CELLS; rows <= ROUTE_RADIUS_CELLS; rows++) {
+            for (let columns = -ROUTE_RADIUS_CELLS; columns <= ROUTE_RADIUS_CELLS; columns++) {
+                const row = Math.floor(cell / columnCount) + rows;
+                const column = (cell % columnCount) + columns;
+                if (row >= 0 && row < rowCount && column >= 0 && column < columnCount) {
+                    nearbyCells.add(row * columnCount + column);
+                }
+            }
+        }
+    }
+    return nearbyCells;
+}

@@ -1,0 +1,119 @@
+import { CELL_SIZE_M } from '../../geo';
+import { smoothstep } from '../kernels/curve';
+import { clearBorder, getNeighborOffsets, type GridSize } from '../kernels/grid-size';
+import { removeSmallRegions } from '../kernels/regions';
+import { MIN_COVER_PCT } from '../land-class';
+import { Barrier, CellStatus, type TerrainLayers } from '../layers';
+import { listThroughCells } from './through-routes';
+
+/** A passage narrower than this is a funnel. */
+export const FUNNEL_WIDTH_M = 100;
+/** Deer go around slopes from this angle up. */
+export const BARRIER_SLOPE_DEG = 35;
+/** The funnel strength fades from 100 at `FUNNEL_WIDTH_M` to 0 at this width. */
+const MAX_PASSAGE_WIDTH_M = 145;
+/** About 2 acres. Deer walk around a smaller barrier, and a smaller area is no destination. */
+const MIN_REGION_CELLS = 9;
+/** The share of a funnel's strength that the cells beside it receive. */
+const NEIGHBOR_SHARE = 0.5;
+
+type FunnelInput = Pick<TerrainLayers, 'status' | 'slopeDeg' | 'concealmentPct'>;
+type FunnelLayers = Pick<TerrainLayers, 'passageWidthM' | 'passageBarrier' | 'funnelStrength'>;
+
+export function computeFunnels(size: GridSize, layers: FunnelInput): FunnelLayers {
+    const cellCount = layers.status.length;
+    const offsets = getNeighborOffsets(size);
+    const passageWidthM = new Uint8Array(cellCount);
+    const passageBarrier = new Uint8Array(cellCount);
+    const funnelStrength = new Uint8Array(cellCount);
+
+    // Water and cliffs also pinch open ground, which the second pass treats as a barrier itself.
+    for (const minConcealmentPct of [0, MIN_COVER_PCT]) {
+        const barriers = findBarriers(size, layers, minConcealmentPct);
+        const spans = measureSpans(size, barriers);
+        const narrowMask = findNarrowGround(size, barriers, spans.widthM);
+        for (const cell of listThroughCells(size, narrowMask, barriers)) {
+            const widthM = spans.widthM[cell];
+            if (widthM === 0) continue;
+            passageWidthM[cell] = widthM;
+            passageBarrier[cell] = spans.barrier[cell];
+            const strength = 100 * smoothstep(MAX_PASSAGE_WIDTH_M, FUNNEL_WIDTH_M, widthM);
+            funnelStrength[cell] = Math.max(funnelStrength[cell], strength);
+            for (const offset of offsets) {
+                const neighbor = cell + offset;
+                funnelStrength[neighbor] = Math.max(
+                    funnelStrength[neighbor],
+                    strength * NEIGHBOR_SHARE
+                );
+            }
+        }
+    }
+    return { passageWidthM, passageBarrier, funnelStrength };
+}
+
+export function isFunnel(layers: Pick<TerrainLayers, 'passageWidthM'>, cellIndex: number): boolean {
+    const widthM = layers.passageWidthM[cellIndex];
+    return widthM > 0 && widthM < FUNNEL_WIDTH_M;
+}
+
+function findBarriers(size: GridSize, layers: FunnelInput, minConcealmentPct: number): Uint8Array {
+    const { status, slopeDeg, concealmentPct } = layers;
+    const barriers = new Uint8Array(status.length);
+    for (let cell = 0; cell < barriers.length; cell++) {
+        if (status[cell] === CellStatus.water) barriers[cell] = Barrier.water;
+        else if (slopeDeg[cell] >= BARRIER_SLOPE_DEG) barriers[cell] = Barrier.steepGround;
+        else if (concealmentPct[cell] < minConcealmentPct) barriers[cell] = Barrier.openGround;
+    }
+    clearBorder(size, barriers, 1);
+    removeSmallRegions(size, barriers, 8, MIN_REGION_CELLS);
+    return barriers;
+}
+
+/**
+ * Finds, for each passable cell, the shortest span from barrier to barrier along the grid's axes
+ * and diagonals. `widthM` is 0 where every span exceeds `MAX_PASSAGE_WIDTH_M`.
+ */
+function measureSpans({ columnCount }: GridSize, barriers: Uint8Array) {
+    const widthM = new Uint8Array(barriers.length);
+    const barrier = new Uint8Array(barriers.length);
+    const strides = [1, columnCount, columnCount + 1, columnCount - 1];
+    for (let direction = 0; direction < strides.length; direction++) {
+        const stride = strides[direction];
+        const strideM = direction < 2 ? CELL_SIZE_M : CELL_SIZE_M * Math.SQRT2;
+        const maxOffset = (Math.floor(MAX_PASSAGE_WIDTH_M / strideM) + 1) * stride;
+        for (let start = 0; start < barriers.length; start++) {
+            if (!barriers[start] || barriers[start + stride]) continue;
+            const lastCell = Math.min(start + maxOffset, barriers.length - 1);
+            let end = start + 2 * stride;
+            while (end <= lastCell && !barriers[end]) end += stride;
+            if (end > lastCell) continue;
+
+            const spanM = Math.round(((end - start) / stride - 1) * strideM);
+            const spanBarrier = Math.max(barriers[start], barriers[end]);
+            for (let cell = start + stride; cell < end; cell += stride) {
+                if (widthM[cell] !== 0 && widthM[cell] <= spanM) continue;
+                widthM[cell] = spanM;
+                barrier[cell] = spanBarrier;
+            }
+        }
+    }
+    return { widthM, barrier };
+}
+
+/** Marks passable ground outside the wide areas, which includes the junctions of strips. */
+function findNarrowGround(size: GridSize, barriers: Uint8Array, widthM: Uint8Array): Uint8Array {
+    const wideMask = new Uint8Array(barriers.length);
+    for (let cell = 0; cell < wideMask.length; cell++) {
+        if (!barriers[cell] && !widthM[cell]) wideMask[cell] = 1;
+    }
+    clearBorder(size, wideMask, 1);
+    removeSmallRegions(size, wideMask, 4, MIN_REGION_CELLS);
+
+    const narrowMask = new Uint8Array(barriers.length);
+    for (let cell = 0; cell < narrowMask.length; cell++) {
+        if (!barriers[cell] && !wideMask[cell]) narrowMask[cell] = 1;
+    }
+    // A strip that runs off the grid is assumed to lead somewhere.
+    clearBorder(size, narrowMask, 2);
+    return narrowMask;
+}

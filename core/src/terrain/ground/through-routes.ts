@@ -1,0 +1,90 @@
+import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
+import { forEachRegion } from '../kernels/regions';
+
+/** A cell is on a through route if passing it adds at most this many steps. */
+const MAX_DETOUR_STEPS = 2;
+
+/** The two nearest entrances of each narrow cell. Entrances are numbered from 1. */
+interface EntranceSearch {
+    firstEntrance: Int32Array;
+    /** The cells that a second entrance reaches. */
+    links: { cell: number; secondEntrance: number; stepCount: number }[];
+}
+
+/**
+ * Lists the cells of `narrowMask` that lie on a direct route between two entrances, where an
+ * entrance is a stretch of wide ground that touches narrow ground. A dead end has one entrance, and
+ * a dead-end branch of a through strip is a detour, so neither is listed. The outer two cells of
+ * `narrowMask` must be zero.
+ */
+export function listThroughCells(
+    size: GridSize,
+    narrowMask: Uint8Array,
+    barriers: Uint8Array
+): number[] {
+    const entranceMask = findEntrances(size, narrowMask, barriers);
+    const { firstEntrance, links } = searchFromEntrances(size, narrowMask, entranceMask);
+    const pairKeys = links.map(({ cell, secondEntrance }) => {
+        const higher = Math.max(firstEntrance[cell], secondEntrance);
+        return higher * higher + Math.min(firstEntrance[cell], secondEntrance);
+    });
+    const minStepCounts = new Map<number, number>();
+    const getMinStepCount = (index: number) => minStepCounts.get(pairKeys[index]) ?? Infinity;
+    links.forEach(({ stepCount }, index) => {
+        if (stepCount < getMinStepCount(index)) minStepCounts.set(pairKeys[index], stepCount);
+    });
+    return links
+        .filter(({ stepCount }, index) => stepCount <= getMinStepCount(index) + MAX_DETOUR_STEPS)
+        .map(({ cell }) => cell);
+}
+
+function findEntrances(size: GridSize, narrowMask: Uint8Array, barriers: Uint8Array): Uint8Array {
+    const offsets = getNeighborOffsets(size);
+    const entranceMask = new Uint8Array(narrowMask.length);
+    for (let cell = 0; cell < narrowMask.length; cell++) {
+        if (!narrowMask[cell]) continue;
+        for (let direction = 0; direction < offsets.length; direction++) {
+            const neighbor = cell + offsets[direction];
+            if (!narrowMask[neighbor] && !barriers[neighbor]) entranceMask[neighbor] = 1;
+        }
+    }
+    return entranceMask;
+}
+
+/** Runs one breadth-first search from all entrances, in which each cell accepts two of them. */
+function searchFromEntrances(
+    size: GridSize,
+    narrowMask: Uint8Array,
+    entranceMask: Uint8Array
+): EntranceSearch {
+    const offsets = getNeighborOffsets(size);
+    const queue: { cell: number; entrance: number; stepCount: number }[] = [];
+    let entranceCount = 0;
+    forEachRegion(size, entranceMask, 4, (cells) => {
+        entranceCount++;
+        for (const cell of cells) queue.push({ cell, entrance: entranceCount, stepCount: 0 });
+    });
+
+    const isOpen = narrowMask.slice();
+    const firstEntrance = new Int32Array(narrowMask.length);
+    const firstStepCounts = new Uint16Array(narrowMask.length);
+    const links: EntranceSearch['links'] = [];
+    for (let head = 0; head < queue.length; head++) {
+        const { entrance } = queue[head];
+        const stepCount = queue[head].stepCount + 1;
+        for (let direction = 0; direction < offsets.length; direction++) {
+            const cell = queue[head].cell + offsets[direction];
+            if (!isOpen[cell] || firstEntrance[cell] === entrance) continue;
+            if (firstEntrance[cell] === 0) {
+                firstEntrance[cell] = entrance;
+                firstStepCounts[cell] = stepCount;
+            } else {
+                isOpen[cell] = 0;
+                const totalStepCount = firstStepCounts[cell] + stepCount;
+                links.push({ cell, secondEntrance: entrance, stepCount: totalStepCount });
+            }
+            queue.push({ cell, entrance, stepCount });
+        }
+    }
+    return { firstEntrance, links };
+}

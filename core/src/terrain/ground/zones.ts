@@ -1,0 +1,54 @@
+import { getAcres, getCellCount, SQUARE_METERS_PER_ACRE } from '../../geo';
+import type { FeatureKind, Polygon } from '../../model';
+import { computeDistanceLayer } from '../kernels/distance-transform';
+import { forEachCellInPolygon, forEachCellInShape } from '../kernels/rasterize';
+import { CellFlag, type TerrainLayers } from '../layers';
+import type { TerrainInput } from '../types';
+
+export const BEDDING_KINDS: readonly FeatureKind[] = ['bedding', 'sanctuary'];
+
+const FLAGS_BY_KIND: Record<FeatureKind, number> = {
+    trail: CellFlag.access,
+    parking: CellFlag.access,
+    food: CellFlag.foodZone | CellFlag.food,
+    bedding: CellFlag.beddingZone | CellFlag.bedding,
+    sanctuary: CellFlag.sanctuary | CellFlag.beddingZone | CellFlag.bedding,
+};
+
+export interface Inference {
+    isFoodInferred: boolean;
+    isBeddingInferred: boolean;
+}
+
+interface Zones {
+    layers: Pick<TerrainLayers, 'insideBoundary' | 'flags' | 'accessDistance'>;
+    inference: Inference;
+}
+
+/** Rasterizes the boundary and the features. A zone that misses the grid counts as not drawn. */
+export function rasterizeZones({ grid: { spec }, boundary, features }: TerrainInput): Zones {
+    const insideBoundary = new Uint8Array(getCellCount(spec));
+    forEachCellInPolygon(spec, boundary, (cell) => (insideBoundary[cell] = 1));
+
+    const flags = new Uint8Array(insideBoundary.length);
+    let drawnFlags = 0;
+    for (const { kind, geometry } of features) {
+        forEachCellInShape(spec, geometry, (cell) => {
+            flags[cell] |= FLAGS_BY_KIND[kind];
+            drawnFlags |= flags[cell];
+        });
+    }
+    const accessDistance = computeDistanceLayer(spec, flags, CellFlag.access);
+    return {
+        layers: { insideBoundary, flags, accessDistance },
+        inference: {
+            isFoodInferred: !(drawnFlags & CellFlag.foodZone),
+            isBeddingInferred: !(drawnFlags & CellFlag.beddingZone),
+        },
+    };
+}
+
+/** Returns the side of a square with the boundary's area. */
+export function getBoundarySideM(boundary: Polygon): number {
+    return Math.sqrt(getAcres(boundary) * SQUARE_METERS_PER_ACRE);
+}

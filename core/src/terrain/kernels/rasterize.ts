@@ -1,0 +1,78 @@
+import type { GridSpec } from '../../geo';
+import type { LineString, Polygon, Position } from '../../model';
+
+const LINE_SAMPLES_PER_CELL = 3;
+
+type CellVisitor = (cellIndex: number) => void;
+
+/** Converts to fractional cell coordinates, in which the center of cell 0 is (0.5, 0.5). */
+function toGridPoint(spec: GridSpec, [lon, lat]: Position): { x: number; y: number } {
+    return {
+        x: ((lon - spec.west) / (spec.east - spec.west)) * spec.columnCount,
+        y: ((spec.north - lat) / (spec.north - spec.south)) * spec.rowCount,
+    };
+}
+
+/** Visits each cell whose center is inside `polygon`. */
+export function forEachCellInPolygon(spec: GridSpec, polygon: Polygon, visit: CellVisitor): void {
+    const { columnCount, rowCount } = spec;
+    const ring = polygon.coordinates[0].map((position) => toGridPoint(spec, position));
+    const rowCoordinates = ring.map((point) => point.y);
+    const endRow = Math.min(rowCount, Math.max(...rowCoordinates));
+    for (let row = Math.max(0, Math.floor(Math.min(...rowCoordinates))); row < endRow; row++) {
+        const y = row + 0.5;
+        const crossings: number[] = [];
+        for (let index = 1; index < ring.length; index++) {
+            const start = ring[index - 1];
+            const end = ring[index];
+            if (y < Math.min(start.y, end.y) || y >= Math.max(start.y, end.y)) continue;
+            crossings.push(start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x));
+        }
+        crossings.sort((first, second) => first - second);
+        for (let index = 1; index < crossings.length; index += 2) {
+            const startColumn = Math.max(0, Math.round(crossings[index - 1]));
+            const endColumn = Math.min(columnCount, Math.round(crossings[index]));
+            for (let column = startColumn; column < endColumn; column++) {
+                visit(row * columnCount + column);
+            }
+        }
+    }
+}
+
+function forEachCellOnLine(spec: GridSpec, line: Position[], visit: CellVisitor): void {
+    const points = line.map((position) => toGridPoint(spec, position));
+    for (let index = 1; index < points.length; index++) {
+        const start = points[index - 1];
+        const end = points[index];
+        const lengthCells = Math.hypot(end.x - start.x, end.y - start.y);
+        const stepCount = Math.max(1, Math.ceil(lengthCells * LINE_SAMPLES_PER_CELL));
+        for (let step = 0; step <= stepCount; step++) {
+            const column = Math.floor(start.x + ((end.x - start.x) * step) / stepCount);
+            const row = Math.floor(start.y + ((end.y - start.y) * step) / stepCount);
+            if (column >= 0 && column < spec.columnCount && row >= 0 && row < spec.rowCount) {
+                visit(row * spec.columnCount + column);
+            }
+        }
+    }
+}
+
+/**
+ * Visits, possibly more than once, each cell under a line or inside a polygon. A polygon too small
+ * to hold a cell center takes the cells under its outline.
+ */
+export function forEachCellInShape(
+    spec: GridSpec,
+    geometry: LineString | Polygon,
+    visit: CellVisitor
+): void {
+    if (geometry.type === 'LineString') {
+        forEachCellOnLine(spec, geometry.coordinates, visit);
+        return;
+    }
+    let cellCount = 0;
+    forEachCellInPolygon(spec, geometry, (cellIndex) => {
+        cellCount++;
+        visit(cellIndex);
+    });
+    if (cellCount === 0) forEachCellOnLine(spec, geometry.coordinates[0], visit);
+}

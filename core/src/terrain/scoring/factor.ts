@@ -1,0 +1,88 @@
+import type { AirMeasures } from '../air/airflow';
+import { createCurveTable, type Knots } from '../kernels/curve';
+import { memoizeWeakly } from '../kernels/memoize';
+import { CellStatus, type TerrainLayers, type WindLayers } from '../layers';
+
+export type FactorId =
+    | 'slope'
+    | 'aspect'
+    | 'cover'
+    | 'funnel'
+    | 'wind'
+    | 'swirl'
+    | 'edge'
+    | 'landform'
+    | 'route'
+    | 'security'
+    | 'access'
+    | 'zone'
+    | 'movement';
+
+type GroundLayerName = Exclude<keyof TerrainLayers, keyof WindLayers>;
+type GroundLayers = Pick<TerrainLayers, 'status'> & Partial<Pick<TerrainLayers, GroundLayerName>>;
+
+interface FactorBase {
+    id: FactorId;
+    /** An integer. The weights of a model sum to 100. */
+    weightPct: number;
+    /** Maps the byte that the factor reads to a value from 0 to 100. */
+    curve: Knots;
+}
+
+/** Reads a stored layer, so that its value is the same in every hour. */
+export interface GroundFactor extends FactorBase {
+    layer: GroundLayerName;
+}
+
+/** Reads a measure of the hour's air. */
+export interface AirFactor extends FactorBase {
+    measure: keyof AirMeasures;
+}
+
+export type Factor = GroundFactor | AirFactor;
+export type Model = readonly Factor[];
+
+export const getCurveTable = memoizeWeakly(createCurveTable);
+
+export function isGroundFactor(factor: Factor): factor is GroundFactor {
+    return 'layer' in factor;
+}
+
+export function isAirFactor(factor: Factor): factor is AirFactor {
+    return 'measure' in factor;
+}
+
+/** Adds the factor's value times `weightPct`, which is in hundredths of a point, to each total. */
+export function addFactorPoints(totals: Uint16Array, factor: Factor, inputs: Uint8Array): void {
+    const { weightPct } = factor;
+    const values = getCurveTable(factor.curve);
+    for (let index = 0; index < totals.length; index++) {
+        totals[index] += weightPct * values[inputs[index]];
+    }
+}
+
+/** Returns the points of the model's ground factors for each cell, in hundredths. */
+export function sumGroundPoints(model: Model, layers: GroundLayers): Uint16Array {
+    const totals = new Uint16Array(layers.status.length);
+    for (const factor of model.filter(isGroundFactor)) {
+        const inputs = layers[factor.layer];
+        if (!inputs)
+            throw new Error(`Factor ${factor.id} needs the missing layer ${factor.layer}.`);
+        addFactorPoints(totals, factor, inputs);
+    }
+    return totals;
+}
+
+/** Scores land from 0 to 100 by the model's ground factors alone. Other cells are 0. */
+export function scoreGround(model: Model, layers: GroundLayers): Uint8Array {
+    const { status } = layers;
+    const weightPct = model
+        .filter(isGroundFactor)
+        .reduce((sum, factor) => sum + factor.weightPct, 0);
+    const totals = sumGroundPoints(model, layers);
+    const scores = new Uint8Array(totals.length);
+    for (let cell = 0; cell < scores.length; cell++) {
+        if (status[cell] === CellStatus.land) scores[cell] = totals[cell] / weightPct + 0.5;
+    }
+    return scores;
+}

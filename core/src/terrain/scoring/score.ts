@@ -1,0 +1,129 @@
+import { createAirflow, fillWindField, MEASURE_FILLERS, measureCellAir } from '../air/airflow';
+import { type AmbientAir, resolveAmbientAir } from '../air/ambient-air';
+import { assertCellIndex } from '../cell';
+import { memoizeWeakly } from '../kernels/memoize';
+import { CellFlag, CellStatus } from '../layers';
+import { type HourConditions, type ModelId, type TerrainAnalysis, UNSCORED } from '../types';
+import {
+    addFactorPoints,
+    type Factor,
+    getCurveTable,
+    isAirFactor,
+    isGroundFactor,
+    type Model,
+    sumGroundPoints,
+} from './factor';
+import { getModel } from './models';
+
+/** The value of every air factor in an hour without a wind forecast. */
+const UNKNOWN_WIND_VALUE = 50;
+
+/** Ground points are the same in every hour, so each model sums them once per analysis. */
+const getGroundPointsByModel = memoizeWeakly(({ layers }: TerrainAnalysis) =>
+    memoizeWeakly((model: Model) => sumGroundPoints(model, layers))
+);
+
+function getExcludedFlags(modelId: ModelId): number {
+    return modelId === 'standPlacement' ? CellFlag.sanctuary : 0;
+}
+
+export function isCellScored(
+    { layers }: TerrainAnalysis,
+    modelId: ModelId,
+    cellIndex: number
+): boolean {
+    return (
+        layers.status[cellIndex] === CellStatus.land &&
+        !(layers.flags[cellIndex] & getExcludedFlags(modelId))
+    );
+}
+
+/** Scores every cell of the grid from 0 to 100, or as `UNSCORED`. */
+export function scoreLayer(
+    analysis: TerrainAnalysis,
+    modelId: ModelId,
+    conditions: HourConditions
+): Uint8Array {
+    const { spec, layers } = analysis;
+    const { columnCount } = spec;
+    const air = resolveAmbientAir(spec, conditions);
+    const model = getModel(analysis, modelId);
+    const airFactors = model.filter(isAirFactor);
+    const groundPoints = getGroundPointsByModel(analysis)(model);
+    if (!air.isWindKnown) {
+        const airWeightPct = airFactors.reduce((sum, factor) => sum + factor.weightPct, 0);
+        const totals = groundPoints.map((points) => points + airWeightPct * UNKNOWN_WIND_VALUE);
+        return roundScores(analysis, modelId, totals);
+    }
+
+    // Working row by row keeps the intermediate measures in the processor's cache.
+    const totals = groundPoints.slice();
+    const airflow = createAirflow(columnCount);
+    for (let rowStart = 0; rowStart < totals.length; rowStart += columnCount) {
+        const rowTotals = totals.subarray(rowStart, rowStart + columnCount);
+        fillWindField(layers, air, rowStart, airflow);
+        for (const factor of airFactors) {
+            MEASURE_FILLERS[factor.measure](analysis, air, rowStart, airflow);
+            addFactorPoints(rowTotals, factor, airflow[factor.measure]);
+        }
+    }
+    return roundScores(analysis, modelId, totals);
+}
+
+function roundScores(
+    { layers }: TerrainAnalysis,
+    modelId: ModelId,
+    totals: Uint16Array
+): Uint8Array {
+    const { status, flags } = layers;
+    const { land } = CellStatus;
+    const excludedFlags = getExcludedFlags(modelId);
+    const scores = new Uint8Array(totals.length).fill(UNSCORED);
+    for (let cell = 0; cell < scores.length; cell++) {
+        if (status[cell] === land && !(flags[cell] & excludedFlags))
+            scores[cell] = (totals[cell] + 50) / 100;
+    }
+    return scores;
+}
+
+export function getFactorValue(
+    analysis: TerrainAnalysis,
+    factor: Factor,
+    air: AmbientAir,
+    cellIndex: number
+): number {
+    const values = getCurveTable(factor.curve);
+    if (isGroundFactor(factor)) return values[analysis.layers[factor.layer][cellIndex]];
+    if (!air.isWindKnown) return UNKNOWN_WIND_VALUE;
+    return values[measureCellAir(analysis, air, cellIndex, factor.measure)];
+}
+
+export function scoreCellInAir(
+    analysis: TerrainAnalysis,
+    modelId: ModelId,
+    air: AmbientAir,
+    cellIndex: number
+): number {
+    let total = 0;
+    for (const factor of getModel(analysis, modelId)) {
+        total += factor.weightPct * getFactorValue(analysis, factor, air, cellIndex);
+    }
+    return Math.round(total / 100);
+}
+
+/** Returns the cell's value in `scoreLayer`, or null if it is unscored, in constant time. */
+export function scoreCell(
+    analysis: TerrainAnalysis,
+    modelId: ModelId,
+    conditions: HourConditions,
+    cellIndex: number
+): number | null {
+    assertCellIndex(analysis.spec, cellIndex);
+    if (!isCellScored(analysis, modelId, cellIndex)) return null;
+    return scoreCellInAir(
+        analysis,
+        modelId,
+        resolveAmbientAir(analysis.spec, conditions),
+        cellIndex
+    );
+}

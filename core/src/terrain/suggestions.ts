@@ -1,0 +1,129 @@
+import {
+    CELL_SIZE_M,
+    findCellIndex,
+    getBearing,
+    getBoundsCenter,
+    getCellCenter,
+    getCompassBearing,
+    getDistanceM,
+} from '../geo';
+import { COMPASS_POINTS, type CompassPoint, type LatLon } from '../model';
+import { measureCellAir } from './air/airflow';
+import { type AmbientAir, createAmbientAir } from './air/ambient-air';
+import { tracePlumeInAir } from './air/scent-plume';
+import { getBoundarySideM } from './ground/zones';
+import { getNeighborOffsets } from './kernels/grid-size';
+import { findSpacedPeaks } from './kernels/peaks';
+import { CellFlag, CellStatus } from './layers';
+import { scoreGround } from './scoring/factor';
+import { MODELS } from './scoring/models';
+import { scoreCellInAir } from './scoring/score';
+import type { StandSuggestion, TerrainAnalysis } from './types';
+import { getDirectionName } from './wording/direction';
+import { describeSpot } from './wording/spot';
+
+const MAX_SUGGESTIONS = 5;
+const MAX_CANDIDATES = 12;
+const MIN_SPACING_M = 150;
+const MAX_SPACING_M = 600;
+const MIN_GROUND_SCORE = 30;
+/** A hunter sits beside the deer's path and outside their beds, so those cells rank lower. */
+const OCCUPIED_CELL_SHARE = 0.75;
+/** Winds are compared at an ordinary hunting speed, without thermals. */
+const TYPICAL_WIND_MPH = 8;
+const SWIRL_PENALTY = 0.3;
+/** A wind works if its scent margin is within this many points of the best wind's. */
+const MARGIN_TOLERANCE = 20;
+
+function createTypicalAir(wind: CompassPoint): AmbientAir {
+    return createAmbientAir(getCompassBearing(wind), TYPICAL_WIND_MPH, 0);
+}
+
+/**
+ * Returns the forecast winds, in compass order, that carry scent from `location` away from bedding
+ * and travel. Where none is clean it returns the least harmful. Empty off the grid and in gaps.
+ */
+export function suggestWinds(analysis: TerrainAnalysis, location: LatLon): CompassPoint[] {
+    const cellIndex = findCellIndex(analysis.spec, location);
+    if (cellIndex === null || analysis.layers.status[cellIndex] === CellStatus.elevationGap)
+        return [];
+    const options = COMPASS_POINTS.map((wind) => {
+        const air = createTypicalAir(wind);
+        const contacts = tracePlumeInAir(analysis, air, location)?.contacts ?? [];
+        return {
+            wind,
+            reachesBedding: contacts.some(({ kind }) => kind !== 'corridor'),
+            margin:
+                measureCellAir(analysis, air, cellIndex, 'scentMargin') -
+                SWIRL_PENALTY * measureCellAir(analysis, air, cellIndex, 'swirl'),
+        };
+    });
+    const cleanOptions = options.filter(({ reachesBedding }) => !reachesBedding);
+    const candidates = cleanOptions.length > 0 ? cleanOptions : options;
+    const minMargin = Math.max(...candidates.map(({ margin }) => margin)) - MARGIN_TOLERANCE;
+    return candidates.filter(({ margin }) => margin >= minMargin).map(({ wind }) => wind);
+}
+
+/** Returns up to five well-spaced stand sites inside the boundary, best first. */
+export function suggestStands(analysis: TerrainAnalysis): StandSuggestion[] {
+    const suggestions = listCandidateCells(analysis)
+        .map((cellIndex) => createSuggestion(analysis, cellIndex))
+        .sort((first, second) => second.score - first.score)
+        .slice(0, MAX_SUGGESTIONS);
+    return suggestions.map((suggestion, index) => {
+        const repeatCount = suggestions
+            .slice(0, index)
+            .filter(({ name }) => name === suggestion.name).length;
+        return repeatCount > 0
+            ? { ...suggestion, name: `${suggestion.name} ${repeatCount + 1}` }
+            : suggestion;
+    });
+}
+
+function listCandidateCells({ spec, boundary, layers }: TerrainAnalysis): number[] {
+    const { insideBoundary, flags } = layers;
+    const excludedFlags = CellFlag.beddingZone | CellFlag.access;
+    const occupiedFlags = CellFlag.bedding | CellFlag.corridor;
+    const scores = new Float32Array(scoreGround(MODELS.standPlacement, layers));
+    for (let cell = 0; cell < scores.length; cell++) {
+        const isEligible = insideBoundary[cell] && !(flags[cell] & excludedFlags);
+        if (!isEligible || scores[cell] < MIN_GROUND_SCORE) scores[cell] = 0;
+        else if (flags[cell] & occupiedFlags) scores[cell] *= OCCUPIED_CELL_SHARE;
+    }
+    const spacingM = Math.min(
+        MAX_SPACING_M,
+        Math.max(MIN_SPACING_M, getBoundarySideM(boundary) / 6)
+    );
+    return findSpacedPeaks(spec, scores, spacingM / CELL_SIZE_M, MAX_CANDIDATES);
+}
+
+function createSuggestion(analysis: TerrainAnalysis, cellIndex: number): StandSuggestion {
+    const location = getCellCenter(analysis.spec, cellIndex);
+    const goodWinds = suggestWinds(analysis, location);
+    const scores = goodWinds.map((wind) =>
+        scoreCellInAir(analysis, 'standPlacement', createTypicalAir(wind), cellIndex)
+    );
+    const spot = describeSpot(analysis.layers, cellIndex);
+    return {
+        location,
+        name: `${getSectorName(analysis, location)} ${spot.title}`,
+        score: Math.round(scores.reduce((sum, score) => sum + score, 0) / scores.length),
+        reason: [spot.sentence, ...describeTraffic(analysis, cellIndex)].join(' '),
+        goodWinds,
+    };
+}
+
+function getSectorName({ spec, boundary }: TerrainAnalysis, location: LatLon): string {
+    const center = getBoundsCenter(spec);
+    if (getDistanceM(center, location) < getBoundarySideM(boundary) / 6) return 'Middle';
+    const direction = getDirectionName(getBearing(center, location));
+    return direction[0].toUpperCase() + direction.slice(1);
+}
+
+function describeTraffic({ spec, layers }: TerrainAnalysis, cellIndex: number): string[] {
+    const isBesideCorridor = getNeighborOffsets(spec).some(
+        (offset) => layers.flags[cellIndex + offset] & CellFlag.corridor
+    );
+    if (isBesideCorridor) return ['A likely corridor passes within bow range.'];
+    return layers.routeStrength[cellIndex] >= 60 ? ['It lies between bedding and food.'] : [];
+}
