@@ -28,6 +28,7 @@ const UNTRANSPILED_APP_PACKAGES = [
     'react-redux',
     '@reduxjs',
     'immer',
+    'flatqueue',
     'd3-',
     'internmap',
     'standard-navigation',
@@ -45,8 +46,8 @@ function createNodeProject(workspace) {
             ...WORKSPACE_SOURCES,
         },
         transform: { '\\.[jt]s$': ['ts-jest', { tsconfig: TYPESCRIPT_OPTIONS }] },
-        // geotiff depends on quick-lru, which is published only as an ES module.
-        transformIgnorePatterns: ['/node_modules/(?!(.*/)?quick-lru/)', '/dist/'],
+        // These packages are published only as ES modules.
+        transformIgnorePatterns: ['/node_modules/(?!(.*/)?(quick-lru|flatqueue)/)', '/dist/'],
     };
 }
 
