@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+const PROBE_TIMEOUT_MS = 5000;
 
 export interface HttpServer {
     port: number;
@@ -34,4 +35,14 @@ export async function probePort(port = 0, host = LOOPBACK_HOST): Promise<number>
     const server = await startHttpServer((_, response) => response.end(), port, host);
     await server.close();
     return server.port;
+}
+
+export async function isResponding(url: string): Promise<boolean> {
+    try {
+        const response = await fetch(url, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) });
+        await response.arrayBuffer();
+        return response.ok;
+    } catch {
+        return false;
+    }
 }
