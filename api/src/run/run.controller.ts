@@ -1,18 +1,23 @@
-import { Body, Controller, Get, Post, Res } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query, Res } from '@nestjs/common';
 import { ApiBody, ApiCreatedResponse, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { type AuthenticatedUser, CurrentUser } from '../auth/decorators';
 import { IdParam } from '../http/id-param';
 import { CurrentWrite, type WriteContext } from '../write/write-context';
+import { RunCellDto } from './interfaces/run-cell.dto';
 import { RunDto } from './interfaces/run.dto';
-import { StartRunInput } from './interfaces/run.input';
+import { ListCellsInput, StartRunInput } from './interfaces/run.input';
+import { RunCellService } from './run-cell.service';
 import { RunService } from './run.service';
 
 const BINARY_MEDIA_TYPE = 'application/octet-stream';
 
 @Controller()
 export class RunController {
-    constructor(private readonly runService: RunService) {}
+    constructor(
+        private readonly runService: RunService,
+        private readonly runCellService: RunCellService
+    ) {}
 
     @Post('properties/:id/runs')
     @ApiBody({ type: StartRunInput, required: false })
@@ -29,6 +34,16 @@ export class RunController {
     @ApiOkResponse({ type: RunDto })
     getRun(@CurrentUser() user: AuthenticatedUser, @IdParam() id: string): Promise<RunDto> {
         return this.runService.getRun(user.id, id);
+    }
+
+    @Get('runs/:id/cells')
+    @ApiOkResponse({ type: [RunCellDto] })
+    listCells(
+        @CurrentUser() user: AuthenticatedUser,
+        @IdParam() id: string,
+        @Query() input: ListCellsInput
+    ): Promise<RunCellDto[]> {
+        return this.runCellService.listCells(user.id, id, input);
     }
 
     @Get('runs/:id/terrain')

@@ -13,7 +13,7 @@ export class RunCellDto {
     @ApiProperty() lon!: number;
     @ApiProperty() elevM!: number;
     @ApiProperty() slopeDeg!: number;
-    @ApiProperty({ type: Number, nullable: true }) aspectDeg!: number | null;
+    @ApiProperty() aspectDeg!: number;
     @ApiProperty() coverPct!: number;
     @ApiProperty() score!: number;
     @ApiProperty({ type: [CellFactorDto] }) factors!: CellFactorDto[];

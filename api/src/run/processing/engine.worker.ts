@@ -1,19 +1,54 @@
-import type { GridSpec } from '@leeside/core/geo';
+// Piscina loads this file on a worker thread, and calls its exports by name.
+import { getCellCenter, type GridSpec } from '@leeside/core/geo';
 import {
     analyzeTerrain,
     buildTerrainGrid,
+    decodeAnalysis,
     encodeAnalysis,
+    explainCell,
+    getTerrainCell,
+    type HourConditions,
+    type ModelId,
+    scoreLayer,
     type TerrainInput,
     type TerrainRasters,
+    UNSCORED,
 } from '@leeside/core/terrain';
+import type { RunCellDto } from '../interfaces/run-cell.dto';
 
-export interface EngineTask extends Omit<TerrainInput, 'grid'> {
+export interface AnalysisTask extends Omit<TerrainInput, 'grid'> {
     spec: GridSpec;
     rasters: TerrainRasters;
 }
 
-/** Returns the run binary. Piscina calls this on a worker thread. */
-export function executeEngineTask({ spec, rasters, ...input }: EngineTask): Uint8Array {
-    const analysis = analyzeTerrain({ ...input, grid: buildTerrainGrid(spec, rasters) });
-    return encodeAnalysis(analysis);
+export interface CellPageTask {
+    bytes: Uint8Array;
+    model: ModelId;
+    conditions: HourConditions;
+    offset: number;
+    limit: number;
+}
+
+export function createRunBinary({ spec, rasters, ...input }: AnalysisTask): Uint8Array {
+    return encodeAnalysis(analyzeTerrain({ ...input, grid: buildTerrainGrid(spec, rasters) }));
+}
+
+/** Returns a page of the scored cells inside the boundary, in row-major order. */
+export function listCells({ bytes, model, conditions, offset, limit }: CellPageTask): RunCellDto[] {
+    const analysis = decodeAnalysis(bytes);
+    const scores = scoreLayer(analysis, model, conditions);
+    const cellIndexes = [...scores.keys()].filter(
+        (index) => analysis.layers.insideBoundary[index] === 1 && scores[index] !== UNSCORED
+    );
+    return cellIndexes.slice(offset, offset + limit).flatMap((index) => {
+        const cell = getTerrainCell(analysis, index);
+        if (!cell) return [];
+        const { factors } = explainCell(analysis, model, conditions, index, 'metric');
+        return {
+            ...cell,
+            ...getCellCenter(analysis.spec, index),
+            score: scores[index],
+            factors: factors.map(({ id, value, weight }) => ({ name: id, value, weight })),
+        };
+    });
 }

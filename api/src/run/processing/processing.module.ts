@@ -27,6 +27,6 @@ import { RunWorker } from './run-worker';
         WeatherModule,
     ],
     providers: [RunQueue, RunLifecycle, RunExecutor, RunWorker, EnginePool],
-    exports: [RunQueue, RunWorker],
+    exports: [RunQueue, RunWorker, EnginePool],
 })
 export class RunProcessingModule {}

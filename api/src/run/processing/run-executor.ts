@@ -1,6 +1,5 @@
 import { createGridSpec } from '@leeside/core/geo';
 import { computeInputsDigest } from '@leeside/core/run';
-import { MINUTE_MS } from '@leeside/core/time';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { FeatureEntity } from '../../feature/interfaces/feature.entity';
@@ -10,7 +9,6 @@ import { WeatherService } from '../../weather/weather.service';
 import { EnginePool } from './engine-pool';
 import { type RunClaim, RunLifecycle } from './run-lifecycle';
 
-const ENGINE_TIMEOUT_MS = 3 * MINUTE_MS;
 const NO_OBSERVATIONS_NOTICE =
     'Recent temperatures were unavailable, so scores may miss a cold front that just passed.';
 
@@ -45,10 +43,7 @@ export class RunExecutor {
         const { rasters, sources, notices } = await this.terrainService.fetchTerrain(spec);
         if (!(await this.lifecycle.reportProgress(claim, { stage: 'models' }))) return;
 
-        const bytes = await this.enginePool.executeTask(
-            { spec, rasters, boundary, features },
-            AbortSignal.timeout(ENGINE_TIMEOUT_MS)
-        );
+        const bytes = await this.enginePool.createRunBinary({ spec, rasters, boundary, features });
         await this.lifecycle.completeRun(claim, {
             bytes,
             sources: [...new Set([...sources, weatherSnapshot.source])],

@@ -100,8 +100,5 @@ export class RunWorker implements OnApplicationBootstrap, OnModuleDestroy {
         await this.lifecycle.failUnclaimedRuns(this.settings.RUN_QUEUE_TIMEOUT_MS);
     }
 
-    /** Logs only the stack, because a query error also carries its parameters. */
-    private readonly logError = (error: unknown): void => {
-        this.logger.error(error instanceof Error ? error.stack : String(error));
-    };
+    private readonly logError = (error: unknown): void => this.logger.error(error);
 }
