@@ -9,3 +9,4 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('@maplibre/maplibre-react-native', () => require('./maplibre'));
+jest.mock('@react-native-community/datetimepicker', () => require('./datetimepicker'));
