@@ -91,8 +91,9 @@ export function createServerActions(
         /** Also retries the writes that a free limit refused, and waits for the user's new plan. */
         submitReceipt: async (receipt: string): Promise<void> => {
             await callApi({ method: 'POST', path: '/entitlements', body: { receipt } });
+            // On a full disk they stay refused, and the purchase has still succeeded.
+            await writes.retryLimitRefusals().catch(() => undefined);
             await engine.syncNow();
-            await writes.retryLimitRefusals();
         },
     };
 }

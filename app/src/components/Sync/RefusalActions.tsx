@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
-import type { ServerRecord } from '../../services/sync/collections';
 import { getConflictingRecord, type QueuedWrite } from '../../services/sync/queued-write';
 import { useStyles } from '../../theme';
 import { Button, Notice, useConfirm } from '../Common';
@@ -28,9 +27,9 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const confirm = useConfirm();
-    const { retryWrite, discardWrite, restoreRecord, updateRecord } = useWrites();
+    const { retryWrite, discardWrite, restoreRecord } = useWrites();
     const { runAction, errorMessage } = useAsyncAction();
-    const { id, collection, record, refusal } = write;
+    const { id, collection, refusal } = write;
     const errorNotice = errorMessage && <Notice tone="error" message={errorMessage} />;
 
     if (getConflictingRecord(write)) {
@@ -77,23 +76,12 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
             {isDeleted && !isOrphan && collection !== 'photos' && (
                 <Button title="Add it again" onPress={() => runAction(() => restoreRecord(id))} />
             )}
-            {isOrphan &&
-                write.operation === 'create' &&
-                (collection === 'hunts' || collection === 'features') && (
-                    <MoveRecordButton
-                        collection={collection}
-                        onMove={(changes) =>
-                            runAction(() =>
-                                updateRecord(
-                                    collection,
-                                    record.id,
-                                    changes,
-                                    record as ServerRecord<typeof collection>
-                                )
-                            )
-                        }
-                    />
-                )}
+            {isDeleted && isOrphan && (collection === 'hunts' || collection === 'features') && (
+                <MoveRecordButton
+                    collection={collection}
+                    onMove={(changes) => runAction(() => restoreRecord(id, changes))}
+                />
+            )}
             <View style={styles.columns}>
                 {!isDeleted && (
                     <Button

@@ -1,5 +1,5 @@
 import type { ErrorBody, Stand } from '@leeside/core/model';
-import { COLLECTIONS, getParentId, type AnyRecord } from './collections';
+import { COLLECTIONS, getParentId, type AnyRecord, type FieldValues } from './collections';
 import {
     getConflictingRecord,
     listDependents,
@@ -120,12 +120,17 @@ function replaceRecordId(write: QueuedWrite, oldId: string, newId: string): Queu
  * Turns a refused write whose record was deleted on the server into a create of the whole record.
  * A deleted id stays deleted, so the record, and the write, take `newId`.
  */
-export function recreateRecord(queue: Queue, writeId: string, newId: string): Queue {
+export function recreateRecord(
+    queue: Queue,
+    writeId: string,
+    newId: string,
+    changes: FieldValues
+): Queue {
     const nextQueue = requeueWrite(queue, writeId, newId);
     const retryIndex = nextQueue.findIndex((write) => write.id === newId);
     if (retryIndex === -1) return queue;
     const [retry, ...dependents] = nextQueue.slice(retryIndex);
-    const { id: oldId, version, ...fields } = retry.record;
+    const { id: oldId, version, ...fields } = { ...retry.record, ...changes };
     return [
         ...nextQueue.slice(0, retryIndex),
         { ...retry, operation: 'create', fields, record: { ...fields, id: newId, version: 1 } },

@@ -143,9 +143,14 @@ export function createWrites(
         return changeQueue((queue) => dropRefusedWrite(queue, writeId));
     }
 
-    /** Adds the record of a refused write again, after someone deleted it on the server. */
-    function restoreRecord(writeId: string): Promise<void> {
-        return changeQueue((queue) => recreateRecord(queue, writeId, createId()));
+    /**
+     * Adds the record of a refused write again, after it or its parent was deleted on the server.
+     * `changes` can name another parent. Returns the record's new id.
+     */
+    async function restoreRecord(writeId: string, changes: FieldValues = {}): Promise<string> {
+        const newId = createId();
+        await changeQueue((queue) => recreateRecord(queue, writeId, newId, changes));
+        return newId;
     }
 
     /** Sends every write that a free limit refused again. */
