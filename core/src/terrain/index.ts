@@ -1,4 +1,4 @@
-export { computeWindField, getLocalWind, listFlowArrows } from './air/local-wind';
+export { computeWindField, getLocalWind } from './air/local-wind';
 export { traceScentPlume } from './air/scent-plume';
 export { analyzeTerrain, analyzeWindResponse } from './analyze';
 export { getTerrainCell } from './cell';

@@ -1,13 +1,7 @@
 import { getCellCount } from '../../geo';
 import { assertCellIndex, getOppositeBearing } from '../cell';
 import { CellStatus, DOWNHILL_SCALE } from '../layers';
-import type {
-    HourConditions,
-    LocalWind,
-    TerrainAnalysis,
-    WindField,
-    WindResponse,
-} from '../types';
+import type { HourConditions, LocalWind, TerrainAnalysis, WindField, WindResponse } from '../types';
 import { fillWindField, getCellVelocity, measureCellAir } from './airflow';
 import { type AmbientAir, resolveAmbientAir } from './ambient-air';
 
