@@ -16,9 +16,8 @@ export const SAMPLE_PROPERTY: Pick<PropertyFields, 'name' | 'state' | 'boundary'
         [-90.8192, 43.51005],
         [-90.8192, 43.5083],
         [-90.8119, 43.5083],
-        [-90.8119, 43.52035],
-        [-90.8127, 43.51962],
-        [-90.8141, 43.5195],
+        [-90.8119, 43.5189],
+        [-90.8137, 43.5189],
         [-90.8152, 43.5198],
         [-90.8147, 43.5212],
         [-90.8174, 43.5218],
@@ -31,26 +30,27 @@ export const SAMPLE_PROPERTY: Pick<PropertyFields, 'name' | 'state' | 'boundary'
     ]),
 };
 
+/** Between them they can be hunted on any wind, so the sample always has a recommendation. */
 export const SAMPLE_STANDS: Omit<StandFields, 'propertyId'>[] = [
     {
         name: 'The Saddle',
         type: 'hang-on',
         lat: 43.5128,
         lon: -90.819,
-        goodWinds: ['W', 'WNW', 'NW', 'NNW'],
+        goodWinds: ['E', 'ESE', 'SE', 'SSE'],
     },
     {
         name: 'Oak Point',
         type: 'ladder',
-        lat: 43.5192,
-        lon: -90.8195,
-        goodWinds: ['SSE', 'S', 'SSW', 'SW'],
+        lat: 43.5197,
+        lon: -90.8193,
+        goodWinds: ['S', 'SSW', 'SW', 'WSW'],
     },
     {
-        name: 'East Draw',
+        name: 'Ridge Fence',
         type: 'blind',
-        lat: 43.5112,
-        lon: -90.8135,
-        goodWinds: ['N', 'NNE', 'NE', 'E'],
+        lat: 43.51542,
+        lon: -90.8236,
+        goodWinds: ['W', 'WNW', 'NW', 'NNW', 'N'],
     },
 ];

@@ -6,7 +6,7 @@ import { paintSatellite } from './satellite-painter';
 import { createTileProjection, TILE_SIZE_PX, type TileAddress } from './tile';
 import { paintTopo } from './topo-painter';
 
-const MIN_GROUND_ZOOM = 10;
+const MIN_GROUND_ZOOM = 11;
 const PAINTERS = { topo: paintTopo, satellite: paintSatellite };
 /** Full chroma resolution keeps one-pixel contours their own color. */
 const JPEG_OPTIONS = { quality: 90, chromaSubsampling: '4:4:4' };
