@@ -49,7 +49,7 @@ export class UserData {
             clock: platform.clock,
             writeQueue: this.writeQueue,
             snapshotCache: this.snapshotCache,
-            onSnapshotFetched: () => void this.prefetchDownloads(),
+            onServerReached: () => void this.prefetchDownloads(),
         });
         this.serverActions = createServerActions(queueContext, this);
     }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Forecast, Snapshot } from '@leeside/core/model';
 import { encodeAnalysis, type TerrainAnalysis } from '@leeside/core/terrain';
 import { AuthService, getSessionKey } from '../../src/services/auth.service';
@@ -17,6 +18,11 @@ import { MemoryStorage } from './memory-storage';
 export const API_URL = 'http://api.test';
 
 export const unreachableTransport: Transport = () => Promise.reject(new Error('Network Error'));
+
+/** Lets all pending in-memory I/O finish, since it runs on microtasks alone. */
+export function flushPromises(): Promise<void> {
+    return setImmediate();
+}
 
 /** A clock whose time and timers move only in `advanceBy`. */
 export class ManualClock implements Clock {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
+import type { FieldValues, ServerRecord } from '../../services/sync/collections';
 import { getConflictingRecord, type QueuedWrite } from '../../services/sync/queued-write';
 import { useStyles } from '../../theme';
 import { Button, Notice, useConfirm } from '../Common';
@@ -27,9 +28,9 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const confirm = useConfirm();
-    const { retryWrite, discardWrite, restoreRecord } = useWrites();
+    const { retryWrite, discardWrite, restoreRecord, updateRecord } = useWrites();
     const { runAction, errorMessage } = useAsyncAction();
-    const { id, collection, refusal } = write;
+    const { id, collection, operation, record, fields, refusal } = write;
     const errorNotice = errorMessage && <Notice tone="error" message={errorMessage} />;
 
     if (getConflictingRecord(write)) {
@@ -63,6 +64,15 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
         if (isConfirmed) await discardWrite(id);
     }
 
+    /** If the refused write was itself a move, the record is still on the server. */
+    function moveRecord(changes: FieldValues): Promise<unknown> {
+        const wasMove =
+            operation === 'update' && Object.keys(changes).some((field) => field in fields);
+        return wasMove
+            ? updateRecord(collection, record.id, changes, record as ServerRecord)
+            : restoreRecord(id, changes);
+    }
+
     const isDeleted = refusal?.statusCode === 404;
     return (
         <>
@@ -79,7 +89,7 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
             {isDeleted && isOrphan && (collection === 'hunts' || collection === 'features') && (
                 <MoveRecordButton
                     collection={collection}
-                    onMove={(changes) => runAction(() => restoreRecord(id, changes))}
+                    onMove={(changes) => runAction(() => moveRecord(changes))}
                 />
             )}
             <View style={styles.columns}>

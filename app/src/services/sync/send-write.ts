@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@leeside/core/model';
 import { MINUTE_MS } from '@leeside/core/time';
 import type { FileStore } from '../../storage/device-storage';
-import { ApiError } from '../errors';
+import { ApiError, UnreachableError } from '../errors';
 import type { ApiClient, HttpRequest } from '../http.service';
 import { COLLECTIONS, getField, type AnyRecord } from './collections';
 import type { QueuedWrite } from './queued-write';
@@ -64,7 +64,8 @@ export async function sendWrite(
     const isDelete = write.operation === 'delete';
     try {
         const headers = { 'Idempotency-Key': write.id };
-        const { body } = await callApi<AnyRecord>({ ...request, headers });
+        const { status, body } = await callApi<AnyRecord>({ ...request, headers });
+        if (isDelete ? status !== 204 : body.id !== write.record.id) throw new UnreachableError();
         return isDelete ? {} : { serverRecord: body };
     } catch (error) {
         if (!(error instanceof ApiError)) throw error;

@@ -14,7 +14,8 @@ export const MAX_RETRY_DELAY_MS = 30_000;
 interface SyncEngineOptions extends Pick<ServiceContext, 'store' | 'clock'> {
     writeQueue: WriteQueue;
     snapshotCache: SnapshotCache;
-    onSnapshotFetched: () => void;
+    /** Called after each sync that reached the server. */
+    onServerReached: () => void;
 }
 
 function classifyFailure(error: unknown): Connection {
@@ -66,18 +67,18 @@ export class SyncEngine {
         if (sendFailure === 'offline' || sendFailure === 'sessionExpired') return sendFailure;
         // A write that the server or the disk keeps failing must not keep other changes away.
         const fetchFailure = await this.refreshSnapshot().catch(classifyFailure);
+        if (!fetchFailure || fetchFailure === 'storageFull') this.options.onServerReached();
         return fetchFailure ?? sendFailure ?? 'online';
     }
 
     private async refreshSnapshot(): Promise<void> {
-        const { store, writeQueue, snapshotCache, onSnapshotFetched } = this.options;
+        const { store, writeQueue, snapshotCache } = this.options;
         // Only the writes accepted before the request are certain to be in its response.
         const acceptedIds = store
             .getState()
             .records.queue.filter((write) => write.status === 'accepted')
             .map((write) => write.id);
         await snapshotCache.fetchSnapshot();
-        onSnapshotFetched();
         if (acceptedIds.length === 0) return;
         await writeQueue.updateQueue((queue) =>
             queue.filter(({ id }) => !acceptedIds.includes(id))
