@@ -46,7 +46,7 @@ const FACTOR_WORDING: Record<
     landform: { label: 'Landform', describe: describeLandform },
     route: { label: 'Bed to food', describe: describeRoute },
     security: { label: 'Escape routes', describe: describeSecurity },
-    access: { label: 'Trails and parking', describe: describeAccess },
+    access: { label: 'Distance from access', describe: describeAccess },
     zone: { label: 'Marked bedding', describe: describeZone },
     movement: { label: 'Travel in range', describe: describeMovement },
 };
@@ -98,7 +98,7 @@ export function listModelNotices(analysis: TerrainAnalysis, modelId: ModelId): s
 
     const hasAccess = analysis.features.some(({ kind }) => kind === 'trail' || kind === 'parking');
     if (modelId === 'buckBedding' && !hasAccess) {
-        notices.push('No trails or parking are drawn, so all ground counts as undisturbed.');
+        notices.push('No trails or parking are drawn, so this does not allow for your way in.');
     }
     return notices;
 }

@@ -3,6 +3,11 @@ export const OPEN_WATER_CLASS = 11;
 /** Ground with at least this much concealment counts as cover; the rest is open. */
 export const MIN_COVER_PCT = 30;
 
+/** NLCD maps roads, yards and buildings as classes 21 to 24. */
+export function isDeveloped(landClass: number): boolean {
+    return landClass >= 21 && landClass <= 24;
+}
+
 interface LandClassTraits {
     groundName: string;
     /** Concealment that the class gives without any tree canopy. */

@@ -72,6 +72,7 @@ export interface TerrainLayers extends WindLayers {
     /** A `Barrier`, where `passageWidthM` is above 0. */
     passageBarrier: Uint8Array;
     funnelStrength: Uint8Array;
+    /** To the nearest trail, parking, road or building. */
     accessDistance: Uint8Array;
     beddingLikelihood: Uint8Array;
     beddingDistance: Uint8Array;

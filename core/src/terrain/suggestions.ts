@@ -4,12 +4,11 @@ import {
     getBearing,
     getBoundsCenter,
     getCellCenter,
-    getCompassBearing,
     getDistanceM,
 } from '../geo';
 import { COMPASS_POINTS, type CompassPoint, type LatLon } from '../model';
 import { measureCellAir } from './air/airflow';
-import { type AmbientAir, createAmbientAir } from './air/ambient-air';
+import { createTypicalAir } from './air/ambient-air';
 import { tracePlumeInAir } from './air/scent-plume';
 import { getBoundarySideM } from './ground/zones';
 import { getNeighborOffsets } from './kernels/grid-size';
@@ -29,15 +28,9 @@ const MAX_SPACING_M = 600;
 const MIN_GROUND_SCORE = 30;
 /** A hunter sits beside the deer's path and outside their beds, so those cells rank lower. */
 const OCCUPIED_CELL_SHARE = 0.75;
-/** Winds are compared at an ordinary hunting speed, without thermals. */
-const TYPICAL_WIND_MPH = 8;
 const SWIRL_PENALTY = 0.3;
 /** A wind works if its scent margin is within this many points of the best wind's. */
 const MARGIN_TOLERANCE = 20;
-
-function createTypicalAir(wind: CompassPoint): AmbientAir {
-    return createAmbientAir(getCompassBearing(wind), TYPICAL_WIND_MPH, 0);
-}
 
 /**
  * Returns the forecast winds, in compass order, that carry scent from `location` away from bedding

@@ -1,10 +1,12 @@
-import { getBoundsCenter, type GridSpec, RADIANS_PER_DEGREE } from '../../geo';
+import { getBoundsCenter, getCompassBearing, type GridSpec, RADIANS_PER_DEGREE } from '../../geo';
+import type { CompassPoint } from '../../model';
 import { getSunAltitudeDeg } from '../../sun';
 import { smoothstep } from '../kernels/curve';
 import type { HourConditions } from '../types';
 
 /** Slopes drain until the sun is up, and draw air uphill fully once it reaches this altitude. */
 const FULL_HEATING_ALTITUDE_DEG = 18;
+const TYPICAL_WIND_MPH = 8;
 
 interface SlopeFlow {
     calmMph: number;
@@ -37,11 +39,7 @@ export interface AmbientAir {
     groundFlowMph: number;
 }
 
-export function createAmbientAir(
-    windFromDeg: number,
-    windMph: number,
-    heating: number
-): AmbientAir {
+function createAmbientAir(windFromDeg: number, windMph: number, heating: number): AmbientAir {
     const getSpeed = ({ calmMph, mixingMph }: SlopeFlow) =>
         calmMph * Math.exp(-((windMph / mixingMph) ** 2));
     return {
@@ -54,6 +52,11 @@ export function createAmbientAir(
         deepDrainageMph: Math.max(0, -heating) * getSpeed(DEEP_DRAINAGE),
         groundFlowMph: -heating * getSpeed(GROUND_FLOW),
     };
+}
+
+/** Returns an ordinary hunting wind without thermals, for results that hold in any hour. */
+export function createTypicalAir(wind: CompassPoint): AmbientAir {
+    return createAmbientAir(getCompassBearing(wind), TYPICAL_WIND_MPH, 0);
 }
 
 export function resolveAmbientAir(spec: GridSpec, conditions: HourConditions): AmbientAir {

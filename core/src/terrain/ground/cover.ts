@@ -3,7 +3,7 @@ import { computeDistanceLayer } from '../kernels/distance-transform';
 import { applyByteMeanFilter, applyMeanFilter } from '../kernels/filters';
 import { fillGaps } from '../kernels/gap-fill';
 import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
-import { createTraitTable, MIN_COVER_PCT, OPEN_WATER_CLASS } from '../land-class';
+import { createTraitTable, isDeveloped, MIN_COVER_PCT, OPEN_WATER_CLASS } from '../land-class';
 import { CellFlag, CellStatus, DISTANCE_STEP_M, NO_DATA, type TerrainLayers } from '../layers';
 import type { TerrainGrid } from '../types';
 
@@ -34,7 +34,7 @@ export function computeCover(grid: TerrainGrid, flags: Uint8Array): CoverLayers 
     const landClass = grid.landClass ?? new Uint8Array(flags.length).fill(NO_DATA);
     const coverPct = fillCanopyGaps(spec, grid.canopyPct);
     const { concealmentPct, coverMask } = computeConcealment(coverPct, landClass);
-    const edgeMask = findEdges(spec, coverMask);
+    const edgeMask = findEdges(spec, coverMask, landClass);
     const edgeDistance = computeDistanceLayer(spec, edgeMask, 1);
     flagInsideCorners(spec, coverMask, edgeMask, flags);
     return {
@@ -75,17 +75,19 @@ function computeConcealment(coverPct: Uint8Array, landClass: Uint8Array) {
     return { concealmentPct, coverMask };
 }
 
-/** Marks the cells on both sides of each line between cover and open ground. */
-function findEdges({ columnCount, rowCount }: GridSize, coverMask: Uint8Array): Uint8Array {
+/** Marks the cells on both sides of each line between cover and open ground, except roadsides. */
+function findEdges(size: GridSize, coverMask: Uint8Array, landClass: Uint8Array): Uint8Array {
+    const { columnCount, rowCount } = size;
     const edgeMask = new Uint8Array(coverMask.length);
+    const markEdge = (first: number, second: number) => {
+        if (isDeveloped(landClass[first]) || isDeveloped(landClass[second])) return;
+        edgeMask[first] = edgeMask[second] = 1;
+    };
     for (let row = 0, cell = 0; row < rowCount; row++) {
         for (let column = 0; column < columnCount; column++, cell++) {
-            if (column > 0 && coverMask[cell] !== coverMask[cell - 1]) {
-                edgeMask[cell] = edgeMask[cell - 1] = 1;
-            }
-            if (row > 0 && coverMask[cell] !== coverMask[cell - columnCount]) {
-                edgeMask[cell] = edgeMask[cell - columnCount] = 1;
-            }
+            const north = cell - columnCount;
+            if (column > 0 && coverMask[cell] !== coverMask[cell - 1]) markEdge(cell, cell - 1);
+            if (row > 0 && coverMask[cell] !== coverMask[north]) markEdge(cell, north);
         }
     }
     return edgeMask;

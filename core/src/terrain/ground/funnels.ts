@@ -7,9 +7,11 @@ import { Barrier, CellStatus, type TerrainLayers } from '../layers';
 import { listThroughCells } from './through-routes';
 
 /** A passage narrower than this is a funnel. */
-export const FUNNEL_WIDTH_M = 100;
+const FUNNEL_WIDTH_M = 100;
 /** Deer go around slopes from this angle up. */
-export const BARRIER_SLOPE_DEG = 35;
+const BARRIER_SLOPE_DEG = 35;
+/** A passage must be clearly easier than that, or every steep face would be full of funnels. */
+const MAX_PASSAGE_SLOPE_DEG = 26;
 /** The funnel strength fades from 100 at `FUNNEL_WIDTH_M` to 0 at this width. */
 const MAX_PASSAGE_WIDTH_M = 145;
 /** About 2 acres. Deer walk around a smaller barrier, and a smaller area is no destination. */
@@ -34,7 +36,7 @@ export function computeFunnels(size: GridSize, layers: FunnelInput): FunnelLayer
         const narrowMask = findNarrowGround(size, barriers, spans.widthM);
         for (const cell of listThroughCells(size, narrowMask, barriers)) {
             const widthM = spans.widthM[cell];
-            if (widthM === 0) continue;
+            if (widthM === 0 || layers.slopeDeg[cell] > MAX_PASSAGE_SLOPE_DEG) continue;
             passageWidthM[cell] = widthM;
             passageBarrier[cell] = spans.barrier[cell];
             const strength = 100 * smoothstep(MAX_PASSAGE_WIDTH_M, FUNNEL_WIDTH_M, widthM);
@@ -65,8 +67,24 @@ function findBarriers(size: GridSize, layers: FunnelInput, minConcealmentPct: nu
         else if (concealmentPct[cell] < minConcealmentPct) barriers[cell] = Barrier.openGround;
     }
     clearBorder(size, barriers, 1);
+    removeThinOpenings(size, barriers);
     removeSmallRegions(size, barriers, 8, MIN_REGION_CELLS);
     return barriers;
+}
+
+/** Deer cross a lane anywhere, so open ground is a barrier only as part of a 2 x 2 block. */
+function removeThinOpenings({ columnCount }: GridSize, barriers: Uint8Array): void {
+    for (let cell = 0; cell < barriers.length; cell++) {
+        if (barriers[cell] !== Barrier.openGround) continue;
+        const north = cell - columnCount;
+        const south = cell + columnCount;
+        const west = barriers[cell - 1];
+        const east = barriers[cell + 1];
+        const isInBlock =
+            (barriers[north] && ((west && barriers[north - 1]) || (east && barriers[north + 1]))) ||
+            (barriers[south] && ((west && barriers[south - 1]) || (east && barriers[south + 1])));
+        if (!isInBlock) barriers[cell] = Barrier.none;
+    }
 }
 
 /**

@@ -2,8 +2,9 @@ import { getAcres, getCellCount, SQUARE_METERS_PER_ACRE } from '../../geo';
 import type { FeatureKind, Polygon } from '../../model';
 import { computeDistanceLayer } from '../kernels/distance-transform';
 import { forEachCellInPolygon, forEachCellInShape } from '../kernels/rasterize';
+import { isDeveloped } from '../land-class';
 import { CellFlag, type TerrainLayers } from '../layers';
-import type { TerrainInput } from '../types';
+import type { TerrainGrid, TerrainInput } from '../types';
 
 export const BEDDING_KINDS: readonly FeatureKind[] = ['bedding', 'sanctuary'];
 
@@ -26,7 +27,8 @@ interface Zones {
 }
 
 /** Rasterizes the boundary and the features. A zone that misses the grid counts as not drawn. */
-export function rasterizeZones({ grid: { spec }, boundary, features }: TerrainInput): Zones {
+export function rasterizeZones({ grid, boundary, features }: TerrainInput): Zones {
+    const { spec } = grid;
     const insideBoundary = new Uint8Array(getCellCount(spec));
     forEachCellInPolygon(spec, boundary, (cell) => (insideBoundary[cell] = 1));
 
@@ -38,7 +40,7 @@ export function rasterizeZones({ grid: { spec }, boundary, features }: TerrainIn
             drawnFlags |= flags[cell];
         });
     }
-    const accessDistance = computeDistanceLayer(spec, flags, CellFlag.access);
+    const accessDistance = computeAccessDistance(grid, flags);
     return {
         layers: { insideBoundary, flags, accessDistance },
         inference: {
@@ -46,6 +48,17 @@ export function rasterizeZones({ grid: { spec }, boundary, features }: TerrainIn
             isBeddingInferred: !(drawnFlags & CellFlag.beddingZone),
         },
     };
+}
+
+/** Mapped roads and houses disturb a buck as drawn trails and parking do. */
+function computeAccessDistance({ spec, landClass }: TerrainGrid, flags: Uint8Array): Uint8Array {
+    const sources = flags.slice();
+    if (landClass) {
+        for (let cell = 0; cell < sources.length; cell++) {
+            if (isDeveloped(landClass[cell])) sources[cell] = CellFlag.access;
+        }
+    }
+    return computeDistanceLayer(spec, sources, CellFlag.access);
 }
 
 /** Returns the side of a square with the boundary's area. */

@@ -186,16 +186,16 @@ export function describeRoute(context: PhraseContext): Phrase {
 export function describeAccess(context: PhraseContext): Phrase {
     const distance = formatLayerDistance(context, 'accessDistance');
     if (distance === null)
-        return { measurement: 'None nearby', sentence: 'No trail or parking is drawn near here.' };
+        return { measurement: 'None nearby', sentence: 'No known trail, parking or road is near.' };
     return {
         measurement: `${distance} away`,
         sentence:
             context.value === 100
-                ? 'Far enough from trails and parking for an old buck to feel safe.'
+                ? 'Far enough from trails, parking and roads for an old buck to feel safe.'
                 : selectByValue(context.value, {
-                      low: 'An old buck will not lie this close to a trail or parking.',
+                      low: 'An old buck will not lie this close to a trail, parking or a road.',
                       middle: 'Close enough to hear you park or walk in.',
-                      high: 'A little nearer to a trail or parking than an old buck likes.',
+                      high: 'A little nearer to people than an old buck likes.',
                   }),
     };
 }
