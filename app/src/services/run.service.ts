@@ -7,9 +7,14 @@ import type { ServiceContext } from './sync/context';
 import { shareStructure } from './sync/json';
 
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+/** A binary in a newer format never decodes, and must not be downloaded on every sync. */
+const MAX_DOWNLOADS_PER_LAUNCH = 2;
 
 /** Keeps the binary of each property's newest finished run, as `<propertyId>.<runId>.bin`. */
 export class TerrainCache {
+    /** Completed downloads, by run id. */
+    private readonly downloadCounts = new Map<string, number>();
+
     constructor(private readonly context: ServiceContext) {}
 
     /** Publishes which binaries are on disk. */
@@ -47,6 +52,8 @@ export class TerrainCache {
         const { callApi, storage, store } = this.context;
         const run = selectDoneRun(store.getState(), propertyId);
         if (!run) return;
+        const downloadCount = this.downloadCounts.get(run.id) ?? 0;
+        if (downloadCount >= MAX_DOWNLOADS_PER_LAUNCH) return;
         if (!(await this.listTerrainFiles()).some((file) => file.runId === run.id)) {
             const { body } = await callApi<Uint8Array>({
                 method: 'GET',
@@ -55,6 +62,7 @@ export class TerrainCache {
                 timeoutMs: DOWNLOAD_TIMEOUT_MS,
             });
             await storage.files.writeFile(`${propertyId}.${run.id}.bin`, body);
+            this.downloadCounts.set(run.id, downloadCount + 1);
         }
         await this.deleteFiles((file) => file.propertyId === propertyId && file.runId !== run.id);
     }

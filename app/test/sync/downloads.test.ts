@@ -76,11 +76,9 @@ test('the previous binary stays until the newer one has arrived', async () => {
     expect(device.state.downloads.terrainFiles[PROPERTY_ID]?.runId).toBe(run.id);
 });
 
-test('a binary that does not decode is downloaded again', async () => {
-    const unsubscribe = device.userData.analyses.subscribe([PROPERTY_ID], jest.fn());
-    await flushPromises();
-    unsubscribe();
-    await syncWithServer();
+test('a binary that does not decode is downloaded only once more', async () => {
+    device.userData.analyses.subscribe([PROPERTY_ID], jest.fn());
+    for (let sync = 0; sync < 5; sync++) await syncWithServer();
     expect(fetchTerrain).toHaveBeenCalledTimes(2);
 });
 

@@ -68,6 +68,14 @@ describe('scheduling', () => {
         expect(device.clock.listDelaysMs()).toEqual([delayMs]);
     });
 
+    test('slows to the idle interval when a run never finishes', async () => {
+        const runs = [buildRun({ status: 'queued' })];
+        transport.mockResolvedValue({ status: 200, body: buildSnapshot({ runs }) });
+        device.userData.engine.startPolling();
+        for (let poll = 0; poll < 310; poll++) await device.syncNow();
+        expect(device.clock.listDelaysMs()).toEqual([IDLE_INTERVAL_MS]);
+    });
+
     test('sets no timer after polling stops', async () => {
         device.userData.engine.startPolling();
         device.userData.engine.stopPolling();

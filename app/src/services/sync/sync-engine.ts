@@ -8,8 +8,10 @@ import type { WriteQueue } from './write-queue';
 
 export const IDLE_INTERVAL_MS = 30_000;
 export const ACTIVE_RUN_INTERVAL_MS = 1000;
-export const MIN_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+/** After this many polls of an active run, the interval doubles, in case the run is stuck. */
+const POLLS_PER_DOUBLING = 60;
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 interface SyncEngineOptions extends Pick<ServiceContext, 'store' | 'clock'> {
     writeQueue: WriteQueue;
@@ -30,6 +32,7 @@ function classifyFailure(error: unknown): Connection {
 export class SyncEngine {
     private isPolling = false;
     private failureCount = 0;
+    private activeRunPollCount = 0;
     private cancelTimer?: () => void;
 
     constructor(private readonly options: SyncEngineOptions) {}
@@ -54,6 +57,9 @@ export class SyncEngine {
         if (store.getState().sync.connection === 'sessionExpired') return;
         const connection = await this.exchangeChanges();
         this.failureCount = connection === 'online' ? 0 : this.failureCount + 1;
+        const hasActiveRun =
+            connection === 'online' && selectRecords(store.getState(), 'runs').some(isRunActive);
+        this.activeRunPollCount = hasActiveRun ? this.activeRunPollCount + 1 : 0;
         store.dispatch(connectionChanged(connection));
         if (this.isPolling && connection !== 'sessionExpired') {
             this.cancelTimer = clock.setTimer(() => void this.syncNow(), this.getNextDelayMs());
@@ -89,7 +95,8 @@ export class SyncEngine {
         if (this.failureCount > 0) {
             return Math.min(MIN_RETRY_DELAY_MS * 2 ** (this.failureCount - 1), MAX_RETRY_DELAY_MS);
         }
-        const runs = selectRecords(this.options.store.getState(), 'runs');
-        return runs.some(isRunActive) ? ACTIVE_RUN_INTERVAL_MS : IDLE_INTERVAL_MS;
+        if (this.activeRunPollCount === 0) return IDLE_INTERVAL_MS;
+        const doublingCount = Math.floor(this.activeRunPollCount / POLLS_PER_DOUBLING);
+        return Math.min(ACTIVE_RUN_INTERVAL_MS * 2 ** doublingCount, IDLE_INTERVAL_MS);
     }
 }
