@@ -51,7 +51,7 @@ export function analyzeTerrain(
     );
     onStageEnd?.('corridors');
 
-    const layers = { ...habitat, ...computeTravel(spec, habitat, routes) };
+    const layers = { ...habitat, ...computeTravel(spec, habitat, inference, routes) };
     onStageEnd?.('travel');
 
     const features = input.features.map(({ kind, name, geometry }) => ({ kind, name, geometry }));

@@ -11,7 +11,7 @@ import type { TerrainAnalysis } from './types';
 const SIGNATURE = 0x5345454c; // "LEES"
 const HEADER_BYTES = 12;
 /** Increase this whenever a layer is added, removed, reordered or given another meaning. */
-export const ANALYSIS_FORMAT_VERSION = 1;
+export const ANALYSIS_FORMAT_VERSION = 2;
 
 const LAYER_TYPES: {
     [Name in keyof TerrainLayers]: new (
@@ -47,6 +47,7 @@ const LAYER_TYPES: {
     beddingDistance: Uint8Array,
     foodLikelihood: Uint8Array,
     foodDistance: Uint8Array,
+    nearbyFood: Uint8Array,
     routeStrength: Uint8Array,
     nearbyTravel: Uint8Array,
     scentRisk: Uint8Array,

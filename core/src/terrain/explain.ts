@@ -2,6 +2,7 @@ import type { UnitSystem } from '../model';
 import { resolveAmbientAir } from './air/ambient-air';
 import { computeLocalWind } from './air/local-wind';
 import { assertCellIndex } from './cell';
+import { apportionTotal } from './kernels/apportion';
 import { CellFlag, CellStatus } from './layers';
 import type { FactorId } from './scoring/factor';
 import { getModel } from './scoring/models';
@@ -17,6 +18,7 @@ import {
     describeAccess,
     describeCover,
     describeEdge,
+    describeFood,
     describeFunnel,
     describeLandform,
     describeMovement,
@@ -45,6 +47,7 @@ const FACTOR_WORDING: Record<
     edge: { label: 'Edge', describe: describeEdge },
     landform: { label: 'Landform', describe: describeLandform },
     route: { label: 'Bed to food', describe: describeRoute },
+    food: { label: 'Food nearby', describe: describeFood },
     security: { label: 'Escape routes', describe: describeSecurity },
     access: { label: 'Distance from access', describe: describeAccess },
     zone: { label: 'Marked bedding', describe: describeZone },
@@ -69,7 +72,7 @@ export function explainCell(
     const score = scoreCellInAir(analysis, modelId, air, cellIndex);
     const values = model.map((factor) => getFactorValue(analysis, factor, air, cellIndex));
     const exactPoints = model.map((factor, index) => (factor.weightPct * values[index]) / 100);
-    const points = apportionPoints(exactPoints, score);
+    const points = apportionTotal(exactPoints, score);
     return {
         score,
         summary: getSummary({ ...context, value: score }),
@@ -101,17 +104,6 @@ export function listModelNotices(analysis: TerrainAnalysis, modelId: ModelId): s
         notices.push('No trails or parking are drawn, so this does not allow for your way in.');
     }
     return notices;
-}
-
-/** Rounds by largest remainder, so that the integers sum to `total`. */
-function apportionPoints(exactPoints: number[], total: number): number[] {
-    const points = exactPoints.map(Math.floor);
-    const shortfall = total - points.reduce((sum, value) => sum + value, 0);
-    const indexes = [...points.keys()].sort(
-        (first, second) => (exactPoints[second] % 1) - (exactPoints[first] % 1)
-    );
-    for (const index of indexes.slice(0, shortfall)) points[index]++;
-    return points;
 }
 
 function getUnscoredReason(status: number): string {

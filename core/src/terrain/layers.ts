@@ -78,6 +78,8 @@ export interface TerrainLayers extends WindLayers {
     beddingDistance: Uint8Array;
     foodLikelihood: Uint8Array;
     foodDistance: Uint8Array;
+    /** The food within about 200 m that a deer can reach from cover. */
+    nearbyFood: Uint8Array;
     /** How directly the cell lies between bedding and food. */
     routeStrength: Uint8Array;
     /** The part of Deer Movement that no wind changes, within shooting distance. */

@@ -10,8 +10,7 @@ export const SPEED_STEP_MPH = 0.25;
 export const STILL_AIR_MPH = 0.1;
 /** The wind at stand height (6 m) as a share of the forecast's (10 m). */
 const STAND_HEIGHT_SHARE = 0.88;
-/** The weight of `scentRisk` at 70, 140, 210 and 280 m downwind. */
-const SCENT_SAMPLE_WEIGHTS = [1, 0.95, 0.8, 0.55];
+/** `scentRisk` is sampled at four multiples of this distance downwind. */
 const SCENT_SAMPLE_STEP_CELLS = 70 / CELL_SIZE_M;
 /** Flow separates from a wooded lee slope at around 20°. */
 // prettier-ignore
@@ -64,16 +63,11 @@ export function fillWindField(
     const deepFlow = air.deepDrainageMph / DOWNHILL_SCALE / 100;
     for (let index = 0, cell = startCell; index < eastMph.length; index++, cell++) {
         const slopeFlow = shallowFlow + deepFlow * drainageStrength[cell];
-        eastMph[index] =
-            windEast +
-            forcingEast * responseEastEast[cell] +
-            forcingNorth * responseEastNorth[cell] +
-            slopeFlow * downhillEast[cell];
-        northMph[index] =
-            windNorth +
-            forcingEast * responseEastNorth[cell] +
-            forcingNorth * responseNorthNorth[cell] +
-            slopeFlow * downhillNorth[cell];
+        const eastNorth = responseEastNorth[cell];
+        const bendEast = forcingEast * responseEastEast[cell] + forcingNorth * eastNorth;
+        const bendNorth = forcingEast * eastNorth + forcingNorth * responseNorthNorth[cell];
+        eastMph[index] = windEast + bendEast + slopeFlow * downhillEast[cell];
+        northMph[index] = windNorth + bendNorth + slopeFlow * downhillNorth[cell];
     }
 }
 
@@ -89,9 +83,10 @@ type MeasureFiller = (
 ) => void;
 
 const fillSpeed: MeasureFiller = (_analysis, _air, _startCell, { eastMph, northMph, speed }) => {
+    const stepsPerMph = 1 / SPEED_STEP_MPH;
     for (let index = 0; index < speed.length; index++) {
         const mph = Math.sqrt(eastMph[index] * eastMph[index] + northMph[index] * northMph[index]);
-        const stepCount = mph / SPEED_STEP_MPH + 0.5;
+        const stepCount = mph * stepsPerMph + 0.5;
         speed[index] = stepCount < 255 ? stepCount : 255;
     }
 };
@@ -150,23 +145,32 @@ const fillScentMargin: MeasureFiller = ({ spec, layers }, _air, startCell, airfl
     const { scentRisk } = layers;
     const { eastMph, northMph, scentMargin } = airflow;
     const startX = (startCell % columnCount) + 0.5;
-    const startY = Math.floor(startCell / columnCount) + 0.5;
+    const y = Math.floor(startCell / columnCount) + 0.5;
     for (let index = 0; index < scentMargin.length; index++) {
-        const mph = Math.sqrt(eastMph[index] * eastMph[index] + northMph[index] * northMph[index]);
+        const east = eastMph[index];
+        const north = northMph[index];
+        const mph = Math.sqrt(east * east + north * north);
         const scale = mph < STILL_AIR_MPH ? 0 : SCENT_SAMPLE_STEP_CELLS / mph;
-        const stepX = eastMph[index] * scale;
-        const stepY = -northMph[index] * scale;
-        let x = startX + index;
-        let y = startY;
-        let maxRisk = 0;
-        for (let sample = 0; sample < SCENT_SAMPLE_WEIGHTS.length; sample++) {
-            x += stepX;
-            y += stepY;
-            if (x < 0 || y < 0 || x >= columnCount || y >= rowCount) break;
-            const risk = SCENT_SAMPLE_WEIGHTS[sample] * scentRisk[(y | 0) * columnCount + (x | 0)];
-            if (risk > maxRisk) maxRisk = risk;
+        const x = startX + index;
+        let dx = east * scale;
+        let dy = -north * scale;
+        // Only in the grid's margin can the samples run off it.
+        while (
+            x + 4 * dx < 0 ||
+            x + 4 * dx >= columnCount ||
+            y + 4 * dy < 0 ||
+            y + 4 * dy >= rowCount
+        ) {
+            dx /= 2;
+            dy /= 2;
         }
-        scentMargin[index] = 100.5 - maxRisk;
+        const maxRiskPct = Math.max(
+            100 * scentRisk[((y + dy) | 0) * columnCount + ((x + dx) | 0)],
+            95 * scentRisk[((y + 2 * dy) | 0) * columnCount + ((x + 2 * dx) | 0)],
+            80 * scentRisk[((y + 3 * dy) | 0) * columnCount + ((x + 3 * dx) | 0)],
+            55 * scentRisk[((y + 4 * dy) | 0) * columnCount + ((x + 4 * dx) | 0)]
+        );
+        scentMargin[index] = 100.5 - 0.01 * maxRiskPct;
     }
 };
 

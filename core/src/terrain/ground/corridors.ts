@@ -36,7 +36,7 @@ interface EndpointPair {
     food: Endpoint;
     /** The latest path cost, or an estimate, divided by the pair's relevance to the property. */
     cost: number;
-    /** The latest route. Empty until the pair has been searched. */
+    /** The latest route. Empty until it is searched, and again once a cost along it has risen. */
     cells: number[];
 }
 
@@ -59,7 +59,7 @@ export function routeCorridors(
 
     for (let round = 0; round < MAX_ROUNDS && routes.length < CORRIDOR_COUNT; round++) {
         const searched = pairs.sort(comparePairs).slice(0, SEARCHES_PER_ROUND);
-        for (const pair of searched) {
+        for (const pair of searched.filter(({ cells }) => cells.length === 0)) {
             const path = findPath(pair.bedding.cellIndex, pair.food.cellIndex);
             pair.cells = path ? trimToZones(path.cells, layers.flags) : [];
             pair.cost =
@@ -75,7 +75,8 @@ export function routeCorridors(
             ({ cells }) => getShare(cells, isNearRoute) <= MAX_SHARED_SHARE
         );
         // A repeated route is penalized too, which pushes the next search off it.
-        for (const cell of collectNearbyCells(spec, (accepted ?? candidates[0]).cells)) {
+        const penalizedCells = collectNearbyCells(spec, (accepted ?? candidates[0]).cells);
+        for (const cell of penalizedCells) {
             if (!(layers.flags[cell] & (CellFlag.beddingZone | CellFlag.foodZone))) {
                 cellCosts[cell] += SHARED_GROUND_COST;
             }
@@ -85,6 +86,9 @@ export function routeCorridors(
             routes.push(accepted.cells);
             accepted.bedding.useCount++;
             accepted.food.useCount++;
+        }
+        for (const pair of pairs) {
+            if (pair.cells.some((cell) => penalizedCells.has(cell))) pair.cells = [];
         }
     }
     return routes;

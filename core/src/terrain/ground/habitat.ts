@@ -18,6 +18,13 @@ import type { Inference } from './zones';
 const FOOD_BY_EDGE_DISTANCE = scaleKnots(DISTANCE_STEP_M, [[30, 100], [300, 40]]);
 // prettier-ignore
 const FOOD_BY_SLOPE: Knots = [[3, 100], [40, 30]];
+/** Once any food is drawn, other ground keeps this share of its food value. */
+const UNDRAWN_FOOD_SHARE = 0.6;
+const NEARBY_FOOD_RADIUS_CELLS = 7;
+// prettier-ignore
+const FOOD_BY_ZONE_DISTANCE = scaleKnots(DISTANCE_STEP_M, [[100, 100], [700, 0]]);
+// prettier-ignore
+const FOOD_BY_NEARBY_COVER: Knots = [[0, 30], [20, 100]];
 /** Ground this good always counts as food. Where it is scarce, the best mast and browse do too. */
 const CERTAIN_FOOD_LIKELIHOOD = 55;
 const MIN_FOOD_LIKELIHOOD = 10;
@@ -31,7 +38,7 @@ const MAX_SELECTED_SHARE = 0.7;
 
 type HabitatLayers = Pick<
     TerrainLayers,
-    'beddingLikelihood' | 'beddingDistance' | 'foodLikelihood' | 'foodDistance'
+    'beddingLikelihood' | 'beddingDistance' | 'foodLikelihood' | 'foodDistance' | 'nearbyFood'
 >;
 export type TravelLayers = Pick<TerrainLayers, 'routeStrength' | 'nearbyTravel' | 'scentRisk'>;
 /** The layers that exist before the corridors are routed. */
@@ -45,42 +52,59 @@ export function computeHabitat(
     inference: Inference
 ): HabitatLayers {
     const { flags } = layers;
-    const { landCount, coverCount } = countCells(layers);
-    const beddingLikelihood = computeBeddingLikelihood(size, layers);
-    const foodLikelihood = computeFoodLikelihood(layers);
-    const maxCount = MAX_SELECTED_SHARE * landCount;
+    const { isBeddingInferred, isFoodInferred } = inference;
+    const foodZoneDistance = isFoodInferred
+        ? null
+        : computeDistanceLayer(size, flags, CellFlag.food);
+    const foodLikelihood = computeFoodLikelihood(layers, isFoodInferred ? 1 : UNDRAWN_FOOD_SHARE);
+    const nearbyFood = computeNearbyFood(size, layers, foodLikelihood, foodZoneDistance);
+    const beddingLikelihood = computeBeddingLikelihood(size, { ...layers, nearbyFood });
 
-    if (inference.isBeddingInferred) {
-        const targetCount = Math.min(
+    const { landCount, coverCount } = countCells(layers);
+    const maxCount = MAX_SELECTED_SHARE * landCount;
+    if (isBeddingInferred) {
+        const count = Math.min(
             BEDDING_SHARE_OF_LAND * landCount,
             BEDDING_SHARE_OF_COVER * coverCount
         );
-        const threshold = findThreshold(beddingLikelihood, targetCount, maxCount);
-        flagUnusedCells(
-            flags,
-            CellFlag.bedding,
-            beddingLikelihood,
-            Math.max(threshold, MIN_BEDDING_LIKELIHOOD)
+        const threshold = Math.max(
+            findThreshold(beddingLikelihood, count, maxCount),
+            MIN_BEDDING_LIKELIHOOD
         );
+        flagUnusedCells(flags, CellFlag.bedding, beddingLikelihood, threshold);
     }
-    if (inference.isFoodInferred) {
-        const threshold = Math.min(
-            findThreshold(foodLikelihood, MIN_FOOD_SHARE * landCount, maxCount),
-            CERTAIN_FOOD_LIKELIHOOD
+    if (isFoodInferred) {
+        const relative = findThreshold(foodLikelihood, MIN_FOOD_SHARE * landCount, maxCount);
+        const threshold = Math.max(
+            Math.min(relative, CERTAIN_FOOD_LIKELIHOOD),
+            MIN_FOOD_LIKELIHOOD
         );
-        flagUnusedCells(
-            flags,
-            CellFlag.food,
-            foodLikelihood,
-            Math.max(threshold, MIN_FOOD_LIKELIHOOD)
-        );
+        flagUnusedCells(flags, CellFlag.food, foodLikelihood, threshold);
     }
     return {
         beddingLikelihood,
         foodLikelihood,
+        nearbyFood,
         beddingDistance: computeDistanceLayer(size, flags, CellFlag.bedding),
-        foodDistance: computeDistanceLayer(size, flags, CellFlag.food),
+        foodDistance: foodZoneDistance ?? computeDistanceLayer(size, flags, CellFlag.food),
     };
+}
+
+function computeNearbyFood(
+    size: GridSize,
+    { nearbyConcealmentPct }: HabitatInput,
+    foodLikelihood: Uint8Array,
+    foodZoneDistance: Uint8Array | null
+): Uint8Array {
+    const foodByZoneDistance = createCurveTable(FOOD_BY_ZONE_DISTANCE);
+    const pctByNearbyCover = createCurveTable(FOOD_BY_NEARBY_COVER);
+    const nearbyFood = applyByteMeanFilter(size, foodLikelihood, NEARBY_FOOD_RADIUS_CELLS);
+    for (let cell = 0; cell < nearbyFood.length; cell++) {
+        const zoneFood = foodZoneDistance ? foodByZoneDistance[foodZoneDistance[cell]] : 0;
+        const food = Math.max(nearbyFood[cell], zoneFood);
+        nearbyFood[cell] = (food * pctByNearbyCover[nearbyConcealmentPct[cell]]) / 100;
+    }
+    return nearbyFood;
 }
 
 function countCells({ status, concealmentPct }: HabitatInput) {
@@ -95,7 +119,10 @@ function countCells({ status, concealmentPct }: HabitatInput) {
 }
 
 /** The wind-free part of Deer Bedding, smoothed into patches and faded out on open ground. */
-function computeBeddingLikelihood(size: GridSize, layers: HabitatInput): Uint8Array {
+function computeBeddingLikelihood(
+    size: GridSize,
+    layers: HabitatInput & Pick<TerrainLayers, 'nearbyFood'>
+): Uint8Array {
     const { status, flags, concealmentPct } = layers;
     const likelihood = applyByteMeanFilter(size, scoreGround(MODELS.bedding, layers), 1);
     for (let cell = 0; cell < likelihood.length; cell++) {
@@ -108,7 +135,7 @@ function computeBeddingLikelihood(size: GridSize, layers: HabitatInput): Uint8Ar
     return likelihood;
 }
 
-function computeFoodLikelihood(layers: HabitatInput): Uint8Array {
+function computeFoodLikelihood(layers: HabitatInput, undrawnShare: number): Uint8Array {
     const { status, flags, landClass, concealmentPct, edgeDistance, slopeDeg } = layers;
     const forageByClass = createTraitTable('forage', NO_DATA);
     const pctByEdgeDistance = createCurveTable(FOOD_BY_EDGE_DISTANCE);
@@ -124,7 +151,7 @@ function computeFoodLikelihood(layers: HabitatInput): Uint8Array {
         likelihood[cell] =
             flags[cell] & CellFlag.foodZone
                 ? 100
-                : (forage * safetyPct * pctBySlope[slopeDeg[cell]]) / 10_000;
+                : (undrawnShare * forage * safetyPct * pctBySlope[slopeDeg[cell]]) / 10_000;
     }
     return likelihood;
 }

@@ -3,8 +3,9 @@ import { applyMaxFilter, spreadPeaks } from '../kernels/filters';
 import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
 import { CellFlag, CellStatus, DISTANCE_STEP_M } from '../layers';
 import { scoreGround } from '../scoring/factor';
-import { MODELS } from '../scoring/models';
+import { getModel } from '../scoring/models';
 import type { RoutingLayers, TravelLayers } from './habitat';
+import type { Inference } from './zones';
 
 /** By how much a trip from bedding to food through a cell exceeds the shortest such trip. */
 // prettier-ignore
@@ -14,12 +15,13 @@ const BEDDING_ZONE_RISK = 100;
 const INFERRED_BEDDING_RISK = 85;
 const CORRIDOR_RISK = 70;
 // prettier-ignore
-const RISK_BY_TRAVEL: Knots = [[40, 0], [85, 55]];
+const RISK_BY_TRAVEL: Knots = [[45, 0], [85, 55]];
 
 /** Computes the layers that depend on the corridors, and sets their flag in `layers.flags`. */
 export function computeTravel(
     size: GridSize,
     layers: RoutingLayers,
+    inference: Inference,
     routes: number[][]
 ): TravelLayers {
     const offsets = getNeighborOffsets(size);
@@ -32,7 +34,7 @@ export function computeTravel(
             routeStrength[neighbor] = Math.max(routeStrength[neighbor], BESIDE_CORRIDOR_STRENGTH);
         }
     }
-    const travel = scoreGround(MODELS.movement, { ...layers, routeStrength });
+    const travel = scoreGround(getModel(inference, 'movement'), { ...layers, routeStrength });
     return {
         routeStrength,
         nearbyTravel: computeNearbyTravel(size, travel),

@@ -3,10 +3,13 @@ export interface GridSize {
     rowCount: number;
 }
 
-/** Returns the index offsets of the four side neighbors, then of the four diagonal neighbors. */
+/** The steps to the four side neighbors, then to the four diagonal neighbors. */
+export const NEIGHBOR_COLUMNS = Int32Array.of(-1, 1, 0, 0, -1, 1, -1, 1);
+export const NEIGHBOR_ROWS = Int32Array.of(0, 0, -1, 1, -1, -1, 1, 1);
+
+/** Returns the same eight steps as offsets of the cell index. */
 export function getNeighborOffsets({ columnCount }: GridSize): Int32Array {
-    const [north, south] = [-columnCount, columnCount];
-    return Int32Array.of(-1, 1, north, south, north - 1, north + 1, south - 1, south + 1);
+    return NEIGHBOR_ROWS.map((rows, index) => rows * columnCount + NEIGHBOR_COLUMNS[index]);
 }
 
 /** Returns the straight distance between two cells, in cells. */

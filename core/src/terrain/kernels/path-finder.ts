@@ -1,6 +1,12 @@
 import FlatQueue from 'flatqueue';
 import { CELL_SIZE_M } from '../../geo';
-import { getCellDistance, getNeighborOffsets, type GridSize } from './grid-size';
+import {
+    getCellDistance,
+    getNeighborOffsets,
+    type GridSize,
+    NEIGHBOR_COLUMNS,
+    NEIGHBOR_ROWS,
+} from './grid-size';
 
 /** Added cost per squared grade along the step: climbing at 20° costs about 2 more. */
 const CLIMB_COST = 15;
@@ -16,6 +22,10 @@ export interface CostPath {
 
 export type PathFinder = (start: number, goal: number) => CostPath | null;
 
+function getLength(columns: number, rows: number): number {
+    return Math.sqrt(columns * columns + rows * rows);
+}
+
 /**
  * Creates an A* search over `cellCosts`, which may change between searches. A cost is at least 1
  * per cell of distance, and Infinity where impassable, which must include the grid's border.
@@ -25,6 +35,7 @@ export function createPathFinder(
     cellCosts: Float32Array,
     elevationM: Float32Array
 ): PathFinder {
+    const { columnCount } = size;
     const offsets = getNeighborOffsets(size);
     const pathCosts = new Float64Array(cellCosts.length);
     const arrivalDirections = new Uint8Array(cellCosts.length);
@@ -54,8 +65,10 @@ export function createPathFinder(
             if (cell === goal) return tracePath(start, goal);
             if (settledIds[cell] === searchId) continue;
             settledIds[cell] = searchId;
-            const minLength =
-                getCellDistance(size, start, cell) + getCellDistance(size, cell, goal);
+            const row = Math.floor(cell / columnCount);
+            const goalRows = row - Math.floor(goal / columnCount);
+            const goalColumns = cell - row * columnCount - (goal % columnCount);
+            const minLength = getCellDistance(size, start, cell) + getLength(goalColumns, goalRows);
             if (minLength > maxLength) continue;
 
             for (let direction = 0; direction < offsets.length; direction++) {
@@ -71,7 +84,11 @@ export function createPathFinder(
                 reachedIds[next] = searchId;
                 pathCosts[next] = cost;
                 arrivalDirections[next] = direction;
-                queue.push(next, cost + getCellDistance(size, next, goal));
+                const remainingLength = getLength(
+                    goalColumns + NEIGHBOR_COLUMNS[direction],
+                    goalRows + NEIGHBOR_ROWS[direction]
+                );
+                queue.push(next, cost + remainingLength);
             }
         }
         return null;

@@ -13,6 +13,7 @@ export type FactorId =
     | 'edge'
     | 'landform'
     | 'route'
+    | 'food'
     | 'security'
     | 'access'
     | 'zone'

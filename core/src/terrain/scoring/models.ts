@@ -1,10 +1,12 @@
 import { SPEED_STEP_MPH } from '../air/airflow';
+import type { Inference } from '../ground/zones';
+import { apportionTotal } from '../kernels/apportion';
 import { type Knots, scaleKnots } from '../kernels/curve';
 import { DISTANCE_STEP_M } from '../layers';
-import type { ModelId, TerrainAnalysis } from '../types';
+import type { ModelId } from '../types';
 import type { Model } from './factor';
 
-const BEDDING_ZONE_WEIGHT_PCT = 20;
+const ZONE_WEIGHT_PCT = 25;
 
 /** Inputs are in degrees, percent, meters or mph, or are a strength from 0 to 100. */
 // prettier-ignore
@@ -13,24 +15,40 @@ const CURVES = {
     falling: [[0, 100], [100, 0]],
     leeward: [[10, 0], [90, 100]],
     windward: [[40, 100], [100, 20]],
-    beddingSlope: [[0, 35], [10, 100], [25, 100], [50, 0]],
+    beddingSlope: [[0, 55], [10, 100], [25, 100], [38, 0]],
     beddingCover: [[5, 0], [60, 100]],
-    beddingSecurity: [[10, 0], [70, 100]],
-    buckSecurity: [[20, 0], [85, 100]],
-    beddingEdge: scaleKnots(DISTANCE_STEP_M, [[0, 70], [40, 100], [100, 100], [450, 10]]),
+    security: [[5, 0], [65, 100]],
+    seclusion: [[20, 0], [85, 100]],
+    food: [[0, 0], [60, 100]],
     beddingWind: scaleKnots(SPEED_STEP_MPH, [[0, 60], [3, 100], [8, 100], [22, 0]]),
-    beddingZone: scaleKnots(DISTANCE_STEP_M, [[0, 100], [120, 0]]),
+    zone: scaleKnots(DISTANCE_STEP_M, [[0, 100], [120, 0]]),
     buckAccess: scaleKnots(DISTANCE_STEP_M, [[0, 0], [200, 100]]),
-    travelSlope: [[15, 100], [50, 0]],
-    travelCover: [[0, 0], [55, 100]],
+    travelSlope: [[3, 100], [38, 0]],
+    travelCover: [[0, 0], [45, 100]],
     travelWind: scaleKnots(SPEED_STEP_MPH, [[10, 100], [28, 0]]),
-    standTravel: [[25, 0], [85, 100]],
+    standTravel: [[30, 0], [90, 100]],
     standCover: [[0, 0], [45, 100]],
     standSlope: [[12, 100], [40, 0]],
     steadyWind: scaleKnots(SPEED_STEP_MPH, [[0, 0], [8, 100], [14, 100], [32, 20]]),
     openAir: [[0, 100], [100, 40]],
 } satisfies Record<string, Knots>;
 
+/** `routePct` and `foodPct` sum to 23. */
+function createMovementModel({ routePct, foodPct }: { routePct: number; foodPct: number }): Model {
+    return [
+        { id: 'funnel', weightPct: 14, layer: 'funnelStrength', curve: CURVES.rising },
+        { id: 'landform', weightPct: 14, layer: 'travelLandformStrength', curve: CURVES.rising },
+        { id: 'edge', weightPct: 12, layer: 'edgeStrength', curve: CURVES.rising },
+        { id: 'route', weightPct: routePct, layer: 'routeStrength', curve: CURVES.rising },
+        { id: 'food', weightPct: foodPct, layer: 'nearbyFood', curve: CURVES.food },
+        { id: 'cover', weightPct: 13, layer: 'nearbyConcealmentPct', curve: CURVES.travelCover },
+        { id: 'slope', weightPct: 20, layer: 'slopeDeg', curve: CURVES.travelSlope },
+        { id: 'aspect', weightPct: 2, measure: 'lee', curve: CURVES.leeward },
+        { id: 'wind', weightPct: 2, measure: 'speed', curve: CURVES.travelWind },
+    ];
+}
+
+/** The models of a property without drawn bedding or food. */
 export const MODELS: Record<ModelId, Model> = {
     windThermal: [
         { id: 'wind', weightPct: 30, measure: 'speed', curve: CURVES.steadyWind },
@@ -40,30 +58,16 @@ export const MODELS: Record<ModelId, Model> = {
         { id: 'cover', weightPct: 10, layer: 'nearbyConcealmentPct', curve: CURVES.openAir },
         { id: 'funnel', weightPct: 5, layer: 'funnelStrength', curve: CURVES.falling },
     ],
-    movement: [
-        { id: 'route', weightPct: 22, layer: 'routeStrength', curve: CURVES.rising },
-        { id: 'cover', weightPct: 18, layer: 'concealmentPct', curve: CURVES.travelCover },
-        { id: 'edge', weightPct: 17, layer: 'edgeStrength', curve: CURVES.rising },
-        { id: 'landform', weightPct: 17, layer: 'travelLandformStrength', curve: CURVES.rising },
-        { id: 'funnel', weightPct: 15, layer: 'funnelStrength', curve: CURVES.rising },
-        { id: 'slope', weightPct: 5, layer: 'slopeDeg', curve: CURVES.travelSlope },
-        { id: 'aspect', weightPct: 3, measure: 'lee', curve: CURVES.leeward },
-        { id: 'wind', weightPct: 3, measure: 'speed', curve: CURVES.travelWind },
-    ],
+    movement: createMovementModel({ routePct: 5, foodPct: 18 }),
     bedding: [
         { id: 'cover', weightPct: 20, layer: 'concealmentPct', curve: CURVES.beddingCover },
-        {
-            id: 'security',
-            weightPct: 20,
-            layer: 'nearbyConcealmentPct',
-            curve: CURVES.beddingSecurity,
-        },
-        { id: 'slope', weightPct: 15, layer: 'slopeDeg', curve: CURVES.beddingSlope },
+        { id: 'slope', weightPct: 20, layer: 'slopeDeg', curve: CURVES.beddingSlope },
+        { id: 'food', weightPct: 20, layer: 'nearbyFood', curve: CURVES.food },
         { id: 'aspect', weightPct: 15, measure: 'lee', curve: CURVES.leeward },
-        { id: 'edge', weightPct: 15, layer: 'edgeDistance', curve: CURVES.beddingEdge },
+        { id: 'security', weightPct: 15, layer: 'nearbyConcealmentPct', curve: CURVES.security },
         { id: 'landform', weightPct: 5, layer: 'beddingLandformStrength', curve: CURVES.rising },
-        { id: 'funnel', weightPct: 5, layer: 'funnelStrength', curve: CURVES.falling },
-        { id: 'wind', weightPct: 5, measure: 'speed', curve: CURVES.beddingWind },
+        { id: 'wind', weightPct: 3, measure: 'speed', curve: CURVES.beddingWind },
+        { id: 'funnel', weightPct: 2, layer: 'funnelStrength', curve: CURVES.falling },
     ],
     buckBedding: [
         { id: 'access', weightPct: 20, layer: 'accessDistance', curve: CURVES.buckAccess },
@@ -72,7 +76,7 @@ export const MODELS: Record<ModelId, Model> = {
             id: 'security',
             weightPct: 20,
             layer: 'nearbyConcealmentPct',
-            curve: CURVES.buckSecurity,
+            curve: CURVES.seclusion,
         },
         { id: 'aspect', weightPct: 15, measure: 'lee', curve: CURVES.leeward },
         { id: 'slope', weightPct: 10, layer: 'slopeDeg', curve: CURVES.beddingSlope },
@@ -91,28 +95,32 @@ export const MODELS: Record<ModelId, Model> = {
     ],
 };
 
-/** The weights of `model` must be multiples of 5, so that the scaled weights are integers. */
+/** Gives drawn bedding its own factor, and scales the others down in proportion. */
 function addBeddingZoneFactor(model: Model): Model {
+    const otherPct = 100 - ZONE_WEIGHT_PCT;
+    const weightsPct = apportionTotal(
+        model.map(({ weightPct }) => (weightPct * otherPct) / 100),
+        otherPct
+    );
     return [
-        {
-            id: 'zone',
-            weightPct: BEDDING_ZONE_WEIGHT_PCT,
-            layer: 'beddingDistance',
-            curve: CURVES.beddingZone,
-        },
-        ...model.map((factor) => ({
-            ...factor,
-            weightPct: (factor.weightPct * (100 - BEDDING_ZONE_WEIGHT_PCT)) / 100,
-        })),
+        { id: 'zone', weightPct: ZONE_WEIGHT_PCT, layer: 'beddingDistance', curve: CURVES.zone },
+        ...model.map((factor, index) => ({ ...factor, weightPct: weightsPct[index] })),
     ];
 }
 
-const MODELS_WITH_DRAWN_BEDDING: Record<ModelId, Model> = {
+/** A route between zones that the hunter drew is better evidence than one between guesses. */
+const MODELS_WITH_DRAWN_FOOD: Record<ModelId, Model> = {
     ...MODELS,
+    movement: createMovementModel({ routePct: 18, foodPct: 5 }),
+};
+
+const MODELS_WITH_DRAWN_BEDDING: Record<ModelId, Model> = {
+    ...MODELS_WITH_DRAWN_FOOD,
     bedding: addBeddingZoneFactor(MODELS.bedding),
     buckBedding: addBeddingZoneFactor(MODELS.buckBedding),
 };
 
-export function getModel({ isBeddingInferred }: TerrainAnalysis, modelId: ModelId): Model {
-    return (isBeddingInferred ? MODELS : MODELS_WITH_DRAWN_BEDDING)[modelId];
+export function getModel(inference: Inference, modelId: ModelId): Model {
+    if (!inference.isBeddingInferred) return MODELS_WITH_DRAWN_BEDDING[modelId];
+    return (inference.isFoodInferred ? MODELS : MODELS_WITH_DRAWN_FOOD)[modelId];
 }

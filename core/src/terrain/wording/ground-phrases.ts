@@ -1,7 +1,6 @@
 import { CELL_SIZE_M } from '../../geo';
 import { formatDistance } from '../../units';
 import { isFunnel } from '../ground/funnels';
-import { MIN_COVER_PCT } from '../land-class';
 import { CellFlag, DISTANCE_STEP_M } from '../layers';
 import { isBeddingModel, type Phrase, type PhraseContext, selectByValue } from './phrase';
 import { getFunnelSentence, INSIDE_CORNER_SENTENCE, LANDFORM_WORDING } from './spot';
@@ -50,28 +49,25 @@ export function describeCover({
     cellIndex,
     value,
 }: PhraseContext): Phrase {
+    const nearbyPct = layers.nearbyConcealmentPct[cellIndex];
     if (modelId === 'windThermal') {
-        const nearbyPct = layers.nearbyConcealmentPct[cellIndex];
-        return {
-            measurement: `${nearbyPct}% nearby`,
-            sentence: selectByValue(nearbyPct, {
-                low: 'Mostly open, so little breaks up the air.',
-                middle: 'Broken cover stirs the air as it passes.',
-                high: 'Heavy cover slows the air and makes it wander.',
-            }),
-        };
+        const sentence = selectByValue(nearbyPct, {
+            low: 'Mostly open, so little breaks up the air.',
+            middle: 'Broken cover stirs the air as it passes.',
+            high: 'Heavy cover slows the air and makes it wander.',
+        });
+        return { measurement: `${nearbyPct}% nearby`, sentence };
+    }
+    if (modelId === 'movement') {
+        const sentence = selectByValue(value, {
+            low: 'Little cover around, so deer feel exposed in daylight.',
+            middle: 'Some cover around, but deer will not linger.',
+            high: 'Enough cover around to move in daylight.',
+        });
+        return { measurement: `${nearbyPct}% nearby`, sentence };
     }
     const concealmentPct = layers.concealmentPct[cellIndex];
     const coverKind = concealmentPct > layers.coverPct[cellIndex] ? 'low cover' : 'canopy';
-    const measurement = `${concealmentPct}% ${coverKind}`;
-    if (modelId === 'standPlacement') {
-        const sentence = selectByValue(value, {
-            low: 'Little to hide you. It would take a brushed-in blind.',
-            middle: 'Thin cover, so pick your backdrop with care.',
-            high: 'Enough cover to break up your outline.',
-        });
-        return { measurement, sentence };
-    }
     const sentence = isBeddingModel(modelId)
         ? selectByValue(value, {
               low: 'Too open to hide a bedded deer.',
@@ -79,11 +75,21 @@ export function describeCover({
               high: 'Thick enough to hide a bedded deer.',
           })
         : selectByValue(value, {
-              low: 'Exposed. Deer seldom cross it in daylight.',
-              middle: 'Thin cover that deer cross without lingering.',
-              high: 'Enough cover to move in daylight.',
+              low: 'Little to hide you. It would take a brushed-in blind.',
+              middle: 'Thin cover, so pick your backdrop with care.',
+              high: 'Enough cover to break up your outline.',
           });
-    return { measurement, sentence };
+    return { measurement: `${concealmentPct}% ${coverKind}`, sentence };
+}
+
+export function describeFood(context: PhraseContext): Phrase {
+    const { analysis, cellIndex, value } = context;
+    const sentence = selectByValue(value, {
+        low: 'Little to eat nearby that a deer can reach from cover.',
+        middle: 'Some food within a short walk.',
+        high: 'Good feeding within a short walk.',
+    });
+    return { measurement: `${analysis.layers.nearbyFood[cellIndex]}% of prime feed`, sentence };
 }
 
 export function describeSecurity({ analysis, cellIndex, value }: PhraseContext): Phrase {
@@ -140,7 +146,7 @@ export function describeLandform({ analysis, modelId, cellIndex, value }: Phrase
 }
 
 export function describeEdge(context: PhraseContext): Phrase {
-    const { analysis, modelId, cellIndex, value } = context;
+    const { analysis, cellIndex, value } = context;
     const { layers } = analysis;
     const distance = formatLayerDistance(context, 'edgeDistance');
     if (distance === null)
@@ -149,12 +155,6 @@ export function describeEdge(context: PhraseContext): Phrase {
             sentence: 'Cover and open ground do not meet near here.',
         };
     const measurement = layers.edgeDistance[cellIndex] === 0 ? 'On the edge' : `${distance} away`;
-    if (isBeddingModel(modelId)) {
-        const isCover = layers.concealmentPct[cellIndex] >= MIN_COVER_PCT;
-        const destination = isCover ? 'the browse along an edge' : 'cover';
-        const walk = selectByValue(value, { low: 'A long', middle: 'A fair', high: 'A short' });
-        return { measurement, sentence: `${walk} walk to ${destination}.` };
-    }
     if (layers.flags[cellIndex] & CellFlag.insideCorner)
         return { measurement: 'Inside corner', sentence: INSIDE_CORNER_SENTENCE };
     const sentence = selectByValue(value, {
