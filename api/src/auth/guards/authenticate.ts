@@ -10,10 +10,13 @@ import { SignedOutException } from '../signed-out.exception';
 export async function authenticate(strategy: Strategy, context: ExecutionContext): Promise<void> {
     const request = context.switchToHttp().getRequest<Request>();
     const response = context.switchToHttp().getResponse<Response>();
+    // Passport assigns each request's callbacks to the object that it is given, so concurrent
+    // requests must not share one.
+    const requestStrategy = Object.create(strategy) as Strategy;
     request.user = await new Promise<Express.User>((resolve, reject) => {
         const settle = (error: Error | null, user?: Express.User | false) =>
             user ? resolve(user) : reject(error ?? new SignedOutException());
-        const middleware = passport.authenticate(strategy, settle) as RequestHandler;
+        const middleware = passport.authenticate(requestStrategy, settle) as RequestHandler;
         middleware(request, response, reject);
     });
 }
