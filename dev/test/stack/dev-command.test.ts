@@ -1,0 +1,82 @@
+import type { Snapshot } from '@leeside/core/model';
+import { ApiClient } from '../../src/api-client';
+import { dropDatabase } from '../../src/database';
+import { probePort } from '../../src/network';
+import { SAMPLE_LOGIN, SAMPLE_PROPERTY, SAMPLE_STANDS } from '../../src/sample/sample-farm';
+import { seedSampleData } from '../../src/sample/seed';
+import { createDevEnvironment, PORT_NAMES, startDevCommand } from '../support/dev-command';
+
+jest.setTimeout(240_000);
+
+let environment: Record<string, string>;
+let command: ReturnType<typeof startDevCommand>;
+let apiUrl: string;
+let output: string;
+
+beforeAll(async () => {
+    environment = await createDevEnvironment();
+    apiUrl = `http://127.0.0.1:${environment.PORT}`;
+});
+
+afterAll(() => dropDatabase(environment.DATABASE_URL));
+
+async function startCommand() {
+    command = startDevCommand(environment);
+    output = await command.waitUntilReady();
+}
+
+function stopCommand(signal: NodeJS.Signals) {
+    command.sendSignal(signal);
+    return command.finished;
+}
+
+async function getSampleSnapshot() {
+    const { api } = await new ApiClient(apiUrl).signIn(SAMPLE_LOGIN);
+    return api.get<Snapshot>('/sync');
+}
+
+describe('on its first start', () => {
+    beforeAll(startCommand);
+    afterAll(() => stopCommand('SIGTERM'));
+
+    test('prints the address and the test login', () => {
+        expect(output).toContain(`http://localhost:${environment.APP_PORT}`);
+        expect(output).toContain(SAMPLE_LOGIN.email);
+        expect(output).toContain(SAMPLE_LOGIN.password);
+    });
+
+    test('seeds a farm with stands and a finished run', async () => {
+        const { properties, stands, runs } = await getSampleSnapshot();
+        expect(properties).toMatchObject([{ name: SAMPLE_PROPERTY.name }]);
+        expect(stands).toHaveLength(SAMPLE_STANDS.length);
+        expect(runs).toMatchObject([{ status: 'done', notices: [] }]);
+    });
+
+    test('names every source of the run as generated', async () => {
+        const [{ sources }] = (await getSampleSnapshot()).runs;
+        expect(sources).toEqual(Array(4).fill(expect.stringMatching(/^Generated sample /)));
+    });
+
+    test('changes nothing when it seeds again', async () => {
+        const expectedSnapshot = await getSampleSnapshot();
+        await seedSampleData(apiUrl);
+        expect(await getSampleSnapshot()).toEqual(expectedSnapshot);
+    });
+});
+
+describe('when stopped', () => {
+    beforeEach(startCommand);
+    afterEach(() => stopCommand('SIGTERM'));
+
+    test.each([
+        ['SIGINT', 0],
+        ['SIGTERM', 0],
+        ['SIGKILL', null],
+    ] as const)('by %s, leaves no process on its ports', async (signal, expectedExitCode) => {
+        const { exitCode } = await stopCommand(signal);
+
+        const ports = PORT_NAMES.map((name) => Number(environment[name]));
+        expect(exitCode).toBe(expectedExitCode);
+        expect(await Promise.all(ports.map((port) => probePort(port)))).toEqual(ports);
+    });
+});
