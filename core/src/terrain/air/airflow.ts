@@ -72,7 +72,7 @@ export function fillWindField(
 }
 
 /**
- * Fills one measure of `airflow` for the cells from `startCell` on, which must lie in one row.
+ * Fills one measure of `airflow` for the cells from `startCell` on.
  * `fillWindField` must have filled `airflow` first.
  */
 type MeasureFiller = (
@@ -144,14 +144,17 @@ const fillScentMargin: MeasureFiller = ({ spec, layers }, _air, startCell, airfl
     const { columnCount, rowCount } = spec;
     const { scentRisk } = layers;
     const { eastMph, northMph, scentMargin } = airflow;
-    const startX = (startCell % columnCount) + 0.5;
-    const y = Math.floor(startCell / columnCount) + 0.5;
-    for (let index = 0; index < scentMargin.length; index++) {
+    let x = (startCell % columnCount) + 0.5;
+    let y = Math.floor(startCell / columnCount) + 0.5;
+    for (let index = 0; index < scentMargin.length; index++, x++) {
+        if (x > columnCount) {
+            x = 0.5;
+            y++;
+        }
         const east = eastMph[index];
         const north = northMph[index];
         const mph = Math.sqrt(east * east + north * north);
         const scale = mph < STILL_AIR_MPH ? 0 : SCENT_SAMPLE_STEP_CELLS / mph;
-        const x = startX + index;
         let dx = east * scale;
         let dy = -north * scale;
         // Only in the grid's margin can the samples run off it.
@@ -184,7 +187,7 @@ export const MEASURE_FILLERS: Record<keyof AirMeasures, MeasureFiller> = {
 
 const CELL_AIRFLOW = createAirflow(1);
 
-/** Runs the row code on a single cell, so that a cell and its layer cannot disagree. */
+/** Runs the grid's code on a single cell, so that a cell and its layer cannot disagree. */
 export function measureCellAir(
     analysis: TerrainAnalysis,
     air: AmbientAir,

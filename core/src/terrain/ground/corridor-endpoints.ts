@@ -1,24 +1,97 @@
 import { CELL_SIZE_M, type GridSpec } from '../../geo';
 import type { FeatureKind } from '../../model';
 import { applyMeanFilter } from '../kernels/filters';
+import { getCellDistance } from '../kernels/grid-size';
 import { findSpacedPeaks } from '../kernels/peaks';
 import { forEachCellInShape } from '../kernels/rasterize';
-import type { TerrainFeature } from '../types';
+import { CellFlag } from '../layers';
+import type { TerrainFeature, TerrainInput } from '../types';
 import type { RoutingLayers } from './habitat';
+import { BEDDING_KINDS, getBoundarySideM, type Inference } from './zones';
 
-const MAX_INFERRED_ENDPOINTS = 16;
+const MAX_INFERRED_ENDPOINTS = 28;
 const PATCH_RADIUS_CELLS = 2;
 /** Ground across the line is ranked at this share of its likelihood. */
 const OUTSIDE_SHARE = 0.7;
+/** A pair's cost is estimated from this many points on its straight line until it is searched. */
+const ESTIMATE_SAMPLE_COUNT = 8;
+/** A path goes around costly ground, so the estimate counts no point for more than this. */
+const MAX_ESTIMATED_COST = 4;
+/** Inferred bedding often touches food, so endpoints are kept apart, more so on large ground. */
+const MIN_SEPARATION_M = 200;
+const MAX_SEPARATION_M = 600;
 
-export interface Endpoint {
+interface Endpoint {
     cellIndex: number;
     /** The number of accepted corridors that begin or end here. */
     useCount: number;
 }
 
+export interface EndpointPair {
+    bedding: Endpoint;
+    food: Endpoint;
+    /** The latest path cost, or an estimate, divided by the pair's relevance to the property. */
+    cost: number;
+    /** The latest route. Empty until it is searched, and again once a cost along it has risen. */
+    cells: number[];
+}
+
+export function getShare(cells: number[], mask: Uint8Array): number {
+    return cells.reduce((count, cell) => count + mask[cell], 0) / cells.length;
+}
+
+/** A route on the neighbor's ground has a fifth of the relevance of one that can be hunted. */
+export function getRelevance(cells: number[], { insideBoundary }: RoutingLayers): number {
+    return 0.2 + 0.8 * getShare(cells, insideBoundary);
+}
+
+/** Pairs each bedding endpoint with each food endpoint. */
+export function listEndpointPairs(
+    { grid: { spec }, boundary, features }: TerrainInput,
+    layers: RoutingLayers,
+    { isBeddingInferred, isFoodInferred }: Inference,
+    cellCosts: Float32Array
+): EndpointPair[] {
+    const spacingM = Math.min(
+        MAX_SEPARATION_M,
+        Math.max(MIN_SEPARATION_M, getBoundarySideM(boundary) / 4)
+    );
+    const beddingEndpoints = isBeddingInferred
+        ? listInferredEndpoints(spec, layers, CellFlag.bedding, layers.beddingLikelihood, spacingM)
+        : listZoneEndpoints(spec, features, BEDDING_KINDS, cellCosts);
+    const foodEndpoints = isFoodInferred
+        ? listInferredEndpoints(spec, layers, CellFlag.food, layers.foodLikelihood, spacingM)
+        : listZoneEndpoints(spec, features, ['food'], cellCosts);
+    const minDistance = isBeddingInferred || isFoodInferred ? spacingM / CELL_SIZE_M : 1;
+
+    return beddingEndpoints.flatMap((bedding) =>
+        foodEndpoints.flatMap((food) => {
+            const distance = getCellDistance(spec, bedding.cellIndex, food.cellIndex);
+            if (distance < minDistance) return [];
+            const line = sampleLine(spec, bedding.cellIndex, food.cellIndex);
+            const lineCost = line.reduce(
+                (sum, cell) => sum + Math.min(cellCosts[cell], MAX_ESTIMATED_COST),
+                0
+            );
+            const cost = (distance * lineCost) / line.length / getRelevance(line, layers);
+            return [{ bedding, food, cost, cells: [] }];
+        })
+    );
+}
+
+function sampleLine({ columnCount }: GridSpec, start: number, end: number): number[] {
+    const rows = Math.floor(end / columnCount) - Math.floor(start / columnCount);
+    const columns = (end % columnCount) - (start % columnCount);
+    const cells: number[] = [];
+    for (let sample = 0; sample < ESTIMATE_SAMPLE_COUNT; sample++) {
+        const share = sample / (ESTIMATE_SAMPLE_COUNT - 1);
+        cells.push(start + Math.round(rows * share) * columnCount + Math.round(columns * share));
+    }
+    return cells;
+}
+
 /** Returns the passable cell nearest to the middle of each zone of the given kinds. */
-export function listZoneEndpoints(
+function listZoneEndpoints(
     spec: GridSpec,
     features: readonly TerrainFeature[],
     kinds: readonly FeatureKind[],
@@ -49,7 +122,7 @@ function findCentralCell({ columnCount }: GridSpec, cells: number[]): number {
 }
 
 /** Returns the centers of the best patches among the cells that have `flag`. */
-export function listInferredEndpoints(
+function listInferredEndpoints(
     spec: GridSpec,
     { flags, insideBoundary }: RoutingLayers,
     flag: number,

@@ -1,16 +1,15 @@
-import { CELL_SIZE_M, type GridSpec } from '../../geo';
+import type { GridSpec } from '../../geo';
 import { createCurveTable, type Knots } from '../kernels/curve';
-import { getCellDistance } from '../kernels/grid-size';
 import { createPathFinder } from '../kernels/path-finder';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
-import { type Endpoint, listInferredEndpoints, listZoneEndpoints } from './corridor-endpoints';
+import { type EndpointPair, getRelevance, getShare, listEndpointPairs } from './corridor-endpoints';
 import type { RoutingLayers } from './habitat';
-import { BEDDING_KINDS, getBoundarySideM, type Inference } from './zones';
+import type { Inference } from './zones';
 
 const CORRIDOR_COUNT = 5;
 const MAX_ROUNDS = 14;
-const SEARCHES_PER_ROUND = 3;
+const SEARCHES_PER_ROUND = 2;
 
 /** Costs are per cell of distance, and add to a base of 1. */
 const EXPOSURE_COST = 3;
@@ -20,25 +19,11 @@ const FEATURELESS_COST = 0.6;
 const EXPOSURE_BY_CONCEALMENT: Knots = [[0, 100], [55, 0]];
 // prettier-ignore
 const SIDEHILL_BY_SLOPE: Knots = [[22, 0], [48, 100]];
-/** The cost assumed for a pair of endpoints until it has been searched. */
-const ESTIMATED_COST = 2;
 
 /** Ground this close to a route counts as the same route, and costs more in later searches. */
 const ROUTE_RADIUS_CELLS = 2;
 const SHARED_GROUND_COST = 4;
 const MAX_SHARED_SHARE = 0.5;
-/** Inferred bedding often touches food, so endpoints are kept apart, more so on large ground. */
-const MIN_SEPARATION_M = 200;
-const MAX_SEPARATION_M = 900;
-
-interface EndpointPair {
-    bedding: Endpoint;
-    food: Endpoint;
-    /** The latest path cost, or an estimate, divided by the pair's relevance to the property. */
-    cost: number;
-    /** The latest route. Empty until it is searched, and again once a cost along it has risen. */
-    cells: number[];
-}
 
 /**
  * Returns the cells of up to five distinct least-cost routes from bedding to food, best first.
@@ -106,15 +91,6 @@ function comparePairs(first: EndpointPair, second: EndpointPair): number {
     return getPriority(first) - getPriority(second);
 }
 
-function getShare(cells: number[], mask: Uint8Array): number {
-    return cells.reduce((count, cell) => count + mask[cell], 0) / cells.length;
-}
-
-/** A route on the neighbor's ground has a fifth of the relevance of one that can be hunted. */
-function getRelevance(cells: number[], { insideBoundary }: RoutingLayers): number {
-    return 0.2 + 0.8 * getShare(cells, insideBoundary);
-}
-
 function computeCellCosts(
     { columnCount, rowCount }: GridSpec,
     layers: RoutingLayers
@@ -134,34 +110,6 @@ function computeCellCosts(
         }
     }
     return cellCosts;
-}
-
-function listEndpointPairs(
-    { grid: { spec }, boundary, features }: TerrainInput,
-    layers: RoutingLayers,
-    { isBeddingInferred, isFoodInferred }: Inference,
-    cellCosts: Float32Array
-): EndpointPair[] {
-    const spacingM = Math.min(
-        MAX_SEPARATION_M,
-        Math.max(MIN_SEPARATION_M, getBoundarySideM(boundary) / 4)
-    );
-    const beddingEndpoints = isBeddingInferred
-        ? listInferredEndpoints(spec, layers, CellFlag.bedding, layers.beddingLikelihood, spacingM)
-        : listZoneEndpoints(spec, features, BEDDING_KINDS, cellCosts);
-    const foodEndpoints = isFoodInferred
-        ? listInferredEndpoints(spec, layers, CellFlag.food, layers.foodLikelihood, spacingM)
-        : listZoneEndpoints(spec, features, ['food'], cellCosts);
-    const minDistance = isBeddingInferred || isFoodInferred ? spacingM / CELL_SIZE_M : 1;
-
-    return beddingEndpoints.flatMap((bedding) =>
-        foodEndpoints.flatMap((food) => {
-            const distance = getCellDistance(spec, bedding.cellIndex, food.cellIndex);
-            const relevance = getRelevance([bedding.cellIndex, food.cellIndex], layers);
-            const cost = (ESTIMATED_COST * distance) / relevance;
-            return distance >= minDistance ? [{ bedding, food, cost, cells: [] }] : [];
-        })
-    );
 }
 
 /** Keeps the part of a path from where it last leaves drawn bedding to where it enters drawn food. */

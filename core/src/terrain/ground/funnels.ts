@@ -18,6 +18,7 @@ const MAX_PASSAGE_WIDTH_M = 145;
 const MIN_REGION_CELLS = 9;
 /** The share of a funnel's strength that the cells beside it receive. */
 const NEIGHBOR_SHARE = 0.5;
+const STRIDES_M = [1, 1, Math.SQRT2, Math.SQRT2].map((cells) => cells * CELL_SIZE_M);
 
 type FunnelInput = Pick<TerrainLayers, 'status' | 'slopeDeg' | 'concealmentPct'>;
 type FunnelLayers = Pick<TerrainLayers, 'passageWidthM' | 'passageBarrier' | 'funnelStrength'>;
@@ -94,13 +95,14 @@ function removeThinOpenings({ columnCount }: GridSize, barriers: Uint8Array): vo
 function measureSpans({ columnCount }: GridSize, barriers: Uint8Array) {
     const widthM = new Uint8Array(barriers.length);
     const barrier = new Uint8Array(barriers.length);
-    const strides = [1, columnCount, columnCount + 1, columnCount - 1];
-    for (let direction = 0; direction < strides.length; direction++) {
-        const stride = strides[direction];
-        const strideM = direction < 2 ? CELL_SIZE_M : CELL_SIZE_M * Math.SQRT2;
-        const maxOffset = (Math.floor(MAX_PASSAGE_WIDTH_M / strideM) + 1) * stride;
-        for (let start = 0; start < barriers.length; start++) {
-            if (!barriers[start] || barriers[start + stride]) continue;
+    const strides = Int32Array.of(1, columnCount, columnCount + 1, columnCount - 1);
+    for (let start = 0; start < barriers.length; start++) {
+        if (!barriers[start]) continue;
+        for (let direction = 0; direction < strides.length; direction++) {
+            const stride = strides[direction];
+            if (barriers[start + stride]) continue;
+            const strideM = STRIDES_M[direction];
+            const maxOffset = (Math.floor(MAX_PASSAGE_WIDTH_M / strideM) + 1) * stride;
             const lastCell = Math.min(start + maxOffset, barriers.length - 1);
             let end = start + 2 * stride;
             while (end <= lastCell && !barriers[end]) end += stride;

@@ -45,6 +45,10 @@ export type Model = readonly Factor[];
 
 export const getCurveTable = memoizeWeakly(createCurveTable);
 
+const getPointsTable = memoizeWeakly(({ curve, weightPct }: Factor) =>
+    Uint16Array.from(getCurveTable(curve), (value) => value * weightPct)
+);
+
 export function isGroundFactor(factor: Factor): factor is GroundFactor {
     return 'layer' in factor;
 }
@@ -55,10 +59,9 @@ export function isAirFactor(factor: Factor): factor is AirFactor {
 
 /** Adds the factor's value times `weightPct`, which is in hundredths of a point, to each total. */
 export function addFactorPoints(totals: Uint16Array, factor: Factor, inputs: Uint8Array): void {
-    const { weightPct } = factor;
-    const values = getCurveTable(factor.curve);
+    const points = getPointsTable(factor);
     for (let index = 0; index < totals.length; index++) {
-        totals[index] += weightPct * values[inputs[index]];
+        totals[index] += points[inputs[index]];
     }
 }
 
@@ -82,8 +85,9 @@ export function scoreGround(model: Model, layers: GroundLayers): Uint8Array {
         .reduce((sum, factor) => sum + factor.weightPct, 0);
     const totals = sumGroundPoints(model, layers);
     const scores = new Uint8Array(totals.length);
+    const scale = 1 / weightPct;
     for (let cell = 0; cell < scores.length; cell++) {
-        if (status[cell] === CellStatus.land) scores[cell] = totals[cell] / weightPct + 0.5;
+        if (status[cell] === CellStatus.land) scores[cell] = totals[cell] * scale + 0.5;
     }
     return scores;
 }

@@ -1,5 +1,6 @@
-import { createAirflow, fillWindField, MEASURE_FILLERS, measureCellAir } from '../air/airflow';
+import { measureCellAir } from '../air/airflow';
 import { type AmbientAir, resolveAmbientAir } from '../air/ambient-air';
+import { measureGridAir } from '../air/measure-cache';
 import { assertCellIndex } from '../cell';
 import { memoizeWeakly } from '../kernels/memoize';
 import { CellFlag, CellStatus } from '../layers';
@@ -44,9 +45,7 @@ export function scoreLayer(
     modelId: ModelId,
     conditions: HourConditions
 ): Uint8Array {
-    const { spec, layers } = analysis;
-    const { columnCount } = spec;
-    const air = resolveAmbientAir(spec, conditions);
+    const air = resolveAmbientAir(analysis.spec, conditions);
     const model = getModel(analysis, modelId);
     const airFactors = model.filter(isAirFactor);
     const groundPoints = getGroundPointsByModel(analysis)(model);
@@ -56,16 +55,9 @@ export function scoreLayer(
         return roundScores(analysis, modelId, totals);
     }
 
-    // Working row by row keeps the intermediate measures in the processor's cache.
     const totals = groundPoints.slice();
-    const airflow = createAirflow(columnCount);
-    for (let rowStart = 0; rowStart < totals.length; rowStart += columnCount) {
-        const rowTotals = totals.subarray(rowStart, rowStart + columnCount);
-        fillWindField(layers, air, rowStart, airflow);
-        for (const factor of airFactors) {
-            MEASURE_FILLERS[factor.measure](analysis, air, rowStart, airflow);
-            addFactorPoints(rowTotals, factor, airflow[factor.measure]);
-        }
+    for (const factor of airFactors) {
+        addFactorPoints(totals, factor, measureGridAir(analysis, air, factor.measure));
     }
     return roundScores(analysis, modelId, totals);
 }
@@ -80,8 +72,8 @@ function roundScores(
     const excludedFlags = getExcludedFlags(modelId);
     const scores = new Uint8Array(totals.length).fill(UNSCORED);
     for (let cell = 0; cell < scores.length; cell++) {
-        if (status[cell] === land && !(flags[cell] & excludedFlags))
-            scores[cell] = (totals[cell] + 50) / 100;
+        if (status[cell] !== land || flags[cell] & excludedFlags) continue;
+        scores[cell] = ((totals[cell] + 50) / 100) | 0;
     }
     return scores;
 }
