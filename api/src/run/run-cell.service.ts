@@ -4,7 +4,7 @@ import { floorToHour } from '@leeside/core/time';
 import { Injectable } from '@nestjs/common';
 import type { RunCellDto } from './interfaces/run-cell.dto';
 import type { ListCellsInput } from './interfaces/run.input';
-import { EnginePool } from './processing/engine-pool';
+import { EnginePool } from './engine-pool';
 import { RunService } from './run.service';
 
 /** Presents a run's binary as per-cell records. */

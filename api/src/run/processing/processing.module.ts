@@ -8,7 +8,7 @@ import { RunChargeEntity } from '../interfaces/run-charge.entity';
 import { RunTerrainEntity } from '../interfaces/run-terrain.entity';
 import { RunEntity } from '../interfaces/run.entity';
 import { RunQueue } from '../run-queue';
-import { EnginePool } from './engine-pool';
+import { EnginePool } from '../engine-pool';
 import { RunExecutor } from './run-executor';
 import { RunLifecycle } from './run-lifecycle';
 import { RunWorker } from './run-worker';

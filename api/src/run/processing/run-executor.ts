@@ -6,7 +6,7 @@ import { FeatureEntity } from '../../feature/interfaces/feature.entity';
 import { PropertyEntity } from '../../property/interfaces/property.entity';
 import { TerrainService } from '../../terrain/terrain.service';
 import { WeatherService } from '../../weather/weather.service';
-import { EnginePool } from './engine-pool';
+import { EnginePool } from '../engine-pool';
 import { type RunClaim, RunLifecycle } from './run-lifecycle';
 
 const NO_OBSERVATIONS_NOTICE =

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { MINUTE_MS } from '@leeside/core/time';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
-import type { RunCellDto } from '../interfaces/run-cell.dto';
+import type { RunCellDto } from './interfaces/run-cell.dto';
 import type * as Engine from './engine.worker';
 
 type EngineFunctions = typeof Engine;

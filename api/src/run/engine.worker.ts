@@ -14,7 +14,7 @@ import {
     type TerrainRasters,
     UNSCORED,
 } from '@leeside/core/terrain';
-import type { RunCellDto } from '../interfaces/run-cell.dto';
+import type { RunCellDto } from './interfaces/run-cell.dto';
 
 export interface AnalysisTask extends Omit<TerrainInput, 'grid'> {
     spec: GridSpec;
