@@ -6,9 +6,9 @@ import { Button, Card, EmptyState, Icon, Loading, Typography, type IconName } fr
 import { createStyles } from './style';
 
 const FIRST_STEPS: readonly { icon: IconName; text: string }[] = [
-    { icon: 'vector-polygon', text: 'Tap the corners of the ground you hunt.' },
-    { icon: 'terrain', text: 'Scout it for likely bedding and travel.' },
-    { icon: 'weather-windy', text: 'Place stands and see the hour to sit each.' },
+    { icon: 'vector-polygon', text: 'Outline the ground you hunt.' },
+    { icon: 'terrain', text: 'Find likely bedding and travel.' },
+    { icon: 'weather-windy', text: 'Get each stand’s best hour.' },
 ];
 
 /** An empty list means "no properties" only after the first sync; until then it is unknown. */

@@ -6,7 +6,7 @@ const DATA_SOURCES: readonly { icon: IconName; title: string; credit: string }[]
     { icon: 'terrain', title: 'Elevation', credit: 'USGS 3D Elevation Program' },
     { icon: 'forest-outline', title: 'Tree canopy', credit: 'USDA Forest Service' },
     { icon: 'barley', title: 'Land cover', credit: 'MRLC National Land Cover Database' },
-    { icon: 'map-outline', title: 'Maps', credit: 'USGS The National Map, drawn with MapLibre' },
+    { icon: 'map-outline', title: 'Maps', credit: 'USGS The National Map, MapLibre' },
     { icon: 'vector-polyline', title: 'State lines', credit: 'US Census Bureau' },
 ];
 

@@ -1,9 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../../theme';
 import { Typography } from '../content/Typography';
 import { Touchable } from '../controls/Touchable';
 import { createStyles } from './style';
+
+/** The picture's share of the window height, which keeps a whole card visible on any phone. */
+const PICTURE_FRACTION = 0.35;
 
 interface FeatureCardProps extends PropsWithChildren {
     /** Fills the frame above the body. */
@@ -26,10 +29,11 @@ export function FeatureCard({
     children,
 }: FeatureCardProps) {
     const styles = useStyles(createStyles);
+    const pictureHeight = Math.round(useWindowDimensions().height * PICTURE_FRACTION);
     return (
         <View style={styles.featureCard}>
             <Touchable onPress={() => onPress()}>
-                <View aria-hidden style={styles.featureCardPicture}>
+                <View aria-hidden style={[styles.featureCardPicture, { height: pictureHeight }]}>
                     {picture}
                 </View>
                 <View style={styles.featureCardBody}>

@@ -2,7 +2,7 @@ import { BlurTargetView, BlurView } from 'expo-blur';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACING, usePalette, useStyles } from '../../../theme';
+import { usePalette, useStyles } from '../../../theme';
 import { FloatingHeader } from './FloatingHeader';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { createStyles } from './style';
@@ -32,10 +32,7 @@ export function FrostedLayout({ backdrop, header, showBack, children }: FrostedL
             {showBack && <FloatingHeader />}
             <KeyboardAvoider style={{ paddingTop: insets.top }}>
                 <ScrollView
-                    contentContainerStyle={[
-                        contentStyle,
-                        { maxWidth: SIZE.maxPanelWidth + 2 * SPACING.xl },
-                    ]}
+                    contentContainerStyle={[contentStyle, styles.frostedColumn]}
                     keyboardShouldPersistTaps="handled"
                 >
                     <View style={styles.frostedHeader}>{header}</View>

@@ -57,7 +57,7 @@ export function createStyles(palette: Palette) {
         },
         rowCardBody: { flex: 1, gap: 2, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
         featureCard: { ...surface, overflow: 'hidden' },
-        featureCardPicture: { width: '100%', aspectRatio: 1.5, backgroundColor: palette.divider },
+        featureCardPicture: { backgroundColor: palette.divider },
         featureCardBody: { gap: SPACING.md, padding: SPACING.xl, paddingTop: SPACING.lg },
         chartPanel: {
             padding: SPACING.lg,
@@ -67,6 +67,7 @@ export function createStyles(palette: Palette) {
         },
         chartContent: { gap: SPACING.md },
 
+        frostedColumn: { maxWidth: SIZE.maxPanelWidth + 2 * SPACING.xl },
         frostedHeader: { flexGrow: 1, minHeight: SIZE.squareButton },
         frostedPanel: { borderRadius: RADIUS.card, overflow: 'hidden' },
         frostedContent: { gap: SPACING.md, padding: SPACING.xl, backgroundColor: palette.frost },
