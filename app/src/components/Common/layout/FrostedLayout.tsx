@@ -1,12 +1,15 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette, useStyles } from '../../../theme';
 import { FloatingHeader } from './FloatingHeader';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { createStyles } from './style';
 import { useContentStyle } from './useContentStyle';
+
+/** The panel rests at the bottom of a phone, and starts no lower than this on a tablet. */
+const MAX_HEADER_FRACTION = 0.54;
 
 interface FrostedLayoutProps extends PropsWithChildren {
     /** Fills the screen, and is blurred behind the panel. */
@@ -22,6 +25,7 @@ export function FrostedLayout({ backdrop, header, showBack, children }: FrostedL
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const contentStyle = useContentStyle();
+    const maxHeight = useWindowDimensions().height * MAX_HEADER_FRACTION;
     const backdropRef = useRef<View>(null);
     return (
         <View style={styles.page}>
@@ -35,7 +39,7 @@ export function FrostedLayout({ backdrop, header, showBack, children }: FrostedL
                     contentContainerStyle={[contentStyle, styles.frostedColumn]}
                     keyboardShouldPersistTaps="handled"
                 >
-                    <View style={styles.frostedHeader}>{header}</View>
+                    <View style={[styles.frostedHeader, { maxHeight }]}>{header}</View>
                     <BlurView
                         blurTarget={backdropRef}
                         blurMethod="dimezisBlurViewSdk31Plus"

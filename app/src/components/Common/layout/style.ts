@@ -33,12 +33,9 @@ export function createStyles(palette: Palette) {
             marginTop: SPACING.md,
             marginHorizontal: SPACING.xl,
         },
-        statusBarCover: {
-            position: 'absolute',
-            top: 0,
-            width: '100%',
-            backgroundColor: palette.frost,
-        },
+        topCover: { position: 'absolute', top: 0, width: '100%' },
+        statusBarCover: { backgroundColor: palette.frost },
+        headerCover: { backgroundColor: palette.page },
 
         card: { ...surface, gap: SPACING.md, padding: SPACING.xl },
         rowCard: {
