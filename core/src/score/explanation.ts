@@ -68,13 +68,16 @@ function describeWeather(hour: HourScore, units: UnitSystem): string {
     return sentences.join(' ') || 'No strong wind or likely rain to hold deer back.';
 }
 
-function describeWind({ weatherHour, windMatch }: HourScore): string {
+function describeWind({ weatherHour, windMatch }: HourScore, stand: ScorableStand): string {
     const windFromDeg = weatherHour?.windFromDeg ?? null;
     if (windFromDeg === null) return 'Wind unknown. Check it yourself before you walk in.';
-    const wind = `Wind from the ${getNearestCompassPoint(windFromDeg)}`;
-    if (windMatch === 'good') return `${wind} is right for this stand.`;
+    const point = getNearestCompassPoint(windFromDeg);
+    const wind = `Wind from the ${point}`;
+    if (windMatch === 'wrong') return `${wind} is wrong for this stand.`;
     if (windMatch === 'marginal') return `${wind} is on the edge of this stand's good winds.`;
-    return `${wind} is wrong for this stand.`;
+    return stand.goodWinds.includes(point)
+        ? `${wind} is right for this stand.`
+        : `${wind} is close enough to this stand's good winds.`;
 }
 
 function describePressure({ recentSitCount }: HourScore): string {
@@ -110,7 +113,7 @@ export function explainHour(
         factors: [
             explainFactor('terrain', 'Terrain', describeTerrain(hour, stand, analysis, units)),
             explainFactor('weather', 'Weather', describeWeather(hour, units)),
-            explainFactor('wind', 'Wind direction', describeWind(hour)),
+            explainFactor('wind', 'Wind direction', describeWind(hour, stand)),
             explainFactor('pressure', 'Pressure', describePressure(hour)),
         ],
         light: {

@@ -40,6 +40,7 @@ test('states the weather in metric units', () => {
 
 test.each([
     [315, 'Wind from the NW is right for this stand.'],
+    [335, "Wind from the NNW is close enough to this stand's good winds."],
     [270, "Wind from the W is on the edge of this stand's good winds."],
     [135, 'Wind from the SE is wrong for this stand.'],
     [null, 'Wind unknown. Check it yourself before you walk in.'],

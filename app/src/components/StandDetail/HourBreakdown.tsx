@@ -5,8 +5,8 @@ import { formatNumber, formatTemperature } from '@leeside/core/units';
 import { useMemo } from 'react';
 import { usePreferences } from '../../hooks/usePreferences';
 import { Card, type Figure, FigureRow, Meter } from '../Common';
+import { BreakdownFootnotes } from './BreakdownFootnotes';
 import { BreakdownRow } from './BreakdownRow';
-import { DataSources } from './DataSources';
 import { ScentNotice } from './ScentNotice';
 
 interface HourBreakdownProps {
@@ -58,7 +58,7 @@ export function HourBreakdown({ scorer, stand, hour }: HourBreakdownProps) {
                 </BreakdownRow>
             ))}
             <BreakdownRow label="Light" points={-light.penalty} sentence={light.sentence} />
-            <DataSources propertyId={stand.propertyId} />
+            <BreakdownFootnotes propertyId={stand.propertyId} />
         </Card>
     );
 }

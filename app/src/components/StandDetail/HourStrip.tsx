@@ -14,7 +14,7 @@ import { HOUR_STRIP_HEIGHT } from './style';
 // Vertical positions, in points from the top of the strip.
 const PLOT_TOP = 18;
 const BAR_BASELINE = 132;
-const MAX_BAR_HEIGHT = 108;
+const MAX_BAR_HEIGHT = 100;
 const WIND_ARROW_Y = 144;
 const PLOT_BOTTOM = 156;
 const AXIS_LABEL_Y = HOUR_STRIP_HEIGHT - 3;
@@ -49,8 +49,13 @@ export function HourStrip({
     const hourWidth = width / hours.length;
     const dayStartMs = hours[0].hourStartMs;
     const day = { startMs: dayStartMs, endMs: dayStartMs + hours.length * HOUR_MS };
-    const lightBand = legalLight && intersectIntervals(legalLight, day);
     const getX = (timeMs: number) => ((timeMs - dayStartMs) / HOUR_MS) * hourWidth;
+    const light = legalLight && intersectIntervals(legalLight, day);
+    const lightBand = light && {
+        x: getX(light.startMs),
+        y: PLOT_TOP,
+        width: getX(light.endMs) - getX(light.startMs),
+    };
     const nowX = getX(nowMs);
     const labelProps = {
         fill: palette.onControl,
@@ -62,16 +67,16 @@ export function HourStrip({
     return (
         <Svg width={width} height={HOUR_STRIP_HEIGHT}>
             {lightBand && (
-                <Rect
-                    testID="legal-light-band"
-                    x={getX(lightBand.startMs)}
-                    y={PLOT_TOP}
-                    width={getX(lightBand.endMs) - getX(lightBand.startMs)}
-                    height={PLOT_BOTTOM - PLOT_TOP}
-                    rx={4}
-                    fill={palette.onControl}
-                    fillOpacity={0.14}
-                />
+                <>
+                    <Rect
+                        {...lightBand}
+                        testID="legal-light-band"
+                        height={PLOT_BOTTOM - PLOT_TOP}
+                        fill={palette.onControl}
+                        fillOpacity={0.18}
+                    />
+                    <Rect {...lightBand} height={3} fill={palette.blaze} />
+                </>
             )}
             {hours.map(({ hourStartMs, score, inLight, windMatch, weatherHour }) => {
                 const x = getX(hourStartMs);

@@ -1,4 +1,3 @@
-import { getNearestCompassPoint } from '@leeside/core/geo';
 import type { LatLon, UnitSystem } from '@leeside/core/model';
 import type { HourScore } from '@leeside/core/score';
 import {
@@ -11,6 +10,7 @@ import { formatDistance } from '@leeside/core/units';
 import { useMemo } from 'react';
 import { usePreferences } from '../../hooks/usePreferences';
 import { Notice } from '../Common';
+import { describeContact, describeDrift } from '../MapTab/stand-scent';
 
 interface ScentNoticeProps {
     analysis: TerrainAnalysis;
@@ -19,27 +19,16 @@ interface ScentNoticeProps {
 }
 
 function describePlume(plume: ScentPlume, units: UnitSystem): string {
-    const contacts = plume.contacts
-        .map(({ name, distanceM }) => `${name} at ${formatDistance(distanceM, units)}`)
-        .join(', ');
-    const sentences = [
-        `Your scent drifts ${getNearestCompassPoint(plume.towardDeg)} over ${plume.groundName}.`,
-        contacts ? `It reaches ${contacts}.` : 'It stays off likely bedding and travel.',
-    ];
-    if (plume.isSwirling) sentences.push('The air swirls here, so expect it to wander.');
-    return sentences.join(' ');
+    const contacts = plume.contacts.map((contact) => `${describeContact(contact, units)}.`);
+    return `${describeDrift(plume)} ${contacts.join(' ') || 'Reaches no likely bedding or corridor.'}`;
 }
 
 /** Says where the local air carries scent from the stand in one hour, and what it reaches. */
 export function ScentNotice({ analysis, stand, hour }: ScentNoticeProps) {
     const { units } = usePreferences();
     const plume = useMemo(() => {
-        if (!hour.weatherHour) return null;
-        return traceScentPlume(
-            analysis,
-            getHourConditions(hour.hourStartMs, hour.weatherHour),
-            stand
-        );
+        const conditions = getHourConditions(hour.hourStartMs, hour.weatherHour);
+        return traceScentPlume(analysis, conditions, stand);
     }, [analysis, stand, hour]);
     if (!plume) return null;
 

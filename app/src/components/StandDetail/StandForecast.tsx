@@ -1,10 +1,10 @@
 import type { Property, Stand } from '@leeside/core/model';
 import { UNSCORED_CELL_NOTICE } from '@leeside/core/score';
-import { formatClockTime, formatDate, formatTimeRange } from '@leeside/core/time';
-import { View } from 'react-native';
-import { ChartPanel, Notice, Typography } from '../Common';
+import { ChartPanel, Notice } from '../Common';
 import { ScoreNotices } from '../Stands/ScoreNotices';
+import { useScoreNotices } from '../Stands/useScoreNotices';
 import { BestHourSummary } from './BestHourSummary';
+import { DaylightSummary } from './DaylightSummary';
 import { DayPicker } from './DayPicker';
 import { HourBreakdown } from './HourBreakdown';
 import { HourPicker } from './HourPicker';
@@ -15,8 +15,8 @@ import { useStandForecast } from './useStandForecast';
 export function StandForecast({ property, stand }: { property: Property; stand: Stand }) {
     const { timeZone } = property;
     const forecast = useStandForecast(property, stand);
-    const { scorer, today, days, day, hour } = forecast;
-    const { legalLight, sunriseMs, sunsetMs } = forecast.daylight;
+    const { scorer, today, days, day, daylight, hour } = forecast;
+    const notices = useScoreNotices(property);
 
     return (
         <>
@@ -28,7 +28,7 @@ export function StandForecast({ property, stand }: { property: Property; stand: 
                     timeZone={timeZone}
                 />
             </StandCard>
-            <ScoreNotices property={property} />
+            {notices.length > 0 && <ScoreNotices notices={notices} />}
             {scorer.inputs.analysis && !hour.isTerrainScored && (
                 <Notice tone="info" icon="terrain" message={UNSCORED_CELL_NOTICE} />
             )}
@@ -39,22 +39,11 @@ export function StandForecast({ property, stand }: { property: Property; stand: 
                     selectedDate={day.date}
                     onSelect={forecast.selectDate}
                 />
-                <View>
-                    <Typography variant="label" color="onControl">
-                        {legalLight
-                            ? `Legal light ${formatTimeRange(legalLight, timeZone)}`
-                            : 'No legal light'}
-                    </Typography>
-                    <Typography variant="caption" color="onControl">
-                        {formatDate(day.date)}
-                        {sunriseMs !== null && ` · Sunrise ${formatClockTime(sunriseMs, timeZone)}`}
-                        {sunsetMs !== null && ` · Sunset ${formatClockTime(sunsetMs, timeZone)}`}
-                    </Typography>
-                </View>
+                <DaylightSummary date={day.date} daylight={daylight} timeZone={timeZone} />
                 <HourPicker
                     hours={forecast.hours}
                     selectedHour={hour}
-                    legalLight={legalLight}
+                    legalLight={daylight.legalLight}
                     nowMs={forecast.nowMs}
                     timeZone={timeZone}
                     onSelect={forecast.selectHour}

@@ -34,6 +34,7 @@ export function createStyles(palette: Palette) {
         selectedDay: { backgroundColor: palette.activeTab },
         dayValue: { flexGrow: 1, justifyContent: 'center' },
 
+        daylightTitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
         hourStrip: { height: HOUR_STRIP_HEIGHT, pointerEvents: 'box-only' },
         legend: {
             flexDirection: 'row',

@@ -9,21 +9,21 @@ import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
 import { useStandScorer } from '../../hooks/useStandScorer';
 import type { RootNavigation } from '../../navigation/routes';
-import { useStyles } from '../../theme';
 import { Button, EmptyState, Screen, useContentStyle } from '../Common';
 import { ArchivedStands } from './ArchivedStands';
 import { ScoreNotices } from './ScoreNotices';
 import { StandRow } from './StandRow';
-import { createStyles } from './style';
+import { useScoreNotices } from './useScoreNotices';
 
 export function StandsTab({ property }: { property: Property }) {
-    const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const stands = useStands(property.id);
     const scorer = useStandScorer(property);
     const nowMs = useNow();
     const rankedStands = useMemo(() => rankStands(scorer, stands, nowMs), [scorer, stands, nowMs]);
 
+    const notices = useScoreNotices(property);
+    const hasNotices = stands.length > 0 && notices.length > 0;
     const canAddStands = hasPermission(property.role, 'manage');
     const contentStyle = useContentStyle({ hasFooter: canAddStands });
     const today = getLocalDate(nowMs, property.timeZone);
@@ -46,10 +46,7 @@ export function StandsTab({ property }: { property: Property }) {
                         timeZone={property.timeZone}
                     />
                 )}
-                ListHeaderComponent={
-                    stands.length > 0 ? <ScoreNotices property={property} /> : null
-                }
-                ListHeaderComponentStyle={styles.notices}
+                ListHeaderComponent={hasNotices ? <ScoreNotices notices={notices} /> : null}
                 ListEmptyComponent={
                     <EmptyState
                         icon="ladder"
