@@ -9,6 +9,7 @@ export const MAP_COLORS = {
     stand: '#F4691E',
     scentCone: '#F4691E',
     scentPlume: '#E0218A',
+    scentPlumeFill: '#FFD9E8',
     corridor: '#FFD23F',
     flow: '#FFFFFF',
     deviceLocation: '#1C68D1',

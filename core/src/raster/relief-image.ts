@@ -1,7 +1,8 @@
 import { CELL_SIZE_M } from '../geo';
-import { CellStatus } from '../terrain';
+import { CellStatus, type TerrainLayers } from '../terrain';
 import type { RasterTheme, RgbaImage } from './image';
 import type { ReliefGrid, ReliefSource } from './relief-grid';
+import { chooseBandMinimums } from './score-bands';
 import { renderScores } from './score-image';
 
 const RELIEF_COLORS = {
@@ -66,9 +67,14 @@ export function renderRelief(source: ReliefSource | ReliefGrid, theme: RasterThe
 }
 
 /** Draws a score layer over light relief, as a picture that needs no base map. */
-export function renderScoresOverRelief(source: ReliefSource, scores: Uint8Array): RgbaImage {
+export function renderScoresOverRelief(
+    source: ReliefSource & { layers: Pick<TerrainLayers, 'insideBoundary'> },
+    scores: Uint8Array
+): RgbaImage {
     const relief = renderRelief(source, 'light');
-    const { width, height, data: indexes, palette } = renderScores(scores, source.spec, 'light');
+    const bandMinimums = chooseBandMinimums(scores, source.layers.insideBoundary);
+    const overlay = renderScores(scores, source.spec, bandMinimums, 'light');
+    const { width, height, data: indexes, palette } = overlay;
     const pixelsPerCell = width / relief.width;
     const data = new Uint8Array(width * height * 4);
     for (let pixel = 0; pixel < indexes.length; pixel++) {

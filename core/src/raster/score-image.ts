@@ -1,41 +1,12 @@
 import type { GridSpec } from '../geo';
 import { UNSCORED } from '../terrain';
 import type { IndexedImage, RasterTheme, Rgba } from './image';
-
-/** The lowest score of each colored band. Poorer ground is left clear, so the topo shows. */
-export const SCORE_BAND_MINIMUMS = [40, 50, 60, 70, 80] as const;
-
-/**
- * One color per band. Each step moves away from the base map's lightness, so the order can be
- * read without telling hues apart.
- */
-export const SCORE_BAND_COLORS: Record<RasterTheme, readonly Rgba[]> = {
-    light: [
-        [150, 195, 235, 70],
-        [105, 155, 228, 110],
-        [92, 104, 214, 145],
-        [94, 52, 178, 180],
-        [66, 10, 112, 215],
-    ],
-    dark: [
-        [70, 70, 170, 70],
-        [66, 104, 208, 115],
-        [62, 156, 224, 150],
-        [112, 208, 232, 185],
-        [218, 250, 244, 220],
-    ],
-};
+import { SCORE_BAND_COLORS } from './score-bands';
 
 const TRANSPARENT: Rgba = [0, 0, 0, 0];
 const MAX_PIXELS_PER_CELL = 6;
 /** Bounds the work per image, which is redone on the phone for every hour of the slider. */
 const PIXEL_BUDGET = 200_000;
-
-/** Maps a score to its palette index, where 0 is transparent. */
-const PALETTE_INDEX_BY_SCORE = Uint8Array.from(
-    { length: 101 },
-    (_, score) => SCORE_BAND_MINIMUMS.filter((minimum) => score >= minimum).length
-);
 
 type GridSize = Pick<GridSpec, 'columnCount' | 'rowCount'>;
 
@@ -62,9 +33,15 @@ function createAxisSamples(cellCount: number, pixelsPerCell: number) {
 
 /**
  * Draws `scores` as colored bands. Scores are interpolated between cell centers before they are
- * classified, so bands have curved edges. Unscored cells stay clear and affect no neighbor.
+ * classified, so bands have curved edges. Scores below the first band stay clear, and so do
+ * unscored cells, which affect no neighbor.
  */
-export function renderScores(scores: Uint8Array, grid: GridSize, theme: RasterTheme): IndexedImage {
+export function renderScores(
+    scores: Uint8Array,
+    grid: GridSize,
+    bandMinimums: readonly number[],
+    theme: RasterTheme
+): IndexedImage {
     const { columnCount, rowCount } = grid;
     const pixelsPerCell = choosePixelsPerCell(grid);
     const width = columnCount * pixelsPerCell;
@@ -72,6 +49,10 @@ export function renderScores(scores: Uint8Array, grid: GridSize, theme: RasterTh
     const rows = createAxisSamples(rowCount, pixelsPerCell);
     const { cells, neighbors, weights } = createAxisSamples(columnCount, pixelsPerCell);
     const data = new Uint8Array(width * height);
+    const paletteIndexByScore = Uint8Array.from(
+        { length: 101 },
+        (_, score) => bandMinimums.filter((minimum) => score >= minimum).length
+    );
     const rowScores = new Float64Array(columnCount);
 
     for (let y = 0; y < height; y++) {
@@ -90,7 +71,7 @@ export function renderScores(scores: Uint8Array, grid: GridSize, theme: RasterTh
             const neighbor = rowScores[neighbors[x]];
             const score = neighbor === UNSCORED ? own : own + (neighbor - own) * weights[x];
             // Rounds without a call to Math.round, which is slow on an interpreter.
-            data[y * width + x] = PALETTE_INDEX_BY_SCORE[(score + 0.5) | 0];
+            data[y * width + x] = paletteIndexByScore[(score + 0.5) | 0];
         }
     }
     return { width, height, data, palette: [TRANSPARENT, ...SCORE_BAND_COLORS[theme]] };

@@ -10,14 +10,18 @@ import { CellStatus } from '../../src/terrain';
 const SIDE = 8;
 const CENTER_INDEX = 4 * SIDE + 4;
 
-function createSource(getElevation = (_row: number, _column: number) => 300): ReliefSource {
+function createSource(getElevation = (_row: number, _column: number) => 300) {
     const length = SIDE * SIDE;
     return {
         spec: { west: 0, south: 0, east: SIDE, north: SIDE, columnCount: SIDE, rowCount: SIDE },
         elevationM: Float32Array.from({ length }, (_, index) =>
             getElevation(Math.floor(index / SIDE), index % SIDE)
         ),
-        layers: { status: new Uint8Array(length), coverPct: new Uint8Array(length) },
+        layers: {
+            status: new Uint8Array(length),
+            coverPct: new Uint8Array(length),
+            insideBoundary: new Uint8Array(length).fill(1),
+        },
     };
 }
 

@@ -10,12 +10,12 @@ export function FactorRow({ factor }: { factor: FactorExplanation }) {
     return (
         <View role="group" aria-label={factor.label} style={styles.factor}>
             <View style={styles.factorLine}>
-                <Typography variant="label" style={styles.fill}>
-                    {factor.label}
+                <View style={styles.factorTitle}>
+                    <Typography variant="label">{factor.label}</Typography>
                     <Typography variant="chip" color="caption">
-                        {`  ${factor.measurement}`}
+                        {factor.measurement}
                     </Typography>
-                </Typography>
+                </View>
                 <Typography variant="label" color="heading">
                     +{factor.points} pts
                 </Typography>

@@ -21,6 +21,13 @@ export function createStyles(palette: Palette) {
             borderTopColor: palette.divider,
         },
         factorLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+        factorTitle: {
+            flex: 1,
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'baseline',
+            columnGap: SPACING.sm,
+        },
         arithmetic: { minWidth: 116 },
     });
 }

@@ -5,6 +5,7 @@ const MAP_LEVELS = [
     'relief',
     'tiles',
     'scores',
+    'mask',
     'areas',
     'flow',
     'lines',

@@ -10,18 +10,20 @@ import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Card, SquareButton } from '../Common';
 import { BoundaryLayer, DeviceLocationLayer, MapCanvas, ScentConeLayer } from '../Map';
-import { CameraButtons } from './controls/CameraButtons';
 import { HourSlider } from './controls/HourSlider';
+import { LocateButton } from './controls/LocateButton';
 import { ScentAlert } from './controls/ScentAlert';
 import { ScoutingPanel } from './controls/ScoutingPanel';
 import { WeatherStatus } from './controls/WeatherStatus';
 import { WindReadout } from './controls/WindReadout';
 import { AnalysisLayers } from './layers/AnalysisLayers';
+import { OutsideMask } from './layers/OutsideMask';
 import { StandLayer } from './layers/StandLayer';
 import { type MapModal, MapModals } from './modals/MapModals';
 import { traceStandScents } from './stand-scent';
 import { selectDetailedStands, selectPinnedStands } from './stand-selection';
 import { CONTROL_MARGIN, createStyles, TOP_CONTROLS_HEIGHT, TYPICAL_CARD_HEIGHT } from './style';
+import { useLayerScores } from './useLayerScores';
 import { useLayerSettings } from './useLayerSettings';
 import { useMapHour } from './useMapHour';
 import { usePropertyCamera } from './usePropertyCamera';
@@ -42,6 +44,7 @@ export function MapTab({ property }: { property: Property }) {
 
     // Deferred, so that the slider answers at once and a fast drag skips the hours in between.
     const conditions = useDeferredValue(hour.conditions);
+    const layerScores = useLayerScores(analysis, settings.modelId, conditions);
     const detailedStands = useMemo(
         () => selectDetailedStands(stands, viewport),
         [stands, viewport]
@@ -73,12 +76,14 @@ export function MapTab({ property }: { property: Property }) {
                 onLongPress={(location) => setModal({ kind: 'cell', location })}
                 onViewportChange={camera.setViewport}
             >
+                <OutsideMask boundary={property.boundary} />
                 <BoundaryLayer boundary={property.boundary} />
                 {analysis && (
                     <AnalysisLayers
                         analysis={analysis}
                         conditions={conditions}
-                        settings={settings}
+                        layerScores={layerScores}
+                        overlayIds={settings.overlayIds}
                         stands={stands}
                         scents={scents}
                         viewport={viewport}
@@ -95,32 +100,35 @@ export function MapTab({ property }: { property: Property }) {
             </MapCanvas>
 
             <View style={styles.topControls}>
-                <View style={styles.readouts}>
-                    <View style={styles.topRow}>
-                        <WindReadout weather={hour.weather} onPress={openScent} />
-                        <SquareButton icon="layers" label="Layers" onPress={openLayers} />
-                        {property.role === 'owner' && (
-                            <SquareButton
-                                icon="map-marker-plus"
-                                label="Add a stand"
-                                onPress={openStandEditor}
-                            />
-                        )}
-                    </View>
-                    {settings.overlayIds.includes('plumes') && (
-                        <ScentAlert scents={scents} onPress={openScent} />
+                <View style={styles.topRow}>
+                    <WindReadout weather={hour.weather} onPress={openScent} />
+                    <SquareButton icon="layers" label="Layers" onPress={openLayers} />
+                    {property.role === 'owner' && (
+                        <SquareButton
+                            icon="map-marker-plus"
+                            label="Add a stand"
+                            onPress={openStandEditor}
+                        />
                     )}
-                </View>
-                <View style={styles.stack}>
-                    <CameraButtons
+                    <LocateButton
                         device={device}
-                        onShowProperty={camera.isPropertyFramed ? undefined : showProperty}
                         onLocated={(location) => mapRef.current?.flyTo(location)}
                     />
                 </View>
+                {settings.overlayIds.includes('plumes') && (
+                    <ScentAlert scents={scents} onPress={openScent} />
+                )}
             </View>
 
             <View style={[styles.bottomControls, { bottom: cardBottom }]}>
+                {!camera.isPropertyFramed && (
+                    <SquareButton
+                        icon="fit-to-screen-outline"
+                        label="Show the whole property"
+                        onPress={showProperty}
+                        style={styles.recenterButton}
+                    />
+                )}
                 <Card
                     onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
                     style={styles.card}
@@ -129,6 +137,7 @@ export function MapTab({ property }: { property: Property }) {
                         propertyId={property.id}
                         hasAnalysis={analysis !== undefined}
                         modelId={settings.modelId}
+                        bandMinimums={layerScores?.bandMinimums}
                         onOpenLayers={openLayers}
                     />
                     {hour.hourStarts.length > 1 && (

@@ -26,7 +26,13 @@ export function traceStandScents(
     });
 }
 
-export function describeDrift({ towardDeg, groundName, isSwirling }: ScentPlume): string {
+export function describeDrift({
+    towardDeg,
+    groundName,
+    isSwirling,
+    isPooling,
+}: ScentPlume): string {
+    if (isPooling) return 'The air is still, so scent pools around the stand.';
     const drift = `Scent drifts ${getNearestCompassPoint(towardDeg)} over ${groundName}.`;
     return isSwirling ? `${drift} The air swirls here, so it can go any way.` : drift;
 }

@@ -31,8 +31,7 @@ export function createStyles(palette: Palette) {
             borderTopColor: palette.divider,
         },
 
-        topControls: { ...FLOATING, ...ROW, top: CONTROL_MARGIN, alignItems: 'flex-start' },
-        readouts: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+        topControls: { ...FLOATING, top: CONTROL_MARGIN, gap: SPACING.sm },
         topRow: { ...ROW, alignItems: 'flex-start', pointerEvents: 'box-none' },
         windReadout: {
             ...ROW,
@@ -54,7 +53,8 @@ export function createStyles(palette: Palette) {
             backgroundColor: palette.warningFill,
         },
 
-        bottomControls: { ...FLOATING, alignItems: 'center' },
+        bottomControls: { ...FLOATING, alignItems: 'center', gap: SPACING.sm },
+        recenterButton: { alignSelf: 'flex-end' },
         card: { width: '100%', maxWidth: SIZE.maxPanelWidth, gap: SPACING.sm, padding: SPACING.md },
         layerSummary: { flex: 1, justifyContent: 'center', minHeight: SIZE.touchTarget },
         rerunButton: {

@@ -7,6 +7,7 @@ import { usePalette } from '../../theme';
 import { PICTURE_COLORS } from '../../theme/map-colors';
 import { usePngUri } from '../Map/usePngUri';
 import { traceContourPaths } from './contour-paths';
+import { EdgeFade } from './EdgeFade';
 import { type Frame, projectPosition } from './frame';
 
 const MAX_SIDE_CELLS = 110;
@@ -52,6 +53,7 @@ export function Relief({ analysis, frame }: { analysis: TerrainAnalysis; frame: 
                     />
                 ))}
             </G>
+            <EdgeFade bounds={analysis.spec} frame={frame} />
         </>
     );
 }

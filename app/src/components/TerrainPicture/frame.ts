@@ -2,7 +2,8 @@ import { type Bounds, getBounds, getBoundsCenter, getMetersPerDegree } from '@le
 import type { LatLon, Polygon, Position } from '@leeside/core/model';
 
 /** The share of the picture that the boundary fills along its tighter axis. */
-const BOUNDARY_FILL = 0.78;
+const MIN_BOUNDARY_FILL = 0.78;
+const MAX_BOUNDARY_FILL = 0.9;
 const FOCUS_METERS_PER_POINT = 2.4;
 /** A tall picture is a backdrop whose lower part is covered by cards. */
 const TALL_FOCUS_TOP_FRACTION = 0.16;
@@ -32,20 +33,20 @@ function createFrame(size: Size, anchor: LatLon, metersPerPoint: number, topFrac
     return { ...size, west, east: west + widthDeg, north, south: north - heightDeg };
 }
 
-/** Frames the whole boundary, unless that would show ground beyond `terrainBounds`. */
+/** Frames the whole boundary, with less margin where that avoids ground beyond `terrainBounds`. */
 export function frameBoundary(size: Size, boundary: Polygon, terrainBounds?: Bounds): Frame {
     const bounds = getBounds(boundary.coordinates[0]);
     const boundaryM = measureBoundsM(bounds);
-    let metersPerPoint =
-        Math.max(boundaryM.width / size.width, boundaryM.height / size.height) / BOUNDARY_FILL;
-    if (terrainBounds) {
-        const terrainM = measureBoundsM(terrainBounds);
-        metersPerPoint = Math.min(
-            metersPerPoint,
-            terrainM.width / size.width,
-            terrainM.height / size.height
-        );
-    }
+    const terrainM = terrainBounds && measureBoundsM(terrainBounds);
+    // Both scales are in meters per point.
+    const boundaryScale = Math.max(boundaryM.width / size.width, boundaryM.height / size.height);
+    const terrainScale = terrainM
+        ? Math.min(terrainM.width / size.width, terrainM.height / size.height)
+        : Infinity;
+    const metersPerPoint = Math.max(
+        boundaryScale / MAX_BOUNDARY_FILL,
+        Math.min(boundaryScale / MIN_BOUNDARY_FILL, terrainScale)
+    );
     return createFrame(size, getBoundsCenter(bounds), metersPerPoint);
 }
 

@@ -1,21 +1,21 @@
-import { formatCssColor, SCORE_BAND_COLORS, SCORE_BAND_MINIMUMS } from '@leeside/core/raster';
+import { formatCssColor, SCORE_BAND_COLORS } from '@leeside/core/raster';
 import { View } from 'react-native';
 import { usePalette, useStyles } from '../../../theme';
 import { Typography } from '../../Common';
 import { createStyles } from '../style';
 
-export function ScoreLegend() {
+export function ScoreLegend({ bandMinimums }: { bandMinimums: number[] }) {
     const styles = useStyles(createStyles);
     const colors = SCORE_BAND_COLORS[usePalette().scheme].map(formatCssColor);
     return (
         <View style={styles.legend}>
-            <Typography variant="caption">{SCORE_BAND_MINIMUMS[0]}</Typography>
+            <Typography variant="caption">{bandMinimums[0]}</Typography>
             <View style={styles.legendRamp}>
                 {colors.map((backgroundColor) => (
                     <View key={backgroundColor} style={[styles.fill, { backgroundColor }]} />
                 ))}
             </View>
-            <Typography variant="caption">{SCORE_BAND_MINIMUMS.at(-1)}+ best</Typography>
+            <Typography variant="caption">{bandMinimums.at(-1)}+ best</Typography>
         </View>
     );
 }

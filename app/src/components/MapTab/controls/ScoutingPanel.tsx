@@ -14,6 +14,7 @@ interface ScoutingPanelProps {
     propertyId: string;
     hasAnalysis: boolean;
     modelId: ModelId | null;
+    bandMinimums: number[] | undefined;
     onOpenLayers: () => void;
 }
 
@@ -22,6 +23,7 @@ export function ScoutingPanel({
     propertyId,
     hasAnalysis,
     modelId,
+    bandMinimums,
     onOpenLayers,
 }: ScoutingPanelProps) {
     const styles = useStyles(createStyles);
@@ -65,7 +67,7 @@ export function ScoutingPanel({
                         <Typography variant="label" numberOfLines={1}>
                             {modelId ? MODEL_LABELS[modelId] : 'Map only'}
                         </Typography>
-                        {modelId && <ScoreLegend />}
+                        {bandMinimums && <ScoreLegend bandMinimums={bandMinimums} />}
                     </Touchable>
                     <Touchable
                         aria-label="Run scouting"

@@ -1,10 +1,10 @@
 import type { Stand } from '@leeside/core/model';
 import type { HourConditions, TerrainAnalysis } from '@leeside/core/terrain';
-import { useDeferredValue } from 'react';
 import { type MapViewport, ReliefLayer } from '../../Map';
 import type { MapModal } from '../modals/MapModals';
 import type { StandScent } from '../stand-scent';
-import type { LayerSettings } from '../useLayerSettings';
+import type { LayerScores } from '../useLayerScores';
+import type { OverlayId } from '../useLayerSettings';
 import { CorridorLayer } from './CorridorLayer';
 import { FlowLayer } from './FlowLayer';
 import { PlumeLayer } from './PlumeLayer';
@@ -14,7 +14,8 @@ import { SuggestionMarkers } from './SuggestionMarkers';
 interface AnalysisLayersProps {
     analysis: TerrainAnalysis;
     conditions: HourConditions;
-    settings: LayerSettings;
+    layerScores: LayerScores | undefined;
+    overlayIds: OverlayId[];
     stands: readonly Stand[];
     scents: StandScent[];
     viewport: MapViewport | null;
@@ -25,21 +26,17 @@ interface AnalysisLayersProps {
 export function AnalysisLayers({
     analysis,
     conditions,
-    settings,
+    layerScores,
+    overlayIds,
     stands,
     scents,
     viewport,
     onOpenModal,
 }: AnalysisLayersProps) {
-    const { overlayIds } = settings;
-    // Deferred, so that the layer picker closes before the new layer is scored.
-    const modelId = useDeferredValue(settings.modelId);
     return (
         <>
             <ReliefLayer analysis={analysis} />
-            {modelId && (
-                <ScoreLayer analysis={analysis} modelId={modelId} conditions={conditions} />
-            )}
+            {layerScores && <ScoreLayer {...layerScores} grid={analysis.spec} />}
             {overlayIds.includes('plumes') && <PlumeLayer scents={scents} />}
             {overlayIds.includes('flow') && viewport && (
                 <FlowLayer analysis={analysis} conditions={conditions} viewport={viewport} />

@@ -4,7 +4,7 @@ import { createFeatureCollection, type LayerStyle, ShapeLayer } from '../../Map'
 import type { StandScent } from '../stand-scent';
 
 const LAYERS: LayerStyle[] = [
-    { type: 'fill', paint: { 'fill-color': MAP_COLORS.scentPlume, 'fill-opacity': 0.22 } },
+    { type: 'fill', paint: { 'fill-color': MAP_COLORS.scentPlumeFill, 'fill-opacity': 0.4 } },
     {
         type: 'line',
         paint: { 'line-color': MAP_COLORS.lightCasing, 'line-width': 2, 'line-opacity': 0.7 },

@@ -1,25 +1,15 @@
+import type { GridSpec } from '@leeside/core/geo';
 import { encodePng, renderScores } from '@leeside/core/raster';
-import {
-    type HourConditions,
-    type ModelId,
-    scoreLayer,
-    type TerrainAnalysis,
-} from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { usePalette } from '../../../theme';
 import { ImageLayer } from '../../Map';
+import type { LayerScores } from '../useLayerScores';
 
-interface ScoreLayerProps {
-    analysis: TerrainAnalysis;
-    modelId: ModelId;
-    conditions: HourConditions;
-}
-
-export function ScoreLayer({ analysis, modelId, conditions }: ScoreLayerProps) {
+export function ScoreLayer({ scores, bandMinimums, grid }: LayerScores & { grid: GridSpec }) {
     const { scheme } = usePalette();
-    const png = useMemo(() => {
-        const scores = scoreLayer(analysis, modelId, conditions);
-        return encodePng(renderScores(scores, analysis.spec, scheme));
-    }, [analysis, modelId, conditions, scheme]);
-    return <ImageLayer png={png} bounds={analysis.spec} level="scores" />;
+    const png = useMemo(
+        () => encodePng(renderScores(scores, grid, bandMinimums, scheme)),
+        [scores, grid, bandMinimums, scheme]
+    );
+    return <ImageLayer png={png} bounds={grid} level="scores" />;
 }

@@ -9,7 +9,7 @@ import { MapMarker } from '../../Map';
 import { createStyles } from '../style';
 
 /** A site this close to a stand is already hunted. */
-const OCCUPIED_RADIUS_M = 60;
+const OCCUPIED_RADIUS_M = 100;
 
 interface SuggestionMarkersProps {
     analysis: TerrainAnalysis;

@@ -3,7 +3,6 @@ import { MODEL_IDS, MODEL_LABELS, type ModelId } from '@leeside/core/terrain';
 import { View } from 'react-native';
 import { useStyles } from '../../../theme';
 import { Chip, type IconName, MenuRow, ModalCard, Notice, Typography } from '../../Common';
-import { ScoreLegend } from '../controls/ScoreLegend';
 import { createStyles } from '../style';
 import { type LayerSettings, OVERLAY_IDS, type OverlayId } from '../useLayerSettings';
 import { DataSources } from './DataSources';
@@ -46,12 +45,10 @@ export function LayerPickerModal({
     return (
         <ModalCard title="Layers" onClose={onClose}>
             {hasAnalysis ? (
-                <View>
-                    <ScoreLegend />
-                    <Typography variant="caption">
-                        Press and hold any spot to see why it scored.
-                    </Typography>
-                </View>
+                <Typography variant="caption">
+                    Color marks your best ground for the hour. Press and hold any spot to see why it
+                    scored.
+                </Typography>
             ) : (
                 <Notice tone="info" message="Layers appear once scouting has run." />
             )}

@@ -19,7 +19,7 @@ const KEY_ROWS: { label: string; symbol: PathProps }[] = [
         symbol: {
             d: 'M2 6Q22 0 33 12L24 22Q16 9 2 6Z',
             stroke: MAP_COLORS.scentPlume,
-            fill: MAP_COLORS.scentPlume,
+            fill: MAP_COLORS.scentPlumeFill,
             strokeDasharray: [3, 4],
         },
     },

@@ -3,14 +3,12 @@ import { useState } from 'react';
 import type { DeviceLocation } from '../../../hooks/useDeviceLocation';
 import { ModalCard, SquareButton, Typography } from '../../Common';
 
-interface CameraButtonsProps {
+interface LocateButtonProps {
     device: DeviceLocation;
-    /** Omitted while the whole property is in view. */
-    onShowProperty?: () => void;
     onLocated: (location: LatLon) => void;
 }
 
-export function CameraButtons({ device, onShowProperty, onLocated }: CameraButtonsProps) {
+export function LocateButton({ device, onLocated }: LocateButtonProps) {
     const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
 
     async function locateDevice() {
@@ -28,13 +26,6 @@ export function CameraButtons({ device, onShowProperty, onLocated }: CameraButto
                     label="My location"
                     disabled={status === 'locating'}
                     onPress={() => void locateDevice()}
-                />
-            )}
-            {onShowProperty && (
-                <SquareButton
-                    icon="fit-to-screen-outline"
-                    label="Show the whole property"
-                    onPress={onShowProperty}
                 />
             )}
             {status === 'failed' && !device.isDenied && (
