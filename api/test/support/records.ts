@@ -67,6 +67,10 @@ export async function createMember(api: TestApi, property: Property): Promise<Te
     return member;
 }
 
+export function removeMember(caller: TestUser, propertyId: string, member: TestUser) {
+    return caller.http.delete(`/properties/${propertyId}/members/${member.id}`);
+}
+
 export async function getSnapshot(user: TestUser): Promise<Snapshot> {
     const response = await user.http.get('/sync').expect(200);
     return response.body as Snapshot;

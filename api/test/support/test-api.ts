@@ -4,6 +4,7 @@ import type { AuthResponse } from '@leeside/core/model';
 import supertest from 'supertest';
 import { DataSource } from 'typeorm';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/src/database';
+import { type StandIns, startStandIns } from '../../../dev/src/stand-ins';
 import type { AppOptions } from '../../src/app.module';
 import { createApp } from '../../src/create-app';
 
@@ -25,6 +26,8 @@ export interface TestApi {
     url: string;
     databaseUrl: string;
     dataSource: DataSource;
+    /** Serves each outside service that `environment` does not name. */
+    standIns: StandIns;
     /** Sends no token. */
     http: HttpClient;
     createClient(token: string): HttpClient;
@@ -39,17 +42,20 @@ export interface TestApi {
 export async function startTestApi(options: Partial<AppOptions> = {}): Promise<TestApi> {
     const sharedDatabaseUrl = options.environment?.DATABASE_URL;
     const databaseUrl = sharedDatabaseUrl ?? (await createTemporaryDatabase());
-    const releaseDatabase = async () => {
+    const standIns = await startStandIns();
+    const releaseResources = async () => {
+        await standIns.close();
         if (sharedDatabaseUrl === undefined) await dropDatabase(databaseUrl);
     };
     const environment = {
+        ...standIns.environment,
         DATABASE_URL: databaseUrl,
         JWT_SECRET,
         LOG_LEVEL: 'error',
         ...options.environment,
     };
     const app = await createApp({ ...options, environment }).catch(async (error: unknown) => {
-        await releaseDatabase();
+        await releaseResources();
         throw error;
     });
     await app.listen(0, '127.0.0.1');
@@ -62,6 +68,7 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
         url,
         databaseUrl,
         dataSource: app.get(DataSource),
+        standIns,
         http,
         createClient,
         async registerUser(displayName = 'Sam') {
@@ -75,7 +82,7 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
         },
         async stop() {
             await app.close();
-            await releaseDatabase();
+            await releaseResources();
         },
     };
 }

@@ -1,0 +1,135 @@
+import type { Property, Stand } from '@leeside/core/model';
+import { HOUR_MS, MINUTE_MS, toTimestamp } from '@leeside/core/time';
+import { FORECAST_HOUR } from './support/collections';
+import {
+    createHunt,
+    createMember,
+    createOwner,
+    createProperty,
+    createStand,
+    HUNT_FIELDS,
+} from './support/records';
+import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+
+let api: TestApi;
+let owner: TestUser;
+let property: Property;
+let stand: Stand;
+
+beforeAll(async () => {
+    api = await startTestApi();
+});
+afterAll(() => api.stop());
+beforeEach(async () => {
+    ({ owner, property } = await createOwner(api));
+    stand = await createStand(owner, property.id);
+});
+
+const getTimestampIn = (offsetMs: number) => toTimestamp(Date.now() + offsetMs);
+
+test('optional fields default to null', async () => {
+    const hunt = await createHunt(owner, stand.id);
+
+    expect(hunt).toMatchObject({ notes: null, forecast: null, predictedScore: null });
+});
+
+test('attributes a hunt log to the caller, whatever userId it carries', async () => {
+    const member = await createMember(api, property);
+
+    const hunt = await createHunt(member, stand.id, { userId: owner.id });
+
+    expect(hunt.userId).toBe(member.id);
+});
+
+test('converts a time with an offset to UTC', async () => {
+    const hunt = await createHunt(owner, stand.id, { start: '2025-11-08T06:15-06:00' });
+
+    expect(hunt.start).toBe('2025-11-08T12:15:00.000Z');
+});
+
+test('stores only the known members of a forecast', async () => {
+    const hunt = await createHunt(owner, stand.id, { forecast: { ...FORECAST_HOUR, extra: 1 } });
+
+    expect(hunt.forecast).toEqual(FORECAST_HOUR);
+});
+
+test('tolerates a client clock that runs five minutes fast', async () => {
+    const interval = { start: getTimestampIn(-HOUR_MS), end: getTimestampIn(5 * MINUTE_MS) };
+
+    expect(await createHunt(owner, stand.id, interval)).toMatchObject(interval);
+});
+
+test.each([
+    ['after the start', { end: HUNT_FIELDS.start }],
+    [
+        'start in the future',
+        { start: getTimestampIn(2 * HOUR_MS), end: getTimestampIn(3 * HOUR_MS) },
+    ],
+    ['end in the future', { start: getTimestampIn(-HOUR_MS), end: getTimestampIn(2 * HOUR_MS) }],
+    ['at most 24 hours', { end: '2025-11-09T12:01:00.000Z' }],
+    ['with a time zone', { start: '2025-11-08T06:00:00' }],
+    ['deer seen', { deerSeen: -1 }],
+    ['at most 2000 characters', { notes: 'x'.repeat(2001) }],
+])('refuses invalid input with "%s"', async (expectedMessage, overrides) => {
+    const response = await owner.http
+        .post('/hunts')
+        .send({ ...HUNT_FIELDS, standId: stand.id, ...overrides });
+
+    expect(response.body).toEqual({
+        statusCode: 400,
+        message: expect.stringContaining(expectedMessage),
+    });
+});
+
+test('checks an edited start against the stored end', async () => {
+    const hunt = await createHunt(owner, stand.id);
+
+    const response = await owner.http
+        .put(`/hunts/${hunt.id}`)
+        .send({ version: 1, start: '2025-11-08T16:00:00.000Z' });
+
+    expect(response.body.message).toBe('The end must be after the start.');
+});
+
+test("lists every member's logs of one stand, newest first", async () => {
+    const member = await createMember(api, property);
+    const otherStand = await createStand(owner, property.id);
+    const earlierHunt = await createHunt(owner, stand.id);
+    const laterHunt = await createHunt(member, stand.id, { start: '2025-11-08T13:00:00.000Z' });
+    await createHunt(owner, otherStand.id);
+
+    const response = await member.http.get('/hunts').query({ standId: stand.id });
+
+    expect(response.body).toEqual([laterHunt, earlierHunt]);
+});
+
+test('accepts a log for an archived stand', async () => {
+    await createHunt(owner, stand.id);
+    await owner.http.delete(`/stands/${stand.id}`).expect(204);
+
+    expect(await createHunt(owner, stand.id)).toMatchObject({ standId: stand.id });
+});
+
+test('moves a log to another stand on the property', async () => {
+    const hunt = await createHunt(owner, stand.id);
+    const otherStand = await createStand(owner, property.id);
+
+    const response = await owner.http
+        .put(`/hunts/${hunt.id}`)
+        .send({ version: 1, standId: otherStand.id });
+
+    expect(response.body.standId).toBe(otherStand.id);
+});
+
+test('refuses to move a log to another property', async () => {
+    const member = await createMember(api, property);
+    const memberProperty = await createProperty(member);
+    const memberStand = await createStand(member, memberProperty.id);
+    const hunt = await createHunt(member, stand.id);
+
+    const response = await member.http
+        .put(`/hunts/${hunt.id}`)
+        .send({ version: 1, standId: memberStand.id });
+
+    expect(response.status).toBe(400);
+});
