@@ -1,4 +1,5 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
+import { createTombstoneTrigger } from './tombstone-trigger';
 
 export class CreateScoutingRuns1799400002000 implements MigrationInterface {
     async up(queryRunner: QueryRunner): Promise<void> {
@@ -23,6 +24,7 @@ export class CreateScoutingRuns1799400002000 implements MigrationInterface {
             CREATE INDEX ON runs ("propertyId", "startedAt" DESC);
             CREATE INDEX ON runs ("userId");
             CREATE INDEX ON runs ("status") WHERE "status" IN ('queued', 'running');
+            ${createTombstoneTrigger('runs')}
 
             CREATE TABLE run_terrains (
                 "runId" uuid PRIMARY KEY REFERENCES runs ON DELETE CASCADE,

@@ -5,6 +5,7 @@ import { DataSource, type EntityManager, In } from 'typeorm';
 import { AccessService } from '../access/access.service';
 import { EntitlementService } from '../entitlement/entitlement.service';
 import { RecordNotFoundException } from '../record/record.exceptions';
+import { TombstoneEntity } from '../write/interfaces/tombstone.entity';
 import type { WriteContext } from '../write/write-context';
 import { WriteService } from '../write/write.service';
 import { RunChargeEntity } from './interfaces/run-charge.entity';
@@ -35,10 +36,9 @@ export class RunService {
         const run = await this.writeService.execute(context, {
             apply: async (manager) => {
                 await this.accessService.authorizeWrite(manager, userId, propertyId, 'contribute');
-                // A deleted run leaves its charge behind, and a failed run has none.
                 const isRepeat =
                     (await manager.existsBy(RunEntity, { id })) ||
-                    (await manager.existsBy(RunChargeEntity, { runId: id }));
+                    (await manager.existsBy(TombstoneEntity, { id }));
                 if (!isRepeat) await this.insertRun(manager, { id, propertyId, userId });
                 return this.getRun(userId, id, manager);
             },
