@@ -10,6 +10,9 @@ import {
 import { renderOnDevice } from '../support/render';
 import { unreachableTransport } from '../support/test-device';
 
+// FlatList renders on a timer, which would otherwise fire outside act.
+jest.useFakeTimers();
+
 let api: ReturnType<typeof createInMemoryApi>;
 let farm: SharedProperty;
 

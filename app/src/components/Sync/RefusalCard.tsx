@@ -12,7 +12,7 @@ import { createStyles } from './style';
 const REFUSAL_TITLES: Partial<Record<number, string>> = {
     402: 'Free limit reached',
     403: 'Not allowed',
-    404: 'Deleted on the server',
+    404: 'Something was deleted',
     409: 'Someone got there first',
 };
 

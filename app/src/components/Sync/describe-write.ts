@@ -31,7 +31,7 @@ function findParent(view: LocalSnapshot, collection: CollectionName, child: AnyR
     return record && { collection: parent.collection, record };
 }
 
-/** Falls back to the device's zone when the record's property is gone. */
+/** A record whose parent is gone takes the zone of the first property, or of the device. */
 function findTimeZone(
     view: LocalSnapshot,
     collection: CollectionName,
@@ -41,7 +41,7 @@ function findTimeZone(
     const parent = findParent(view, collection, record);
     return parent
         ? findTimeZone(view, parent.collection, parent.record)
-        : Intl.DateTimeFormat().resolvedOptions().timeZone;
+        : (view.properties.at(0)?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
 export function describeWrite(
