@@ -34,9 +34,13 @@ const UNTRANSPILED_APP_PACKAGES = [
     'standard-navigation',
 ];
 
+/** Global lookups are slow in Jest's sandbox, and the terrain engine calls Math in every loop. */
+const sandboxInjectedGlobals = ['Math'];
+
 function createNodeProject(workspace) {
     return {
         displayName: workspace,
+        sandboxInjectedGlobals,
         rootDir: workspace,
         testEnvironment: 'node',
         testMatch: ['<rootDir>/test/**/*.test.ts'],
@@ -54,6 +58,7 @@ function createNodeProject(workspace) {
 function createAppProject(platform) {
     return {
         displayName: platform,
+        sandboxInjectedGlobals,
         rootDir: 'app',
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
