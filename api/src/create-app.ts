@@ -1,4 +1,3 @@
-import { ConfigService } from '@nestjs/config';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
@@ -7,11 +6,13 @@ import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule, type AppOptions } from './app.module';
+import { AUTH_SETTINGS_SCHEMA } from './auth/auth.settings';
 import { ErrorFilter } from './http/error.filter';
 import { HTTP_SETTINGS_SCHEMA } from './http/http.settings';
 import { InputPipe } from './http/input.pipe';
 import { useJsonBody } from './http/json-body';
-import { readSettings } from './settings/read-settings';
+import { MAIL_SETTINGS_SCHEMA } from './mail/mail.settings';
+import { parseSettings } from './settings/read-settings';
 
 const CORS_MAX_AGE_SECONDS = 7200;
 
@@ -35,13 +36,17 @@ function serveOpenApi(app: NestExpressApplication): void {
 
 /** Validates the settings, migrates the database and builds the API. The caller calls `listen`. */
 export async function createApp(options: AppOptions): Promise<NestExpressApplication> {
+    const settings = parseSettings(options.environment, HTTP_SETTINGS_SCHEMA);
+    // Nest builds modules concurrently, so it would start migrating before it refused these.
+    parseSettings(options.environment, AUTH_SETTINGS_SCHEMA);
+    parseSettings(options.environment, MAIL_SETTINGS_SCHEMA);
+
     const app = await NestFactory.create<NestExpressApplication>(AppModule.register(options), {
         // A start-up error is thrown to the caller, which reports it.
         abortOnError: false,
         logger: false,
         bodyParser: false,
     });
-    const settings = readSettings(app.get(ConfigService), HTTP_SETTINGS_SCHEMA);
     app.useLogger(app.get(Logger));
     app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
     app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));

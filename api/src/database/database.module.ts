@@ -5,6 +5,7 @@ import Joi from 'joi';
 import { DataSource, type DataSourceOptions, MigrationExecutor } from 'typeorm';
 import { MIGRATIONS } from '../../migrations';
 import { readSettings } from '../settings/read-settings';
+import { runWithSchemaLock } from './schema-lock';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
 
@@ -32,18 +33,12 @@ function createOptions(config: ConfigService): TypeOrmModuleOptions {
     };
 }
 
-/** Processes that start together queue on the lock, and all but the first find nothing to do. */
-async function runMigrations(dataSource: DataSource): Promise<void> {
-    await dataSource.transaction(async (manager) => {
-        await manager.query(`SELECT pg_advisory_xact_lock(hashtext('leeside migrations'))`);
-        await new MigrationExecutor(dataSource, manager.queryRunner).executePendingMigrations();
-    });
-}
-
 async function createDataSource(options: DataSourceOptions): Promise<DataSource> {
     const dataSource = await new DataSource(options).initialize();
     try {
-        await runMigrations(dataSource);
+        await runWithSchemaLock(dataSource, ({ queryRunner }) =>
+            new MigrationExecutor(dataSource, queryRunner).executePendingMigrations()
+        );
         return dataSource;
     } catch (error) {
         await dataSource.destroy();

@@ -1,15 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import Joi from 'joi';
 import { createTransport, type Transporter } from 'nodemailer';
 import { readSettings } from '../settings/read-settings';
+import { MAIL_SETTINGS_SCHEMA } from './mail.settings';
 
 const SMTP_TIMEOUT_MS = 15_000;
-
-const MAIL_SETTINGS_SCHEMA = Joi.object<{ SMTP_URL?: string; MAIL_FROM?: string }>({
-    SMTP_URL: Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
-    MAIL_FROM: Joi.string(),
-}).with('SMTP_URL', 'MAIL_FROM');
 
 export interface MailMessage {
     to: string;
