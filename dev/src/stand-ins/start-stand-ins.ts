@@ -37,7 +37,7 @@ function createEnvironment(
     hasSites: boolean
 ): Record<string, string> {
     const nameSource = (subject: string) =>
-        hasSites ? `Sample ${subject} (local files or generated)` : `Generated sample ${subject}`;
+        hasSites ? `Generated or local-file ${subject}` : `Generated sample ${subject}`;
     return {
         WEATHER_URL: `${url}/weather`,
         WEATHER_NAME: 'Generated sample weather',
