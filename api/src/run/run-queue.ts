@@ -1,7 +1,7 @@
 import { Injectable, Logger, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import PgBoss from 'pg-boss';
-import type { EntityManager } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 
 const QUEUE_NAME = 'scouting-run';
 export const MAX_ATTEMPT_COUNT = 3;
@@ -29,7 +29,10 @@ export class RunQueue implements OnModuleInit, OnApplicationShutdown {
     private readonly boss: PgBoss;
     private readonly logger = new Logger(RunQueue.name);
 
-    constructor(configService: ConfigService) {
+    constructor(
+        configService: ConfigService,
+        private readonly dataSource: DataSource
+    ) {
         this.boss = new PgBoss({
             connectionString: configService.getOrThrow<string>('DATABASE_URL'),
             // pg-boss uses its own pool only for its schema and its maintenance.
@@ -40,8 +43,12 @@ export class RunQueue implements OnModuleInit, OnApplicationShutdown {
     }
 
     async onModuleInit(): Promise<void> {
-        await this.boss.start();
-        await this.boss.createQueue(QUEUE_NAME);
+        await this.dataSource.transaction(async (manager) => {
+            // `createQueue` deadlocks when processes that start together create the same queue.
+            await manager.query(`SELECT pg_advisory_xact_lock(hashtext('leeside run queue'))`);
+            await this.boss.start();
+            await this.boss.createQueue(QUEUE_NAME);
+        });
     }
 
     async onApplicationShutdown(): Promise<void> {

@@ -38,7 +38,7 @@ export class RunService {
                 await this.accessService.authorizeWrite(manager, userId, propertyId, 'contribute');
                 const isRepeat =
                     (await manager.existsBy(RunEntity, { id })) ||
-                    (await manager.existsBy(TombstoneEntity, { id }));
+                    (await manager.existsBy(TombstoneEntity, { tableName: 'runs', id }));
                 if (!isRepeat) await this.insertRun(manager, { id, propertyId, userId });
                 return this.getRun(userId, id, manager);
             },
@@ -93,7 +93,7 @@ export class RunService {
         return { month, runCount: await manager.countBy(RunChargeEntity, { userId, month }) };
     }
 
-    /** The caller holds the lock on the user's row, so the count cannot change before the insert. */
+    /** The caller has locked the user's row, so the count cannot grow before the insert. */
     private async insertRun(
         manager: EntityManager,
         run: { id: string; propertyId: string; userId: string }

@@ -64,7 +64,7 @@ export function createExportImageRequest(
             bboxSR: '4326',
             imageSR: '4326',
             size: `${grid.columnCount},${grid.rowCount}`,
-            // Cells are not square in degrees, and by default the server widens the box to fix that.
+            // By default the server widens the box until pixels are square in degrees.
             adjustAspectRatio: 'false',
             format: 'tiff',
             compression: 'None',

@@ -10,7 +10,7 @@ import type { SourcedRaster } from './raster-request';
 const CANOPY_FALLBACK_NOTICE =
     'The newest tree cover was unavailable, so this run used the 2021 map.';
 const NO_LAND_CLASSES_NOTICE =
-    'Land cover was unavailable, so this run could not tell crops, brush or water from open ground.';
+    'Land cover was unavailable, so crops, brush and water all count as open ground.';
 
 export interface TerrainData {
     rasters: TerrainRasters;

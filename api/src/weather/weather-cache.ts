@@ -87,7 +87,8 @@ export class WeatherCache {
             `INSERT INTO weather_cache AS cache ("key", "attemptedAt", "leaseExpiresAt")
              VALUES ($1, now(), now() + $2 * interval '1 millisecond')
              ON CONFLICT ("key") DO UPDATE
-             SET "attemptedAt" = now(), "leaseExpiresAt" = excluded."leaseExpiresAt", "failure" = NULL
+             SET "attemptedAt" = now(), "leaseExpiresAt" = excluded."leaseExpiresAt",
+                 "failure" = NULL
              WHERE (cache."leaseExpiresAt" IS NULL OR cache."leaseExpiresAt" < now())
                AND (cache."fetchedAt" IS NULL OR cache."fetchedAt" < $3)
              RETURNING *`,
