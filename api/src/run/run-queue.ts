@@ -2,6 +2,7 @@ import { Injectable, Logger, type OnApplicationShutdown, type OnModuleInit } fro
 import { ConfigService } from '@nestjs/config';
 import PgBoss from 'pg-boss';
 import { DataSource, type EntityManager } from 'typeorm';
+import { runWithSchemaLock } from '../database/schema-lock';
 
 const QUEUE_NAME = 'scouting-run';
 export const MAX_ATTEMPT_COUNT = 3;
@@ -43,9 +44,8 @@ export class RunQueue implements OnModuleInit, OnApplicationShutdown {
     }
 
     async onModuleInit(): Promise<void> {
-        await this.dataSource.transaction(async (manager) => {
-            // `createQueue` deadlocks when processes that start together create the same queue.
-            await manager.query(`SELECT pg_advisory_xact_lock(hashtext('leeside run queue'))`);
+        // `createQueue` deadlocks when processes that start together create the same queue.
+        await runWithSchemaLock(this.dataSource, async () => {
             await this.boss.start();
             await this.boss.createQueue(QUEUE_NAME);
         });
