@@ -18,7 +18,7 @@ export function useSyncTriggers(engine: SyncEngine | undefined): void {
         // NetInfo also reports changes of signal strength, which are too frequent to sync on.
         let previousNetwork: string | undefined;
         const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
-            const network = isConnected ? type : 'none';
+            const network = `${type} ${isConnected}`;
             if (previousNetwork !== undefined && network !== previousNetwork) void engine.syncNow();
             previousNetwork = network;
         });

@@ -7,7 +7,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 /** A request for bytes can still be answered with a JSON error or an HTML page. */
 function parseBinaryBody(response: AxiosResponse<unknown>): unknown {
     const bytes = new Uint8Array(response.data as ArrayBuffer);
-    const contentType = String(response.headers['content-type'] as string | undefined);
+    const contentType = String(response.headers['content-type']);
     if (contentType.includes('json')) return JSON.parse(strFromU8(bytes));
     return contentType.startsWith('text/') ? strFromU8(bytes) : bytes;
 }
