@@ -1,0 +1,126 @@
+import type { Express } from 'express';
+import { ACCESS_TABLE, type AccessFixture, ROLES } from './support/access-table';
+import {
+    createFeature,
+    createHunt,
+    createMember,
+    createOwner,
+    createStand,
+    grantPro,
+    removeMember,
+} from './support/records';
+import { startTestApi, type TestApi } from './support/test-api';
+
+type Method = 'get' | 'post' | 'put' | 'delete';
+
+let api: TestApi;
+let readOnlyFixture: Awaited<ReturnType<typeof createFixture>>;
+
+beforeAll(async () => {
+    api = await startTestApi({ environment: { RUN_CONCURRENCY: '0' } });
+    readOnlyFixture = await createFixture();
+});
+afterAll(() => api.stop());
+
+/** Omits Swagger UI's pages, and the wildcard route on which Nest mounts middleware. */
+function listRegisteredRoutes(): string[] {
+    const { router } = api.app.getHttpAdapter().getInstance() as Express;
+    return router.stack
+        .flatMap(({ route }) => route ?? [])
+        .filter(({ path }) => !path.startsWith('/docs') && path !== '/{*path}')
+        .map(({ path, stack }) => `${stack[0].method.toUpperCase()} ${path}`);
+}
+
+async function createFixture() {
+    const { owner, property } = await createOwner(api);
+    const [author, member, removedMember, stranger] = await Promise.all([
+        createMember(api, property),
+        createMember(api, property),
+        createMember(api, property),
+        api.registerUser(),
+    ]);
+    await removeMember(owner, property.id, removedMember).expect(204);
+    await grantPro(api, owner);
+    const stand = await createStand(owner, property.id);
+    const fixture: AccessFixture = {
+        property: (await owner.http.get(`/properties/${property.id}`)).body,
+        author,
+        ids: {
+            properties: property.id,
+            stands: stand.id,
+            hunts: (await createHunt(author, stand.id)).id,
+            features: (await createFeature(author, property.id)).id,
+            runs: (await owner.http.post(`/properties/${property.id}/runs`)).body.id,
+        },
+    };
+    return { fixture, callers: { owner, member, removedMember, stranger, signedOut: api } };
+}
+
+test('the access table lists exactly the routes that the API serves', () => {
+    expect(Object.keys(ACCESS_TABLE).sort()).toEqual(listRegisteredRoutes().sort());
+});
+
+test.each(Object.entries(ACCESS_TABLE))('%s', async (route, { statuses, createInput }) => {
+    const [method, pattern] = route.split(' ');
+    const { fixture, callers } = method === 'GET' ? readOnlyFixture : await createFixture();
+    const collection = pattern.split('/')[1];
+    const path = pattern
+        .replace(':id', fixture.ids[collection])
+        .replace(':userId', fixture.author.id);
+    const actualStatuses: Record<string, number> = {};
+
+    // The owner is last, because that request may delete what the others need.
+    for (const role of [...ROLES].reverse()) {
+        const request = callers[role].http[method.toLowerCase() as Method](path);
+        const input = createInput?.(fixture);
+        const response = await (method === 'GET'
+            ? request.query(input ?? {})
+            : request.send(input));
+        actualStatuses[role] = response.status;
+    }
+
+    expect(actualStatuses).toEqual(
+        Object.fromEntries(ROLES.map((role, index) => [role, statuses[index]]))
+    );
+});
+
+describe.each(['hunts', 'features'])('the author of one of the %s', (collection) => {
+    async function createAuthoredRecord() {
+        const { fixture, callers } = await createFixture();
+        const { author, property, ids } = fixture;
+        return {
+            http: author.http,
+            path: `/${collection}/${ids[collection]}`,
+            removeAuthor: () => removeMember(callers.owner, property.id, author).expect(204),
+        };
+    }
+    const FORBIDDEN_BODY = { statusCode: 403, message: expect.stringContaining('not allowed') };
+
+    test('can edit it', async () => {
+        const { http, path } = await createAuthoredRecord();
+
+        expect((await http.put(path).send({ version: 1 })).status).toBe(200);
+    });
+
+    test('can delete it', async () => {
+        const { http, path } = await createAuthoredRecord();
+
+        expect((await http.delete(path)).status).toBe(204);
+    });
+
+    test('is not shown it by a version conflict after removal', async () => {
+        const { http, path, removeAuthor } = await createAuthoredRecord();
+        await removeAuthor();
+
+        expect((await http.put(path).send({ version: 9 })).body).toEqual(FORBIDDEN_BODY);
+    });
+
+    test('is not shown it by a replayed edit after removal', async () => {
+        const { http, path, removeAuthor } = await createAuthoredRecord();
+        const sendEdit = () => http.put(path).set('Idempotency-Key', 'edit').send({ version: 1 });
+        await sendEdit().expect(200);
+        await removeAuthor();
+
+        expect((await sendEdit()).body).toEqual(FORBIDDEN_BODY);
+    });
+});
