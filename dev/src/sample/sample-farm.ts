@@ -37,20 +37,20 @@ export const SAMPLE_STANDS: Omit<StandFields, 'propertyId'>[] = [
         type: 'hang-on',
         lat: 43.5128,
         lon: -90.819,
-        goodWinds: ['E', 'ESE', 'SE', 'SSE'],
+        goodWinds: ['W', 'WNW', 'NW', 'NNW'],
     },
     {
         name: 'Oak Point',
         type: 'ladder',
         lat: 43.5197,
         lon: -90.8193,
-        goodWinds: ['S', 'SSW', 'SW', 'WSW'],
+        goodWinds: ['ESE', 'SE', 'SSE', 'S', 'SSW', 'SW'],
     },
     {
         name: 'Ridge Fence',
         type: 'blind',
         lat: 43.51542,
         lon: -90.8236,
-        goodWinds: ['W', 'WNW', 'NW', 'NNW', 'N'],
+        goodWinds: ['N', 'NNE', 'NE', 'ENE'],
     },
 ];
