@@ -98,6 +98,17 @@ describe('stands', () => {
         ]);
     });
 
+    it.each([
+        [0, 'above'],
+        [180, 'below'],
+    ])('puts the name upwind of the pin in a wind from %i°', async (windFromDeg, position) => {
+        const forecast = buildForecast({}, () => ({ windFromDeg }));
+        await renderMapTab({}, { forecasts: { [PROPERTY_ID]: forecast } });
+
+        const [, offsetY] = screen.getByTestId('map-marker').props.offset;
+        expect(offsetY < 0 ? 'above' : 'below').toBe(position);
+    });
+
     it('draws 200 stands from one source, with no pins', async () => {
         await renderMapTab({ stands: standRow });
         await loadMap(createViewport(20_000, 9));

@@ -24,7 +24,7 @@ export const SCORE_BAND_COLORS: Record<RasterTheme, readonly Rgba[]> = {
 
 const BAND_COUNT = SCORE_BAND_COLORS.light.length;
 const MAX_SCORE = 100;
-const FIRST_BAND_QUANTILE = 0.55;
+const FIRST_BAND_QUANTILE = 0.6;
 const LAST_BAND_QUANTILE = 0.98;
 /** Ground below this score is never colored, even when it is the best that a property has. */
 const MIN_COLORED_SCORE = 30;
@@ -37,7 +37,7 @@ function findQuantile(histogram: Uint32Array, quantile: number): number {
 }
 
 /**
- * Returns the lowest score of each band, in equal steps over the better half of the property.
+ * Returns the lowest score of each band, in equal steps over the property's better ground.
  * Weighted sums cluster in a narrow range, so a fixed scale would tint all timber alike and hide
  * the topo under it.
  */

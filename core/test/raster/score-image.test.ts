@@ -70,8 +70,8 @@ describe('chooseBandMinimums', () => {
         return chooseBandMinimums(scores, insideBoundary);
     }
 
-    it('spreads the bands over the better half of the scores', () => {
-        expect(chooseBands(evenSpread)).toEqual([55, 66, 77, 87, 98]);
+    it('spreads the bands from the 60th to the 98th percentile', () => {
+        expect(chooseBands(evenSpread)).toEqual([60, 70, 79, 89, 98]);
     });
 
     it('ignores unscored cells and cells outside the boundary', () => {

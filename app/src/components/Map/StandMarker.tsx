@@ -9,19 +9,22 @@ interface StandMarkerProps extends Pick<
     MapMarkerProps,
     'location' | 'onPress' | 'onDrag' | 'onDragEnd'
 > {
-    /** Displayed under the pin. */
     name?: string;
+    namePosition?: 'above' | 'below';
 }
 
-export function StandMarker({ name, ...markerProps }: StandMarkerProps) {
+export function StandMarker({ name, namePosition = 'below', ...markerProps }: StandMarkerProps) {
     const styles = useStyles(createStyles);
+    const isNameAbove = namePosition === 'above';
+    // Keeps the pin, rather than the pin and name together, centered on the location.
+    const nameOffset = name ? (MARKER_LABEL.height + MARKER_LABEL.gap) / 2 : 0;
     return (
         <MapMarker
             {...markerProps}
             accessibilityLabel={name ? `Stand: ${name}` : 'Stand'}
-            offsetY={name ? (MARKER_LABEL.height + MARKER_LABEL.gap) / 2 : 0}
+            offsetY={isNameAbove ? -nameOffset : nameOffset}
         >
-            <View style={styles.marker}>
+            <View style={[styles.marker, isNameAbove && styles.reversedMarker]}>
                 <View style={styles.standPin}>
                     <Icon name="ladder" size={18} color="onControl" />
                 </View>

@@ -4,7 +4,7 @@ import { MAP_COLORS } from '../../theme/map-colors';
 
 /** Larger than other targets, so that a gloved finger can pick a marker up. */
 const DRAG_TARGET_SIZE = 56;
-export const STAND_PIN_SIZE = 32;
+const STAND_PIN_SIZE = 32;
 export const MARKER_LABEL = { height: 20, gap: 2, maxWidth: 120 } as const;
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -30,6 +30,7 @@ export function createStyles(palette: Palette) {
         dragTarget: { ...CENTERED, minWidth: DRAG_TARGET_SIZE, minHeight: DRAG_TARGET_SIZE },
         pressed: { opacity: OPACITY.pressed },
         marker: { alignItems: 'center', gap: MARKER_LABEL.gap },
+        reversedMarker: { flexDirection: 'column-reverse' },
         standPin: {
             ...CENTERED,
             width: STAND_PIN_SIZE,

@@ -94,6 +94,7 @@ export function MapTab({ property }: { property: Property }) {
                 <StandLayer
                     stands={stands}
                     pinnedStands={selectPinnedStands(detailedStands, viewport)}
+                    windFromDeg={conditions.windFromDeg}
                     onPress={openStand}
                 />
                 {device.location && <DeviceLocationLayer location={device.location} />}

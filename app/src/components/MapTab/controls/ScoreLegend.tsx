@@ -15,7 +15,7 @@ export function ScoreLegend({ bandMinimums }: { bandMinimums: number[] }) {
                     <View key={backgroundColor} style={[styles.fill, { backgroundColor }]} />
                 ))}
             </View>
-            <Typography variant="caption">{bandMinimums.at(-1)}+ best</Typography>
+            <Typography variant="caption">{bandMinimums.at(-1)} best</Typography>
         </View>
     );
 }

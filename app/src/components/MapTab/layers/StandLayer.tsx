@@ -1,4 +1,4 @@
-import { toPosition } from '@leeside/core/geo';
+import { getBearingDifference, toPosition } from '@leeside/core/geo';
 import type { Stand } from '@leeside/core/model';
 import type { FeatureCollection } from 'geojson';
 import { useCallback, useMemo } from 'react';
@@ -22,10 +22,12 @@ interface StandLayerProps {
     stands: readonly Stand[];
     /** These also get a pin with their name. */
     pinnedStands: readonly Stand[];
+    /** Names go on the upwind side, clear of the scent cones. */
+    windFromDeg: number | null;
     onPress: (standId: string) => void;
 }
 
-export function StandLayer({ stands, pinnedStands, onPress }: StandLayerProps) {
+export function StandLayer({ stands, pinnedStands, windFromDeg, onPress }: StandLayerProps) {
     const shape = useMemo(
         (): FeatureCollection => ({
             type: 'FeatureCollection',
@@ -42,6 +44,8 @@ export function StandLayer({ stands, pinnedStands, onPress }: StandLayerProps) {
         [onPress]
     );
 
+    const isNortherly = windFromDeg !== null && getBearingDifference(windFromDeg, 0) < 90;
+
     return (
         <>
             <ShapeLayer shape={shape} layers={LAYERS} level="points" onPress={handleDotPress} />
@@ -50,6 +54,7 @@ export function StandLayer({ stands, pinnedStands, onPress }: StandLayerProps) {
                     key={stand.id}
                     location={stand}
                     name={stand.name}
+                    namePosition={isNortherly ? 'above' : 'below'}
                     onPress={() => onPress(stand.id)}
                 />
             ))}
