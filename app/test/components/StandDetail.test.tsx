@@ -12,6 +12,7 @@ import {
     STAND_ID,
 } from '../support/builders';
 import { type RenderOptions, renderWithProviders } from '../support/render';
+import { analyzeSanctuaryGround, SANCTUARY_CENTER } from '../support/stand-fixtures';
 
 /** At this width one point of the hour strip is one minute of a 24-hour day. */
 const STRIP_WIDTH = 24 * 60;
@@ -126,6 +127,32 @@ test("another day shows that day's weather", async () => {
 test('names the source of the weather', async () => {
     await renderDetail();
     expect(screen.getByText(/Weather: Synthetic weather\./)).toBeOnTheScreen();
+});
+
+describe('after scouting', () => {
+    const analyses = { [PROPERTY_ID]: analyzeSanctuaryGround() };
+
+    test('names what the scent reaches in the tapped hour', async () => {
+        const noonMs = resolveLocalTime('2026-11-10', '12:00', 'America/Chicago');
+        const forecast = buildForecast({}, (ms) => ({ windFromDeg: ms === noonMs ? 315 : 135 }));
+        const stands = [buildStand({ goodWinds: ['SE'] })];
+        await renderDetail({
+            analyses,
+            forecasts: { [PROPERTY_ID]: forecast },
+            snapshot: { stands },
+        });
+        expect(screen.getByText(/^Scent drifts NW/)).not.toHaveTextContent(/Cedar Swamp/);
+
+        dragOnStrip(12.5 * 60);
+        expect(screen.getByText(/^Scent drifts SE/)).toHaveTextContent(/Cedar Swamp at \d+ yd/);
+    });
+
+    test('a stand on an unscored cell gets a notice', async () => {
+        await renderDetail({ analyses, snapshot: { stands: [buildStand(SANCTUARY_CENTER)] } });
+        expect(
+            screen.getByText('Scouting has no score for this spot, so terrain counts as 50.')
+        ).toBeOnTheScreen();
+    });
 });
 
 describe('sits', () => {

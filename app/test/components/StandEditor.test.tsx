@@ -14,6 +14,7 @@ import {
 } from '../support/builders';
 import { dragMarker, pressMap } from '../support/maplibre-actions';
 import { type RenderOptions, renderWithProviders } from '../support/render';
+import { analyzeSanctuaryGround } from '../support/stand-fixtures';
 
 jest.mock('../../src/services/location.service', () => ({
     getLocationPermission: async () => 'granted',
@@ -81,6 +82,15 @@ describe('a new stand', () => {
         await renderEditor();
         await act(async () => pressMap(OUTSIDE_POINT));
         expect(screen.getByRole('alert')).toHaveTextContent('Place the stand inside the boundary.');
+    });
+
+    test('can take suggested winds that keep scent off a sanctuary', async () => {
+        await renderEditor({}, { analyses: { [PROPERTY_ID]: analyzeSanctuaryGround() } });
+        await act(async () => pressMap(PROPERTY_CENTER));
+        await pressControl('Use these');
+
+        expect(screen.getAllByRole('checkbox', { checked: true }).length).toBeGreaterThan(0);
+        expect(screen.getByRole('checkbox', { name: 'NW' })).not.toBeChecked();
     });
 
     test('can be saved as it was prefilled', async () => {

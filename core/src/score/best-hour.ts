@@ -26,6 +26,25 @@ export interface RankedStand<StandRecord> {
     bestHour: BestHour | null;
 }
 
+function hasEnoughLight(hour: HourScore): hour is HourScore & { legalInterval: TimeInterval } {
+    const { legalInterval } = hour;
+    return (
+        legalInterval !== null &&
+        legalInterval.endMs - legalInterval.startMs >= MIN_LEGAL_DURATION_MS
+    );
+}
+
+function isWindHuntable(hour: HourScore): boolean {
+    return hour.wind > 0;
+}
+
+/** Orders hours with a huntable wind first, then by descending score. Null comes last. */
+function compareHours(first: HourScore | null, second: HourScore | null): number {
+    if (!first || !second) return Number(!first) - Number(!second);
+    const windOrder = Number(isWindHuntable(second)) - Number(isWindHuntable(first));
+    return windOrder || second.score - first.score;
+}
+
 /** Returns the time from the middle of the hour to the nearer of sunrise and sunset. */
 function getTimeToSunEvent({ hourStartMs }: HourScore, daylight: Daylight): number {
     const middleMs = hourStartMs + HOUR_MS / 2;
@@ -49,21 +68,17 @@ export function findBestHourOfDay(
     if (!legalLight || legalLight.endMs <= nowMs) return null;
 
     const remainingLight = { ...legalLight, startMs: Math.max(legalLight.startMs, nowMs) };
-    const candidates = listHours(remainingLight).flatMap((hourStartMs): BestHour[] => {
-        const hour = scorer.scoreHour(stand, hourStartMs);
-        const { legalInterval } = hour;
-        if (!legalInterval || legalInterval.endMs - legalInterval.startMs < MIN_LEGAL_DURATION_MS) {
-            return [];
-        }
-        return [{ ...hour, date, legalInterval, isRecommended: hour.wind > 0 }];
-    });
-    candidates.sort(
-        (first, second) =>
-            compareBestHours(first, second) ||
-            getTimeToSunEvent(first, daylight) - getTimeToSunEvent(second, daylight) ||
-            first.hourStartMs - second.hourStartMs
-    );
-    return candidates.at(0) ?? null;
+    const hour = listHours(remainingLight)
+        .map((hourStartMs) => scorer.scoreHour(stand, hourStartMs))
+        .filter(hasEnoughLight)
+        .sort(
+            (first, second) =>
+                compareHours(first, second) ||
+                getTimeToSunEvent(first, daylight) - getTimeToSunEvent(second, daylight) ||
+                first.hourStartMs - second.hourStartMs
+        )
+        .at(0);
+    return hour ? { ...hour, date, isRecommended: isWindHuntable(hour) } : null;
 }
 
 /** Finds today's best hour, or tomorrow's once today's last eligible hour is over. */
@@ -79,12 +94,6 @@ export function findBestHour(
     );
 }
 
-/** Orders recommended hours first, then by descending score. */
-function compareBestHours(first: BestHour | null, second: BestHour | null): number {
-    if (!first || !second) return Number(!first) - Number(!second);
-    return Number(second.isRecommended) - Number(first.isRecommended) || second.score - first.score;
-}
-
 /** Pairs each stand with its best hour, best first. Ties are ordered by name. */
 export function rankStands<StandRecord extends Stand>(
     scorer: StandScorer,
@@ -96,7 +105,7 @@ export function rankStands<StandRecord extends Stand>(
         .map((stand) => ({ stand, bestHour: findBestHour(scorer, stand, nowMs) }))
         .sort(
             (first, second) =>
-                compareBestHours(first.bestHour, second.bestHour) ||
+                compareHours(first.bestHour, second.bestHour) ||
                 collator.compare(first.stand.name, second.stand.name)
         );
 }

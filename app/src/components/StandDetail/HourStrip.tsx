@@ -78,12 +78,12 @@ export function HourStrip({
                     <Rect {...lightBand} height={3} fill={palette.blaze} />
                 </>
             )}
-            {hours.map(({ hourStartMs, score, inLight, windMatch, weatherHour }) => {
+            {hours.map(({ hourStartMs, score, windMatch, weatherHour }) => {
                 const x = getX(hourStartMs);
                 const barHeight = Math.max(1, (score / 100) * MAX_BAR_HEIGHT);
                 const windFromDeg = weatherHour?.windFromDeg ?? null;
                 return (
-                    <G key={hourStartMs} opacity={inLight ? 1 : 0.6}>
+                    <G key={hourStartMs}>
                         <Rect
                             x={x + BAR_INSET}
                             y={BAR_BASELINE - barHeight}

@@ -28,7 +28,9 @@ export function useStandForecast(property: Property, stand: Stand) {
     const scorer = useStandScorer(property);
     const nowMs = useNow();
     const today = getLocalDate(nowMs, timeZone);
-    const [selection, setSelection] = useState<Selection>();
+    const [lastSelection, setSelection] = useState<Selection>();
+    // A selection expires at the end of its day.
+    const selection = lastSelection && lastSelection.date >= today ? lastSelection : undefined;
 
     const bestHour = useMemo(() => findBestHour(scorer, stand, nowMs), [scorer, stand, nowMs]);
     const days = useMemo(
@@ -40,7 +42,6 @@ export function useStandForecast(property: Property, stand: Stand) {
         [scorer, stand, today, timeZone, nowMs]
     );
 
-    // At midnight the selected date can drop out of `days`.
     const day = days.find(({ date }) => date === (selection ?? bestHour)?.date) ?? days[0];
     const hours = useMemo(() => scorer.scoreDay(stand, day.date), [scorer, stand, day.date]);
     const hourStartMs = selection?.hourStartMs ?? day.bestHour?.hourStartMs ?? floorToHour(nowMs);

@@ -13,9 +13,8 @@ function useTerrainNotice(propertyId: string): string | null {
     const { doneRun, isActive, isOutdated } = useScouting(propertyId);
     const analysis = useTerrainAnalysis(propertyId);
     if (!analysis) {
-        return doneRun || isActive
-            ? NO_RUN_NOTICE
-            : `${NO_RUN_NOTICE} Run scouting on the Map tab.`;
+        const advice = doneRun || isActive ? 'Check the run' : 'Run scouting';
+        return `${NO_RUN_NOTICE} ${advice} on the Map tab.`;
     }
     return isOutdated && !isActive
         ? 'The map has changed since the last run. Run scouting again to update these scores.'
