@@ -22,7 +22,9 @@ import { getDirectionName } from './wording/direction';
 import { describeSpot } from './wording/spot';
 
 const MAX_SUGGESTIONS = 5;
-const MAX_CANDIDATES = 12;
+const MAX_CANDIDATES = 25;
+/** Points that a site loses for each better site of its own kind. */
+const REPEAT_PENALTY = 5;
 const MIN_SPACING_M = 150;
 const MAX_SPACING_M = 600;
 const MIN_GROUND_SCORE = 30;
@@ -59,21 +61,24 @@ export function suggestWinds(analysis: TerrainAnalysis, location: LatLon): Compa
 
 /** Returns up to five well-spaced stand sites inside the boundary, best first. */
 export function suggestStands(analysis: TerrainAnalysis): StandSuggestion[] {
-    const suggestions = listCandidateCells(analysis)
+    const suggestions = selectVariedCells(analysis)
         .map((cellIndex) => createSuggestion(analysis, cellIndex))
-        .sort((first, second) => second.score - first.score)
-        .slice(0, MAX_SUGGESTIONS);
+        .sort((first, second) => second.score - first.score);
+    const names = suggestions.map(({ name }) => name);
     return suggestions.map((suggestion, index) => {
-        const repeatCount = suggestions
-            .slice(0, index)
-            .filter(({ name }) => name === suggestion.name).length;
+        const repeatCount = countEarlierRepeats(names, index);
         return repeatCount > 0
             ? { ...suggestion, name: `${suggestion.name} ${repeatCount + 1}` }
             : suggestion;
     });
 }
 
-function listCandidateCells({ spec, boundary, layers }: TerrainAnalysis): number[] {
+function countEarlierRepeats(texts: string[], index: number): number {
+    return texts.slice(0, index).filter((text) => text === texts[index]).length;
+}
+
+/** Returns the best well-spaced cells, preferring a mix of funnels, saddles, corners and so on. */
+function selectVariedCells({ spec, boundary, layers }: TerrainAnalysis): number[] {
     const { insideBoundary, flags } = layers;
     const excludedFlags = CellFlag.beddingZone | CellFlag.access;
     const occupiedFlags = CellFlag.bedding | CellFlag.corridor;
@@ -87,7 +92,16 @@ function listCandidateCells({ spec, boundary, layers }: TerrainAnalysis): number
         MAX_SPACING_M,
         Math.max(MIN_SPACING_M, getBoundarySideM(boundary) / 6)
     );
-    return findSpacedPeaks(spec, scores, spacingM / CELL_SIZE_M, MAX_CANDIDATES);
+    const peaks = findSpacedPeaks(spec, scores, spacingM / CELL_SIZE_M, MAX_CANDIDATES);
+    const titles = peaks.map((cell) => describeSpot(layers, cell).title);
+    return peaks
+        .map((cell, index) => ({
+            cell,
+            merit: scores[cell] - REPEAT_PENALTY * countEarlierRepeats(titles, index),
+        }))
+        .sort((first, second) => second.merit - first.merit)
+        .slice(0, MAX_SUGGESTIONS)
+        .map(({ cell }) => cell);
 }
 
 function createSuggestion(analysis: TerrainAnalysis, cellIndex: number): StandSuggestion {

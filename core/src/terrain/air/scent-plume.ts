@@ -117,7 +117,8 @@ function traceArcs(analysis: TerrainAnalysis, air: AmbientAir, origin: LatLon): 
 
         const bearingDeg = Math.atan2(position.eastM, position.northM) / RADIANS_PER_DEGREE;
         centerDeg += normalizeBearing(bearingDeg - centerDeg + 180) - 180;
-        radiusM = Math.min(distanceM, SCENT_CONE_LENGTH_M);
+        // A sliver of a last step would let the chords of the far end cut across the sides.
+        radiusM = distanceM > SCENT_CONE_LENGTH_M - STEP_M / 2 ? SCENT_CONE_LENGTH_M : distanceM;
         arcs.push({
             radiusM,
             centerDeg,

@@ -1,7 +1,7 @@
 import { CELL_SIZE_M, type GridSpec } from '../../geo';
 import type { FeatureKind } from '../../model';
 import { applyMeanFilter } from '../kernels/filters';
-import { getCellDistance } from '../kernels/grid-size';
+import { getCellDistance, getSquaredCenterOffset } from '../kernels/grid-size';
 import { findSpacedPeaks } from '../kernels/peaks';
 import { forEachCellInShape } from '../kernels/rasterize';
 import { CellFlag } from '../layers';
@@ -10,6 +10,7 @@ import type { RoutingLayers } from './habitat';
 import { BEDDING_KINDS, getBoundarySideM, type Inference } from './zones';
 
 const MAX_INFERRED_ENDPOINTS = 28;
+const TIE_BREAK_WEIGHT = 1e-9;
 const PATCH_RADIUS_CELLS = 2;
 /** Ground across the line is ranked at this share of its likelihood. */
 const OUTSIDE_SHARE = 0.7;
@@ -110,12 +111,15 @@ function listZoneEndpoints(
         });
 }
 
-function findCentralCell({ columnCount }: GridSpec, cells: number[]): number {
+function findCentralCell(spec: GridSpec, cells: number[]): number {
+    const { columnCount } = spec;
     const getRow = (cell: number) => Math.floor(cell / columnCount);
     const meanRow = cells.reduce((sum, cell) => sum + getRow(cell), 0) / cells.length;
     const meanColumn = cells.reduce((sum, cell) => sum + (cell % columnCount), 0) / cells.length;
     const getSquaredOffset = (cell: number) =>
-        (getRow(cell) - meanRow) ** 2 + ((cell % columnCount) - meanColumn) ** 2;
+        (getRow(cell) - meanRow) ** 2 +
+        ((cell % columnCount) - meanColumn) ** 2 +
+        TIE_BREAK_WEIGHT * getSquaredCenterOffset(spec, cell);
     return cells.reduce((best, cell) =>
         getSquaredOffset(cell) < getSquaredOffset(best) ? cell : best
     );

@@ -1,5 +1,6 @@
 import type { GridSpec } from '../../geo';
 import { createCurveTable, type Knots } from '../kernels/curve';
+import { getSquaredCenterOffset } from '../kernels/grid-size';
 import { createPathFinder } from '../kernels/path-finder';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
@@ -14,7 +15,8 @@ const SEARCHES_PER_ROUND = 2;
 /** Costs are per cell of distance, and add to a base of 1. */
 const EXPOSURE_COST = 3;
 const SIDEHILL_COST = 6;
-const FEATURELESS_COST = 0.6;
+const FEATURELESS_COST = 0.8;
+const TIE_BREAK_COST = 0.01;
 // prettier-ignore
 const EXPOSURE_BY_CONCEALMENT: Knots = [[0, 100], [55, 0]];
 // prettier-ignore
@@ -91,13 +93,12 @@ function comparePairs(first: EndpointPair, second: EndpointPair): number {
     return getPriority(first) - getPriority(second);
 }
 
-function computeCellCosts(
-    { columnCount, rowCount }: GridSpec,
-    layers: RoutingLayers
-): Float32Array {
+function computeCellCosts(spec: GridSpec, layers: RoutingLayers): Float32Array {
+    const { columnCount, rowCount } = spec;
     const { status, concealmentPct, slopeDeg, travelLandformStrength } = layers;
     const exposurePct = createCurveTable(EXPOSURE_BY_CONCEALMENT);
     const sidehillPct = createCurveTable(SIDEHILL_BY_SLOPE);
+    const tieBreakScale = TIE_BREAK_COST / (columnCount ** 2 + rowCount ** 2);
     const cellCosts = new Float32Array(status.length).fill(Infinity);
     for (let row = 1; row < rowCount - 1; row++) {
         for (let cell = row * columnCount + 1; cell < (row + 1) * columnCount - 1; cell++) {
@@ -106,7 +107,8 @@ function computeCellCosts(
                 EXPOSURE_COST * exposurePct[concealmentPct[cell]] +
                 SIDEHILL_COST * sidehillPct[slopeDeg[cell]] +
                 FEATURELESS_COST * (100 - travelLandformStrength[cell]);
-            cellCosts[cell] = 1 + addedCostPct / 100;
+            const tieBreakCost = tieBreakScale * getSquaredCenterOffset(spec, cell);
+            cellCosts[cell] = 1 + addedCostPct / 100 + tieBreakCost;
         }
     }
     return cellCosts;

@@ -68,7 +68,7 @@ export function computeLandforms(size: GridSize, relief: Relief): LandformLayers
             const bench = benchStrengths[cell];
             const crest = isConvex ? bend * (0.7 + 0.3 * descent) : 0;
 
-            travelLandformStrength[cell] = 100 * Math.max(saddle, 0.9 * bench, 0.55 * bend) + 0.5;
+            travelLandformStrength[cell] = 100 * Math.max(saddle, 0.9 * bench, 0.35 * bend) + 0.5;
             beddingLandformStrength[cell] = 100 * Math.max(crest, 0.9 * bench) * (1 - saddle) + 0.5;
             if (saddle >= MIN_NAMED_STRENGTH) landform[cell] = Landform.saddle;
             else if (bench >= MIN_NAMED_STRENGTH) landform[cell] = Landform.bench;

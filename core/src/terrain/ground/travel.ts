@@ -1,6 +1,7 @@
 import { createCurveTable, type Knots, scaleKnots } from '../kernels/curve';
 import { applyMaxFilter, spreadPeaks } from '../kernels/filters';
 import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
+import { MIN_COVER_PCT } from '../land-class';
 import { CellFlag, CellStatus, DISTANCE_STEP_M } from '../layers';
 import { scoreGround } from '../scoring/factor';
 import { getModel } from '../scoring/models';
@@ -13,7 +14,8 @@ const ROUTE_STRENGTH_BY_DETOUR = scaleKnots(DISTANCE_STEP_M, [[0, 75], [800, 0]]
 const BESIDE_CORRIDOR_STRENGTH = 85;
 const BEDDING_ZONE_RISK = 100;
 const INFERRED_BEDDING_RISK = 85;
-const CORRIDOR_RISK = 70;
+/** Applies where a corridor runs through cover. Deer cross the open parts mostly after dark. */
+const CORRIDOR_RISK = 60;
 // prettier-ignore
 const RISK_BY_TRAVEL: Knots = [[45, 0], [85, 55]];
 
@@ -67,14 +69,17 @@ function computeNearbyTravel(size: GridSize, travel: Uint8Array): Uint8Array {
     return nearbyTravel;
 }
 
-function computeScentRisk({ status, flags }: RoutingLayers, travel: Uint8Array): Uint8Array {
+function computeScentRisk(layers: RoutingLayers, travel: Uint8Array): Uint8Array {
+    const { status, flags, concealmentPct } = layers;
     const riskByTravel = createCurveTable(RISK_BY_TRAVEL);
     const risk = new Uint8Array(travel.length);
     for (let cell = 0; cell < risk.length; cell++) {
         if (status[cell] === CellStatus.water) continue;
+        const isCoveredCorridor =
+            flags[cell] & CellFlag.corridor && concealmentPct[cell] >= MIN_COVER_PCT;
         if (flags[cell] & CellFlag.beddingZone) risk[cell] = BEDDING_ZONE_RISK;
         else if (flags[cell] & CellFlag.bedding) risk[cell] = INFERRED_BEDDING_RISK;
-        else if (flags[cell] & CellFlag.corridor) risk[cell] = CORRIDOR_RISK;
+        else if (isCoveredCorridor) risk[cell] = CORRIDOR_RISK;
         else risk[cell] = riskByTravel[travel[cell]];
     }
     return risk;

@@ -1,4 +1,9 @@
-import { getCellDistance, getNeighborOffsets, type GridSize } from './grid-size';
+import {
+    getCellDistance,
+    getNeighborOffsets,
+    getSquaredCenterOffset,
+    type GridSize,
+} from './grid-size';
 
 /** Returns up to `maxCount` positive local maxima, highest first, `spacingCells` or more apart. */
 export function findSpacedPeaks(
@@ -19,7 +24,12 @@ export function findSpacedPeaks(
             if (isMaximum) maxima.push(cell);
         }
     }
-    maxima.sort((first, second) => values[second] - values[first] || first - second);
+    maxima.sort(
+        (first, second) =>
+            values[second] - values[first] ||
+            getSquaredCenterOffset(size, first) - getSquaredCenterOffset(size, second) ||
+            first - second
+    );
 
     const peaks: number[] = [];
     for (const cell of maxima) {

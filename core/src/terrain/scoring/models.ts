@@ -26,23 +26,23 @@ const CURVES = {
     travelSlope: [[3, 100], [38, 0]],
     travelCover: [[0, 0], [45, 100]],
     travelWind: scaleKnots(SPEED_STEP_MPH, [[10, 100], [28, 0]]),
-    standTravel: [[30, 0], [90, 100]],
+    standTravel: [[28, 0], [85, 100]],
     standCover: [[0, 0], [45, 100]],
     standSlope: [[12, 100], [40, 0]],
     steadyWind: scaleKnots(SPEED_STEP_MPH, [[0, 0], [8, 100], [14, 100], [32, 20]]),
     openAir: [[0, 100], [100, 40]],
 } satisfies Record<string, Knots>;
 
-/** `routePct` and `foodPct` sum to 23. */
+/** `routePct` and `foodPct` sum to 21. */
 function createMovementModel({ routePct, foodPct }: { routePct: number; foodPct: number }): Model {
     return [
-        { id: 'funnel', weightPct: 14, layer: 'funnelStrength', curve: CURVES.rising },
-        { id: 'landform', weightPct: 14, layer: 'travelLandformStrength', curve: CURVES.rising },
-        { id: 'edge', weightPct: 12, layer: 'edgeStrength', curve: CURVES.rising },
+        { id: 'funnel', weightPct: 13, layer: 'funnelStrength', curve: CURVES.rising },
+        { id: 'landform', weightPct: 20, layer: 'travelLandformStrength', curve: CURVES.rising },
+        { id: 'edge', weightPct: 11, layer: 'edgeStrength', curve: CURVES.rising },
         { id: 'route', weightPct: routePct, layer: 'routeStrength', curve: CURVES.rising },
         { id: 'food', weightPct: foodPct, layer: 'nearbyFood', curve: CURVES.food },
-        { id: 'cover', weightPct: 13, layer: 'nearbyConcealmentPct', curve: CURVES.travelCover },
-        { id: 'slope', weightPct: 20, layer: 'slopeDeg', curve: CURVES.travelSlope },
+        { id: 'cover', weightPct: 12, layer: 'nearbyConcealmentPct', curve: CURVES.travelCover },
+        { id: 'slope', weightPct: 19, layer: 'slopeDeg', curve: CURVES.travelSlope },
         { id: 'aspect', weightPct: 2, measure: 'lee', curve: CURVES.leeward },
         { id: 'wind', weightPct: 2, measure: 'speed', curve: CURVES.travelWind },
     ];
@@ -58,7 +58,7 @@ export const MODELS: Record<ModelId, Model> = {
         { id: 'cover', weightPct: 10, layer: 'nearbyConcealmentPct', curve: CURVES.openAir },
         { id: 'funnel', weightPct: 5, layer: 'funnelStrength', curve: CURVES.falling },
     ],
-    movement: createMovementModel({ routePct: 5, foodPct: 18 }),
+    movement: createMovementModel({ routePct: 5, foodPct: 16 }),
     bedding: [
         { id: 'cover', weightPct: 20, layer: 'concealmentPct', curve: CURVES.beddingCover },
         { id: 'slope', weightPct: 20, layer: 'slopeDeg', curve: CURVES.beddingSlope },
@@ -111,7 +111,7 @@ function addBeddingZoneFactor(model: Model): Model {
 /** A route between zones that the hunter drew is better evidence than one between guesses. */
 const MODELS_WITH_DRAWN_FOOD: Record<ModelId, Model> = {
     ...MODELS,
-    movement: createMovementModel({ routePct: 18, foodPct: 5 }),
+    movement: createMovementModel({ routePct: 16, foodPct: 5 }),
 };
 
 const MODELS_WITH_DRAWN_BEDDING: Record<ModelId, Model> = {
