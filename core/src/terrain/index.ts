@@ -8,7 +8,6 @@ export * from './explain';
 export * from './grid-builder';
 export { isFunnel } from './ground/funnels';
 export * from './layers';
-export { getScoreBands } from './scoring/bands';
 export { scoreCell, scoreLayer } from './scoring/score';
 export * from './suggestions';
 export * from './types';

@@ -20,7 +20,7 @@ interface LandClassTraits {
 export const LAND_CLASSES: Partial<Record<number, LandClassTraits>> = {
     [OPEN_WATER_CLASS]: { groundName: 'the water', concealmentPct: 0, forage: 0 },
     12: { groundName: 'the snowfield', concealmentPct: 0, forage: 0 },
-    21: { groundName: 'the clearing', concealmentPct: 0, forage: 30 },
+    21: { groundName: 'the clearing', concealmentPct: 0, forage: 20 },
     22: { groundName: 'the houses', concealmentPct: 0, forage: 10 },
     23: { groundName: 'the houses', concealmentPct: 0, forage: 0 },
     24: { groundName: 'the houses', concealmentPct: 0, forage: 0 },

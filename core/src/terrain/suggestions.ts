@@ -19,7 +19,7 @@ import { MODELS } from './scoring/models';
 import { scoreCellInAir } from './scoring/score';
 import type { StandSuggestion, TerrainAnalysis } from './types';
 import { getDirectionName } from './wording/direction';
-import { describeSpot } from './wording/spot';
+import { describeSpotInRange } from './wording/spot';
 
 const MAX_SUGGESTIONS = 5;
 const MAX_CANDIDATES = 25;
@@ -30,9 +30,13 @@ const MAX_SPACING_M = 600;
 const MIN_GROUND_SCORE = 30;
 /** A hunter sits beside the deer's path and outside their beds, so those cells rank lower. */
 const OCCUPIED_CELL_SHARE = 0.75;
+const WANDER_SHARE = 0.4;
 const SWIRL_PENALTY = 0.3;
 /** A wind works if its scent margin is within this many points of the best wind's. */
-const MARGIN_TOLERANCE = 20;
+const MARGIN_TOLERANCE = 15;
+/** Deer come from some side of every stand, so no more than half the compass is suggested. */
+const MAX_WINDS = 8;
+const MAX_FALLBACK_WINDS = 3;
 
 /**
  * Returns the forecast winds, in compass order, that carry scent from `location` away from bedding
@@ -53,10 +57,30 @@ export function suggestWinds(analysis: TerrainAnalysis, location: LatLon): Compa
                 SWIRL_PENALTY * measureCellAir(analysis, air, cellIndex, 'swirl'),
         };
     });
-    const cleanOptions = options.filter(({ reachesBedding }) => !reachesBedding);
-    const candidates = cleanOptions.length > 0 ? cleanOptions : options;
-    const minMargin = Math.max(...candidates.map(({ margin }) => margin)) - MARGIN_TOLERANCE;
-    return candidates.filter(({ margin }) => margin >= minMargin).map(({ wind }) => wind);
+    const margins = blendMargins(options.map(({ margin }) => margin));
+    const ranked = options
+        .map((option, index) => ({ ...option, margin: margins[index] }))
+        .sort((first, second) => second.margin - first.margin);
+    const clean = ranked.filter(({ reachesBedding }) => !reachesBedding);
+    const shortlist =
+        clean.length > 0 ? clean.slice(0, MAX_WINDS) : ranked.slice(0, MAX_FALLBACK_WINDS);
+    const accepted = shortlist.filter(
+        ({ margin }) => margin >= shortlist[0].margin - MARGIN_TOLERANCE
+    );
+    return COMPASS_POINTS.filter((wind) => accepted.some((option) => option.wind === wind));
+}
+
+/** The real wind wanders, so each margin takes in the others, the nearer winds more. */
+function blendMargins(margins: number[]): number[] {
+    const stepRadians = (2 * Math.PI) / margins.length;
+    return margins.map((margin, index) => {
+        const weightedSum = margins.reduce(
+            (sum, other, otherIndex) =>
+                sum + other * (1 + Math.cos((otherIndex - index) * stepRadians)),
+            0
+        );
+        return (1 - WANDER_SHARE) * margin + (WANDER_SHARE * weightedSum) / margins.length;
+    });
 }
 
 /** Returns up to five well-spaced stand sites inside the boundary, best first. */
@@ -93,7 +117,7 @@ function selectVariedCells({ spec, boundary, layers }: TerrainAnalysis): number[
         Math.max(MIN_SPACING_M, getBoundarySideM(boundary) / 6)
     );
     const peaks = findSpacedPeaks(spec, scores, spacingM / CELL_SIZE_M, MAX_CANDIDATES);
-    const titles = peaks.map((cell) => describeSpot(layers, cell).title);
+    const titles = peaks.map((cell) => describeSpotInRange(spec, layers, cell).title);
     return peaks
         .map((cell, index) => ({
             cell,
@@ -110,7 +134,7 @@ function createSuggestion(analysis: TerrainAnalysis, cellIndex: number): StandSu
     const scores = goodWinds.map((wind) =>
         scoreCellInAir(analysis, 'standPlacement', createTypicalAir(wind), cellIndex)
     );
-    const spot = describeSpot(analysis.layers, cellIndex);
+    const spot = describeSpotInRange(analysis.spec, analysis.layers, cellIndex);
     return {
         location,
         name: `${getSectorName(analysis, location)} ${spot.title}`,

@@ -27,14 +27,20 @@ describe('landforms', () => {
         expect(analyzeGround(plan).layers.landform[getCell(15, 15)]).toBe(Landform[name]);
     });
 
+    test('does not infer bedding in a saddle', () => {
+        expect(analyzeGround(SADDLE).layers.flags[getCell(15, 15)] & CellFlag.bedding).toBe(0);
+    });
+
     test('finds no saddle on a ridge with a level crest', () => {
         expect(analyzeGround(RIDGE).layers.landform).not.toContain(Landform.saddle);
     });
 
-    test('does not take the foot of a hill for a bench', () => {
-        const { layers } = analyzeGround({ getElevationM: (x) => 200 + 0.4 * Math.max(x, 0) });
-        expect(layers.landform).not.toContain(Landform.bench);
-    });
+    test.each(['bench', 'draw', 'point'] as const)(
+        'finds no %s at the foot or on the shoulder of a ridge',
+        (name) => {
+            expect(analyzeGround(RIDGE).layers.landform).not.toContain(Landform[name]);
+        }
+    );
 
     test('finds no landform on an even hillside', () => {
         expect(analyzeGround(HILLSIDE).layers.landform[getCell(15, 15)]).toBe(Landform.none);

@@ -14,7 +14,8 @@ import { measureMedianMs } from '../bench/timing';
 import { readTerrainInput } from './input';
 import type { ScoutOptions } from './options';
 
-const REPEAT_COUNT = 9;
+/** Enough that the median falls after the JIT compiler's first few slow passes. */
+const REPEAT_COUNT = 15;
 const CSV_HEADER = `lat,lon,elevM,slopeDeg,aspectDeg,coverPct,windFromDeg,windMph,${MODEL_IDS.join(',')}`;
 
 /** Runs the engine on a site's files, writes the results, and returns the number of cells. */

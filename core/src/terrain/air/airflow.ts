@@ -11,7 +11,7 @@ export const STILL_AIR_MPH = 0.1;
 /** The wind at stand height (6 m) as a share of the forecast's (10 m). */
 const STAND_HEIGHT_SHARE = 0.88;
 /** `scentRisk` is sampled at four multiples of this distance downwind. */
-const SCENT_SAMPLE_STEP_CELLS = 70 / CELL_SIZE_M;
+const SCENT_SAMPLE_STEP_CELLS = 72 / CELL_SIZE_M;
 /** Flow separates from a wooded lee slope at around 20°. */
 // prettier-ignore
 const SEPARATION_BY_SLOPE = createCurveTable([[12, 0], [28, 100]]);

@@ -1,6 +1,6 @@
 import type { GridSpec } from '../../geo';
 import { createCurveTable, type Knots } from '../kernels/curve';
-import { getSquaredCenterOffset } from '../kernels/grid-size';
+import { getCenterDistance } from '../kernels/grid-size';
 import { createPathFinder } from '../kernels/path-finder';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
@@ -98,7 +98,7 @@ function computeCellCosts(spec: GridSpec, layers: RoutingLayers): Float32Array {
     const { status, concealmentPct, slopeDeg, travelLandformStrength } = layers;
     const exposurePct = createCurveTable(EXPOSURE_BY_CONCEALMENT);
     const sidehillPct = createCurveTable(SIDEHILL_BY_SLOPE);
-    const tieBreakScale = TIE_BREAK_COST / (columnCount ** 2 + rowCount ** 2);
+    const tieBreakScale = TIE_BREAK_COST / Math.hypot(columnCount, rowCount);
     const cellCosts = new Float32Array(status.length).fill(Infinity);
     for (let row = 1; row < rowCount - 1; row++) {
         for (let cell = row * columnCount + 1; cell < (row + 1) * columnCount - 1; cell++) {
@@ -107,7 +107,7 @@ function computeCellCosts(spec: GridSpec, layers: RoutingLayers): Float32Array {
                 EXPOSURE_COST * exposurePct[concealmentPct[cell]] +
                 SIDEHILL_COST * sidehillPct[slopeDeg[cell]] +
                 FEATURELESS_COST * (100 - travelLandformStrength[cell]);
-            const tieBreakCost = tieBreakScale * getSquaredCenterOffset(spec, cell);
+            const tieBreakCost = tieBreakScale * getCenterDistance(spec, cell);
             cellCosts[cell] = 1 + addedCostPct / 100 + tieBreakCost;
         }
     }

@@ -32,6 +32,7 @@ const MIN_FOOD_SHARE = 0.04;
 /** Inferred bedding takes the best cover, up to the smaller of these shares. */
 const BEDDING_SHARE_OF_LAND = 0.12;
 const BEDDING_SHARE_OF_COVER = 0.35;
+const CROSSING_DISCOUNT = 0.25;
 const MIN_BEDDING_LIKELIHOOD = 45;
 /** A value that more than this share of the land reaches singles out nothing. */
 const MAX_SELECTED_SHARE = 0.7;
@@ -124,7 +125,8 @@ function computeBeddingLikelihood(
     layers: HabitatInput & Pick<TerrainLayers, 'nearbyFood'>
 ): Uint8Array {
     const { status, flags, concealmentPct } = layers;
-    const likelihood = applyByteMeanFilter(size, scoreGround(MODELS.bedding, layers), 1);
+    const scores = discountCrossings(layers, scoreGround(MODELS.bedding, layers));
+    const likelihood = applyByteMeanFilter(size, scores, 1);
     for (let cell = 0; cell < likelihood.length; cell++) {
         if (status[cell] !== CellStatus.land) likelihood[cell] = 0;
         else if (flags[cell] & CellFlag.beddingZone) likelihood[cell] = 100;
@@ -133,6 +135,16 @@ function computeBeddingLikelihood(
         }
     }
     return likelihood;
+}
+
+/** Lowers `scores` in saddles and draws, which deer travel through rather than bed in. */
+function discountCrossings(layers: HabitatInput, scores: Uint8Array): Uint8Array {
+    const { travelLandformStrength, beddingLandformStrength } = layers;
+    for (let cell = 0; cell < scores.length; cell++) {
+        const crossingPct = travelLandformStrength[cell] - beddingLandformStrength[cell];
+        if (crossingPct > 0) scores[cell] *= 1 - (CROSSING_DISCOUNT * crossingPct) / 100;
+    }
+    return scores;
 }
 
 function computeFoodLikelihood(layers: HabitatInput, undrawnShare: number): Uint8Array {

@@ -59,12 +59,25 @@ export function computeLandforms(size: GridSize, relief: Relief): LandformLayers
                 const distanceCells = Math.sqrt(x * x + y * y) / (dxy * dxy - dxx * dyy);
                 saddle = getSaddleStrength(concaveBendM, convexBendM, distanceCells);
             }
-            const grade = hillsideGrades[cell];
-            const fullBendM = FULL_BEND_ON_LEVEL_M + FULL_BEND_PER_GRADE_M * grade;
+
+            // Split the squared gradient into its parts across and along the dominant fold.
             const isConvex = convexBendM > concaveBendM;
-            const bend = smoothstep(0, fullBendM, isConvex ? convexBendM : concaveBendM);
+            const bendM = isConvex ? convexBendM : concaveBendM;
+            const squaredRise = dx * dx + dy * dy;
+            const skew =
+                ((dx * dx - dy * dy) * halfDifference + 2 * dx * dy * dxy) /
+                (eigenvalueSpread || 1);
+            const squaredRiseAcross = (squaredRise + (isConvex ? -skew : skew)) / 2;
+            const gradeAlong =
+                Math.sqrt(Math.abs(squaredRise - squaredRiseAcross)) * 2 * GRADE_SCALE;
+
+            // The shoulder and the foot of a hill also bend, but are far from any fold's axis.
+            const axisDistanceCells =
+                (BEND_SCALE * Math.sqrt(Math.abs(squaredRiseAcross))) / (bendM || 1);
+            const fullBendM = FULL_BEND_ON_LEVEL_M + FULL_BEND_PER_GRADE_M * hillsideGrades[cell];
+            const bend = smoothstep(0, fullBendM, bendM) * smoothstep(4, 1.5, axisDistanceCells);
             // A point is a crest that falls away along its length.
-            const descent = smoothstep(0.03, 0.12, grade);
+            const descent = smoothstep(0.03, 0.12, gradeAlong);
             const bench = benchStrengths[cell];
             const crest = isConvex ? bend * (0.7 + 0.3 * descent) : 0;
 

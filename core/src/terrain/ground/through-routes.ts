@@ -1,4 +1,4 @@
-import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
+import { getCenterDistance, getNeighborOffsets, type GridSize } from '../kernels/grid-size';
 import { forEachRegion } from '../kernels/regions';
 
 /** A cell is on a through route if passing it adds at most this many steps. */
@@ -64,6 +64,12 @@ function searchFromEntrances(
         entranceCount++;
         for (const cell of cells) queue.push({ cell, entrance: entranceCount, stepCount: 0 });
     });
+
+    // The order of the queue decides between entrances that are equally far from a cell.
+    queue.sort(
+        (first, second) =>
+            getCenterDistance(size, first.cell) - getCenterDistance(size, second.cell)
+    );
 
     const isOpen = narrowMask.slice();
     const firstEntrance = new Int32Array(narrowMask.length);

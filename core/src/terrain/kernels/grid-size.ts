@@ -20,13 +20,13 @@ export function getCellDistance({ columnCount }: GridSize, first: number, second
 }
 
 /**
- * Returns the squared distance from the grid's center, in cells. Breaking ties by it favors the
+ * Returns the distance from the grid's center, in cells. Breaking ties by it favors the
  * middle of the property and, unlike the cell index, no compass direction.
  */
-export function getSquaredCenterOffset({ columnCount, rowCount }: GridSize, cell: number): number {
+export function getCenterDistance({ columnCount, rowCount }: GridSize, cell: number): number {
     const columns = (cell % columnCount) - (columnCount - 1) / 2;
     const rows = Math.floor(cell / columnCount) - (rowCount - 1) / 2;
-    return columns * columns + rows * rows;
+    return Math.sqrt(columns * columns + rows * rows);
 }
 
 /** Zeroes the outer `width` cells of `mask`, so that neighbor lookups need no bounds checks. */

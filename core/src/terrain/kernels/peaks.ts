@@ -1,9 +1,4 @@
-import {
-    getCellDistance,
-    getNeighborOffsets,
-    getSquaredCenterOffset,
-    type GridSize,
-} from './grid-size';
+import { getCellDistance, getNeighborOffsets, getCenterDistance, type GridSize } from './grid-size';
 
 /** Returns up to `maxCount` positive local maxima, highest first, `spacingCells` or more apart. */
 export function findSpacedPeaks(
@@ -27,7 +22,7 @@ export function findSpacedPeaks(
     maxima.sort(
         (first, second) =>
             values[second] - values[first] ||
-            getSquaredCenterOffset(size, first) - getSquaredCenterOffset(size, second) ||
+            getCenterDistance(size, first) - getCenterDistance(size, second) ||
             first - second
     );
 

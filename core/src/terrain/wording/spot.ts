@@ -1,6 +1,9 @@
 import { isFunnel } from '../ground/funnels';
+import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
 import { MIN_COVER_PCT } from '../land-class';
 import { Barrier, CellFlag, Landform, type TerrainLayers } from '../layers';
+
+const TITLES_BY_RISING_PRIORITY = ['Edge', 'Corner', 'Bench', 'Saddle', 'Funnel'];
 
 export interface SpotWording {
     /** A noun in title case, for a stand's name. */
@@ -72,4 +75,16 @@ export function describeSpot(layers: TerrainLayers, cellIndex: number): SpotWord
     return layers.concealmentPct[cellIndex] >= MIN_COVER_PCT
         ? { title: 'Cover', sentence: 'Unbroken cover: deer can move here unseen.' }
         : { title: 'Field', sentence: 'Open ground: deer mostly cross it after dark.' };
+}
+
+/** Names the foremost feature of a cell or of its neighbors, all of which are within a bow shot. */
+export function describeSpotInRange(
+    size: GridSize,
+    layers: TerrainLayers,
+    cellIndex: number
+): SpotWording {
+    const getPriority = ({ title }: SpotWording) => TITLES_BY_RISING_PRIORITY.indexOf(title);
+    return [0, ...getNeighborOffsets(size)]
+        .map((offset) => describeSpot(layers, cellIndex + offset))
+        .reduce((best, spot) => (getPriority(spot) > getPriority(best) ? spot : best));
 }
