@@ -30,6 +30,10 @@ import {
 import { isBeddingModel, type Phrase, type PhraseContext } from './wording/phrase';
 import { describeSpot } from './wording/spot';
 
+const FAIR_SCORE = 58;
+const GOOD_SCORE = 70;
+const EXCELLENT_SCORE = 92;
+
 const FACTOR_WORDING: Record<
     FactorId,
     { label: string; describe: (context: PhraseContext) => Phrase }
@@ -125,13 +129,15 @@ function getSummary({ analysis, modelId, air, cellIndex, value }: PhraseContext)
         if (!air.isWindKnown) return 'The wind for this hour is unknown.';
         if (computeLocalWind(analysis, air, cellIndex).isSwirling)
             return 'Expect swirling air: your scent could go anywhere.';
-        return value >= 70
+        return value >= GOOD_SCORE
             ? 'Steady air: you can count on where your scent goes.'
             : 'Fickle air: check it often with a puffer.';
     }
     if (!isBeddingModel(modelId)) return describeSpot(analysis.layers, cellIndex).sentence;
-    if (analysis.layers.flags[cellIndex] & CellFlag.beddingZone) return 'Marked bedding.';
+    const flags = analysis.layers.flags[cellIndex];
+    if (flags & CellFlag.beddingZone) return 'Marked bedding.';
     const subject = modelId === 'buckBedding' ? 'bedding for a mature buck' : 'bedding';
-    if (value >= 75) return `Likely ${subject} at this hour.`;
-    return value >= 58 ? `Possible ${subject}, but not the first choice.` : `Unlikely ${subject}.`;
+    const minLikelyScore = flags & CellFlag.bedding ? GOOD_SCORE : EXCELLENT_SCORE;
+    if (value >= minLikelyScore) return `Likely ${subject} at this hour.`;
+    return value >= FAIR_SCORE ? `Possible ${subject}.` : `Unlikely ${subject}.`;
 }

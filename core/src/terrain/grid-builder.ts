@@ -2,10 +2,17 @@ import { getCellCount, type GridSpec } from '../geo';
 import { NO_DATA } from './layers';
 import type { Raster, TerrainGrid } from './types';
 
-const MIN_ELEVATION_M = -500;
-const MAX_ELEVATION_M = 9000;
-const MIN_LAND_CLASS = 11;
-const MAX_LAND_CLASS = 95;
+export interface ValueRange {
+    min: number;
+    max: number;
+}
+
+/** A pixel outside its raster's inclusive range is a gap. */
+export const RASTER_VALUE_RANGES: Record<keyof TerrainRasters, ValueRange> = {
+    elevation: { min: -500, max: 9000 },
+    canopy: { min: 0, max: 100 },
+    landClass: { min: 11, max: 95 },
+};
 
 export interface TerrainRasters {
     /** Null stands for level ground. */
@@ -20,12 +27,12 @@ export function buildTerrainGrid(spec: GridSpec, rasters: TerrainRasters): Terra
     return {
         spec,
         elevationM: elevation
-            ? resampleRaster(spec, elevation, MIN_ELEVATION_M, MAX_ELEVATION_M, 'bilinear')
+            ? resampleRaster(spec, elevation, RASTER_VALUE_RANGES.elevation, 'bilinear')
             : new Float32Array(getCellCount(spec)),
         // Interpolation would thin a fencerow one pixel wide until it no longer counts as cover.
-        canopyPct: toBytes(resampleRaster(spec, canopy, 0, 100, 'nearest')),
+        canopyPct: toBytes(resampleRaster(spec, canopy, RASTER_VALUE_RANGES.canopy, 'nearest')),
         landClass: landClass
-            ? toBytes(resampleRaster(spec, landClass, MIN_LAND_CLASS, MAX_LAND_CLASS, 'nearest'))
+            ? toBytes(resampleRaster(spec, landClass, RASTER_VALUE_RANGES.landClass, 'nearest'))
             : null,
     };
 }
@@ -48,8 +55,7 @@ function assertRasterIsValid({ bounds, columnCount, rowCount, values }: Raster):
 function resampleRaster(
     spec: GridSpec,
     raster: Raster,
-    minValue: number,
-    maxValue: number,
+    { min, max }: ValueRange,
     method: 'nearest' | 'bilinear'
 ): Float32Array {
     assertRasterIsValid(raster);
@@ -57,7 +63,7 @@ function resampleRaster(
     const readPixel = (column: number, row: number): number => {
         if (column < 0 || column >= columnCount || row < 0 || row >= rowCount) return NaN;
         const value = values[row * columnCount + column];
-        return value !== noData && value >= minValue && value <= maxValue ? value : NaN;
+        return value !== noData && value >= min && value <= max ? value : NaN;
     };
 
     const output = new Float32Array(getCellCount(spec));

@@ -1,7 +1,7 @@
 import { CELL_SIZE_M, type GridSpec } from '../../geo';
 import type { FeatureKind } from '../../model';
 import { applyMeanFilter } from '../kernels/filters';
-import { getCellDistance, getCenterDistance } from '../kernels/grid-size';
+import { getCellDistance, getTieBreakKey } from '../kernels/grid-size';
 import { findSpacedPeaks } from '../kernels/peaks';
 import { forEachCellInShape } from '../kernels/rasterize';
 import { CellFlag } from '../layers';
@@ -119,7 +119,7 @@ function findCentralCell(spec: GridSpec, cells: number[]): number {
     const getSquaredOffset = (cell: number) =>
         (getRow(cell) - meanRow) ** 2 +
         ((cell % columnCount) - meanColumn) ** 2 +
-        TIE_BREAK_WEIGHT * getCenterDistance(spec, cell);
+        TIE_BREAK_WEIGHT * getTieBreakKey(spec, cell);
     return cells.reduce((best, cell) =>
         getSquaredOffset(cell) < getSquaredOffset(best) ? cell : best
     );

@@ -1,6 +1,6 @@
 import type { GridSpec } from '../../geo';
 import { createCurveTable, type Knots } from '../kernels/curve';
-import { getCenterDistance } from '../kernels/grid-size';
+import { getTieBreakKey } from '../kernels/grid-size';
 import { createPathFinder } from '../kernels/path-finder';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
@@ -107,7 +107,7 @@ function computeCellCosts(spec: GridSpec, layers: RoutingLayers): Float32Array {
                 EXPOSURE_COST * exposurePct[concealmentPct[cell]] +
                 SIDEHILL_COST * sidehillPct[slopeDeg[cell]] +
                 FEATURELESS_COST * (100 - travelLandformStrength[cell]);
-            const tieBreakCost = tieBreakScale * getCenterDistance(spec, cell);
+            const tieBreakCost = tieBreakScale * getTieBreakKey(spec, cell);
             cellCosts[cell] = 1 + addedCostPct / 100 + tieBreakCost;
         }
     }

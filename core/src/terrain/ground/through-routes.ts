@@ -1,4 +1,4 @@
-import { getCenterDistance, getNeighborOffsets, type GridSize } from '../kernels/grid-size';
+import { getTieBreakKey, getNeighborOffsets, type GridSize } from '../kernels/grid-size';
 import { forEachRegion } from '../kernels/regions';
 
 /** A cell is on a through route if passing it adds at most this many steps. */
@@ -67,8 +67,7 @@ function searchFromEntrances(
 
     // The order of the queue decides between entrances that are equally far from a cell.
     queue.sort(
-        (first, second) =>
-            getCenterDistance(size, first.cell) - getCenterDistance(size, second.cell)
+        (first, second) => getTieBreakKey(size, first.cell) - getTieBreakKey(size, second.cell)
     );
 
     const isOpen = narrowMask.slice();

@@ -20,13 +20,17 @@ export function getCellDistance({ columnCount }: GridSize, first: number, second
 }
 
 /**
- * Returns the distance from the grid's center, in cells. Breaking ties by it favors the
- * middle of the property and, unlike the cell index, no compass direction.
+ * Returns roughly the distance from the grid's center, in cells. Unlike the cell index it favors no
+ * compass direction. A term in the sine of four times the bearing separates mirror-image cells.
  */
-export function getCenterDistance({ columnCount, rowCount }: GridSize, cell: number): number {
-    const columns = (cell % columnCount) - (columnCount - 1) / 2;
-    const rows = Math.floor(cell / columnCount) - (rowCount - 1) / 2;
-    return Math.sqrt(columns * columns + rows * rows);
+export function getTieBreakKey({ columnCount, rowCount }: GridSize, cell: number): number {
+    const row = Math.floor(cell / columnCount);
+    const x = cell - row * columnCount - (columnCount - 1) / 2;
+    const y = row - (rowCount - 1) / 2;
+    const squaredRadius = x * x + y * y;
+    return (
+        Math.sqrt(squaredRadius) + (x * y * (x * x - y * y)) / (1 + squaredRadius * squaredRadius)
+    );
 }
 
 /** Zeroes the outer `width` cells of `mask`, so that neighbor lookups need no bounds checks. */

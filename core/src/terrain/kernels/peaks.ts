@@ -1,4 +1,4 @@
-import { getCellDistance, getNeighborOffsets, getCenterDistance, type GridSize } from './grid-size';
+import { getCellDistance, getNeighborOffsets, getTieBreakKey, type GridSize } from './grid-size';
 
 /** Returns up to `maxCount` positive local maxima, highest first, `spacingCells` or more apart. */
 export function findSpacedPeaks(
@@ -22,7 +22,7 @@ export function findSpacedPeaks(
     maxima.sort(
         (first, second) =>
             values[second] - values[first] ||
-            getCenterDistance(size, first) - getCenterDistance(size, second) ||
+            getTieBreakKey(size, first) - getTieBreakKey(size, second) ||
             first - second
     );
 

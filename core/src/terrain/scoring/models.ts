@@ -72,17 +72,12 @@ export const MODELS: Record<ModelId, Model> = {
     buckBedding: [
         { id: 'access', weightPct: 20, layer: 'accessDistance', curve: CURVES.buckAccess },
         { id: 'cover', weightPct: 15, layer: 'concealmentPct', curve: CURVES.beddingCover },
-        {
-            id: 'security',
-            weightPct: 20,
-            layer: 'nearbyConcealmentPct',
-            curve: CURVES.seclusion,
-        },
+        { id: 'security', weightPct: 18, layer: 'nearbyConcealmentPct', curve: CURVES.seclusion },
+        { id: 'landform', weightPct: 17, layer: 'beddingLandformStrength', curve: CURVES.rising },
         { id: 'aspect', weightPct: 15, measure: 'lee', curve: CURVES.leeward },
         { id: 'slope', weightPct: 10, layer: 'slopeDeg', curve: CURVES.beddingSlope },
-        { id: 'landform', weightPct: 10, layer: 'beddingLandformStrength', curve: CURVES.rising },
-        { id: 'funnel', weightPct: 5, layer: 'funnelStrength', curve: CURVES.falling },
-        { id: 'wind', weightPct: 5, measure: 'speed', curve: CURVES.beddingWind },
+        { id: 'wind', weightPct: 3, measure: 'speed', curve: CURVES.beddingWind },
+        { id: 'funnel', weightPct: 2, layer: 'funnelStrength', curve: CURVES.falling },
     ],
     standPlacement: [
         { id: 'movement', weightPct: 45, layer: 'nearbyTravel', curve: CURVES.standTravel },
