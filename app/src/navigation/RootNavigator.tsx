@@ -17,6 +17,12 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+    headerShown: false,
+    // From iOS 26 a swipe anywhere goes back, which conflicts with dragging a map or a chart.
+    fullScreenGestureEnabled: false,
+};
+
 /** The session decides which screens exist, so signing in or out needs no navigation call. */
 export function RootNavigator() {
     const { status } = useSession();
@@ -30,7 +36,7 @@ export function RootNavigator() {
             documentTitle={{ enabled: false }}
             onReady={SplashScreen.hide}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 {status === 'signedIn' ? (
                     <>
                         <Stack.Screen name="Main" component={MainTabs} />
