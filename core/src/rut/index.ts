@@ -1,0 +1,5 @@
+export * from './calendars';
+export * from './format';
+export * from './season';
+export * from './timing';
+export * from './types';
