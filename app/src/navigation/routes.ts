@@ -9,12 +9,16 @@ import type {
 
 export type MainTabParamList = {
     Properties: undefined;
+    Plan: undefined;
+    Vault: undefined;
     Settings: undefined;
 };
 
 export type PropertyTabParamList = {
     Map: undefined;
     Stands: undefined;
+    Assessment: undefined;
+    Members: undefined;
 };
 
 export type RootStackParamList = {
@@ -24,9 +28,13 @@ export type RootStackParamList = {
     PropertyEditor: { propertyId?: string } | undefined;
     /** `screen` selects a top tab. */
     PropertyHome: { propertyId: string; screen?: keyof PropertyTabParamList };
+    PropertySettings: { propertyId: string };
+    MapImport: { propertyId?: string } | undefined;
     StandEditor: { propertyId: string; standId?: string; initialValues?: Partial<StandFields> };
     StandDetail: { standId: string };
     SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
+    WalkIn: { standId: string; interval: TimeInterval };
+    AntlerScore: { buckId?: string } | undefined;
     Changes: undefined;
     Paywall: { limit?: LimitName } | undefined;
 };
