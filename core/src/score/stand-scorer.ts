@@ -113,6 +113,14 @@ export class StandScorer {
         return this.getSolarDaylight(stand, noonMs);
     }
 
+    /** Counts the sits at `stand` that began in the 168 hours before `hourStartMs`. */
+    countRecentSits(stand: ScorableStand, hourStartMs: number): number {
+        const sitStarts = this.sitStartsByStandId.get(stand.id) ?? [];
+        const windowStartMs = hourStartMs - PRESSURE_WINDOW_MS;
+        return sitStarts.filter((startMs) => startMs >= windowStartMs && startMs < hourStartMs)
+            .length;
+    }
+
     private getSolarDaylight(stand: ScorableStand, timeMs: number): Daylight {
         const daylightByNoon = getOrCompute(
             this.daylightByStand,
@@ -150,12 +158,5 @@ export class StandScorer {
         if (cellIndex === null) return null;
         const conditions = getHourConditions(hourStartMs, weatherHour);
         return scoreCell(analysis, 'standPlacement', conditions, cellIndex);
-    }
-
-    private countRecentSits(stand: ScorableStand, hourStartMs: number): number {
-        const sitStarts = this.sitStartsByStandId.get(stand.id) ?? [];
-        const windowStartMs = hourStartMs - PRESSURE_WINDOW_MS;
-        return sitStarts.filter((startMs) => startMs >= windowStartMs && startMs < hourStartMs)
-            .length;
     }
 }

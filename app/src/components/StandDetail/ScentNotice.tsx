@@ -6,7 +6,6 @@ import {
     type TerrainAnalysis,
     traceScentPlume,
 } from '@leeside/core/terrain';
-import { formatDistance } from '@leeside/core/units';
 import { useMemo } from 'react';
 import { usePreferences } from '../../hooks/usePreferences';
 import { Notice } from '../Common';
