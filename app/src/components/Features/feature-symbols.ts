@@ -1,0 +1,74 @@
+import type { FeatureKind } from '@leeside/core/model';
+import { FEATURE_COLORS } from '../../theme/feature-colors';
+import { MAP_COLORS } from '../../theme/map-colors';
+import type { LayerStyle } from '../Map';
+
+interface Stroke {
+    color: string;
+    width: number;
+    /** The lengths of a dash and of a gap, in points. A dash of length 0 is a round dot. */
+    dash?: [number, number];
+}
+
+interface FeatureSymbol {
+    fillOpacity?: number;
+    /** From bottom to top. */
+    strokes: Stroke[];
+}
+
+const CASING = MAP_COLORS.darkCasing;
+
+/** Each kind has its own line pattern, so that it can be told apart without color. */
+export const FEATURE_SYMBOLS: Record<FeatureKind, FeatureSymbol> = {
+    // Dashed.
+    trail: {
+        strokes: [
+            { color: CASING, width: 4.5 },
+            { color: FEATURE_COLORS.trail, width: 2.5, dash: [8, 4] },
+        ],
+    },
+    // Solid.
+    food: {
+        fillOpacity: 0.3,
+        strokes: [
+            { color: CASING, width: 4 },
+            { color: FEATURE_COLORS.food, width: 2.5 },
+        ],
+    },
+    // Dotted.
+    bedding: {
+        fillOpacity: 0.3,
+        strokes: [
+            { color: CASING, width: 4.5 },
+            { color: FEATURE_COLORS.bedding, width: 3.5, dash: [0, 5.25] },
+        ],
+    },
+    // Ticked, like a fence.
+    sanctuary: {
+        fillOpacity: 0.25,
+        strokes: [
+            { color: FEATURE_COLORS.sanctuary, width: 11, dash: [2.2, 6.6] },
+            { color: CASING, width: 4 },
+            { color: FEATURE_COLORS.sanctuary, width: 2.5 },
+        ],
+    },
+    // Paved: a nearly opaque fill inside a hairline.
+    parking: { fillOpacity: 0.8, strokes: [{ color: CASING, width: 1.5 }] },
+};
+
+export function createFeatureLayers(kind: FeatureKind): LayerStyle[] {
+    const { fillOpacity, strokes } = FEATURE_SYMBOLS[kind];
+    const lineLayers = strokes.map(({ color, width, dash }): LayerStyle => ({
+        type: 'line',
+        layout: { 'line-join': 'round', 'line-cap': dash && dash[0] > 0 ? 'butt' : 'round' },
+        paint: {
+            'line-color': color,
+            'line-width': width,
+            // MapLibre measures dashes in line widths.
+            ...(dash && { 'line-dasharray': dash.map((length) => length / width) }),
+        },
+    }));
+    if (fillOpacity === undefined) return lineLayers;
+    const fillPaint = { 'fill-color': FEATURE_COLORS[kind], 'fill-opacity': fillOpacity };
+    return [{ type: 'fill', paint: fillPaint }, ...lineLayers];
+}
