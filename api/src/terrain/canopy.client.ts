@@ -1,15 +1,11 @@
 import type { GridSpec } from '@leeside/core/geo';
+import { RASTER_VALUE_RANGES } from '@leeside/core/terrain';
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import Joi from 'joi';
 import { createJsonFormat, UpstreamClient } from '../upstream/upstream-client';
 import { type ProviderSettings, readUpstreamSettings } from '../upstream/upstream.settings';
-import {
-    CANOPY_PCT_RANGE,
-    createExportImageRequest,
-    fetchRaster,
-    type SourcedRaster,
-} from './raster-request';
+import { createExportImageRequest, fetchRaster, type SourcedRaster } from './raster-request';
 
 const DEFAULT_SETTINGS: ProviderSettings = {
     url: 'https://imagery.geoplatform.gov/iipp/rest/services/Vegetation/USFS_EDW_NLCD_TCC_CONUS/ImageServer',
@@ -53,7 +49,7 @@ export class CanopyClient {
                 lockRasterIds: rasterIds,
             }),
         });
-        const raster = await fetchRaster(this.client, request, grid, CANOPY_PCT_RANGE);
+        const raster = await fetchRaster(this.client, request, grid, RASTER_VALUE_RANGES.canopy);
         return { raster, source: `${this.client.settings.name} (${year})` };
     }
 

@@ -1,4 +1,5 @@
 import type { GridSpec } from '@leeside/core/geo';
+import { RASTER_VALUE_RANGES } from '@leeside/core/terrain';
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { UpstreamClient } from '../upstream/upstream-client';
@@ -10,8 +11,6 @@ const DEFAULT_SETTINGS: ProviderSettings = {
     name: 'USGS 3DEP elevation',
     timeoutMs: 45_000,
 };
-
-const ELEVATION_M_RANGE = { min: -500, max: 9000 };
 
 /** Reads bare-earth elevation in meters from the USGS 3DEP image service. */
 @Injectable()
@@ -29,7 +28,7 @@ export class ElevationClient {
             noData: '-9999',
             interpolation: 'RSP_BilinearInterpolation',
         });
-        const raster = await fetchRaster(this.client, request, grid, ELEVATION_M_RANGE);
+        const raster = await fetchRaster(this.client, request, grid, RASTER_VALUE_RANGES.elevation);
         return { raster, source: this.client.settings.name };
     }
 }

@@ -1,14 +1,10 @@
 import { type Bounds, CELL_SIZE_M, expandBounds } from '@leeside/core/geo';
+import { RASTER_VALUE_RANGES, type ValueRange } from '@leeside/core/terrain';
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { UpstreamClient } from '../upstream/upstream-client';
 import { type ProviderSettings, readUpstreamSettings } from '../upstream/upstream.settings';
-import {
-    CANOPY_PCT_RANGE,
-    fetchRaster,
-    type SourcedRaster,
-    type ValueRange,
-} from './raster-request';
+import { fetchRaster, type SourcedRaster } from './raster-request';
 
 const DEFAULT_SETTINGS: ProviderSettings = {
     url: 'https://www.mrlc.gov/geoserver/ows',
@@ -18,7 +14,6 @@ const DEFAULT_SETTINGS: ProviderSettings = {
 
 const LAND_CLASS_COVERAGE_ID = 'mrlc_download__NLCD_2021_Land_Cover_L48';
 const CANOPY_COVERAGE_ID = 'mrlc_download__nlcd_tcc_conus_2021_v2021-4';
-const LAND_CLASS_RANGE = { min: 11, max: 95 };
 const EPSG_4326 = 'http://www.opengis.net/def/crs/EPSG/0/4326';
 /** The server reprojects from Albers and snaps to its own pixels, which can trim the edges. */
 const MARGIN_M = 3 * CELL_SIZE_M;
@@ -34,11 +29,11 @@ export class LandCoverClient {
     }
 
     fetchLandClasses(bounds: Bounds): Promise<SourcedRaster> {
-        return this.fetchCoverage(LAND_CLASS_COVERAGE_ID, bounds, LAND_CLASS_RANGE);
+        return this.fetchCoverage(LAND_CLASS_COVERAGE_ID, bounds, RASTER_VALUE_RANGES.landClass);
     }
 
     fetchCanopy(bounds: Bounds): Promise<SourcedRaster> {
-        return this.fetchCoverage(CANOPY_COVERAGE_ID, bounds, CANOPY_PCT_RANGE);
+        return this.fetchCoverage(CANOPY_COVERAGE_ID, bounds, RASTER_VALUE_RANGES.canopy);
     }
 
     private async fetchCoverage(

@@ -1,5 +1,5 @@
 import { type Bounds, getBoundsCenter, type GridSpec, MAX_GRID_CELLS } from '@leeside/core/geo';
-import type { Raster } from '@leeside/core/terrain';
+import { type Raster, type ValueRange } from '@leeside/core/terrain';
 import type { ResponseFormat, UpstreamClient, UpstreamRequest } from '../upstream/upstream-client';
 import { decodeGeoTiff, hasTiffSignature } from './geotiff';
 
@@ -17,14 +17,6 @@ export interface SourcedRaster {
     /** The provider's display name. */
     source: string;
 }
-
-/** The inclusive range of valid pixel values. Services fill gaps with values outside it. */
-export interface ValueRange {
-    min: number;
-    max: number;
-}
-
-export const CANOPY_PCT_RANGE: ValueRange = { min: 0, max: 100 };
 
 /** Fetches a GeoTIFF, and checks that it covers the center of `bounds` and has valid pixels. */
 export async function fetchRaster(
