@@ -1,5 +1,5 @@
 import type { LimitName } from '@leeside/core/limits';
-import type { StandFields } from '@leeside/core/model';
+import type { FeatureKind, StandFields } from '@leeside/core/model';
 import type { TimeInterval } from '@leeside/core/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -14,8 +14,11 @@ export type MainTabParamList = {
     Settings: undefined;
 };
 
+/** What the Map tab frames and describes. */
+export type MapFocus = { featureId: string } | { corridorRank: number };
+
 export type PropertyTabParamList = {
-    Map: undefined;
+    Map: { focus?: MapFocus } | undefined;
     Stands: undefined;
     Assessment: undefined;
     Members: undefined;
@@ -26,8 +29,15 @@ export type RootStackParamList = {
     Register: { email: string };
     Main: NavigatorScreenParams<MainTabParamList> | undefined;
     PropertyEditor: { propertyId?: string } | undefined;
-    /** `screen` selects a top tab. */
-    PropertyHome: { propertyId: string; screen?: keyof PropertyTabParamList };
+    /** `screen` selects a top tab, which receives `params`. */
+    PropertyHome: {
+        propertyId: string;
+        screen?: keyof PropertyTabParamList;
+        params?: PropertyTabParamList['Map'];
+    };
+    Features: { propertyId: string };
+    FeatureEditor: { propertyId: string; featureId?: string; kind?: FeatureKind };
+    OfflineMaps: undefined;
     PropertySettings: { propertyId: string };
     MapImport: { propertyId?: string } | undefined;
     StandEditor: { propertyId: string; standId?: string; initialValues?: Partial<StandFields> };
