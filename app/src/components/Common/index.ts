@@ -13,6 +13,7 @@ export * from './controls/FormTextField';
 export * from './controls/InlineAction';
 export * from './controls/MenuRow';
 export * from './controls/SquareButton';
+export * from './controls/SwitchRow';
 export * from './controls/TextField';
 export * from './controls/Touchable';
 export * from './feedback/ConfirmProvider';

@@ -77,5 +77,7 @@ export function createStyles(palette: Palette) {
             paddingVertical: SPACING.sm,
             backgroundColor: 'transparent',
         },
+        switchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+        switchRowText: { flex: 1 },
     });
 }
