@@ -4,7 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider, ErrorBoundary } from './src/components/Common';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { BillingProvider } from './src/providers/BillingProvider';
 import { DataProvider } from './src/providers/DataProvider';
+import type { BillingServiceFactory } from './src/services/billing.service';
 import { ThemeProvider } from './src/theme';
 import { FONT_ASSETS } from './src/theme/fonts';
 
@@ -14,9 +16,11 @@ void SplashScreen.preventAutoHideAsync();
 export interface AppProps {
     /** The base URL of the Leeside API. */
     apiUrl: string;
+    /** Store billing. Without it, the Paywall says that subscriptions are not on sale. */
+    createBilling?: BillingServiceFactory;
 }
 
-export function App({ apiUrl }: AppProps) {
+export function App({ apiUrl, createBilling }: AppProps) {
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
     // After a font error the app still works, in the system font.
     const canRenderText = areFontsLoaded || fontError !== null;
@@ -26,7 +30,9 @@ export function App({ apiUrl }: AppProps) {
                 <StatusBar style="auto" />
                 <ErrorBoundary>
                     <DataProvider apiUrl={apiUrl}>
-                        <ConfirmProvider>{canRenderText && <RootNavigator />}</ConfirmProvider>
+                        <BillingProvider createBilling={createBilling}>
+                            <ConfirmProvider>{canRenderText && <RootNavigator />}</ConfirmProvider>
+                        </BillingProvider>
                     </DataProvider>
                 </ErrorBoundary>
             </ThemeProvider>
