@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { PaywallScreen } from '../components/Paywall/PaywallScreen';
 import { PropertyEditorScreen } from '../components/PropertyEditor/PropertyEditorScreen';
 import { PropertyHomeScreen } from '../components/PropertyHome/PropertyHomeScreen';
 import { RegisterScreen } from '../components/SignIn/RegisterScreen';
@@ -46,6 +47,7 @@ export function RootNavigator() {
                         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
                         <Stack.Screen name="SitEditor" component={SitEditorScreen} />
                         <Stack.Screen name="Changes" component={ChangesScreen} />
+                        <Stack.Screen name="Paywall" component={PaywallScreen} />
                     </>
                 ) : (
                     <>

@@ -27,6 +27,7 @@ export type PropertyTabParamList = {
 export type RootStackParamList = {
     SignIn: undefined;
     Register: { email: string };
+    Recovery: { email: string };
     Main: NavigatorScreenParams<MainTabParamList> | undefined;
     PropertyEditor: { propertyId?: string } | undefined;
     /** `screen` selects a top tab, which receives `params`. */
@@ -45,6 +46,7 @@ export type RootStackParamList = {
     SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
     WalkIn: { standId: string; interval: TimeInterval };
     AntlerScore: { buckId?: string } | undefined;
+    Join: undefined;
     Changes: undefined;
     Paywall: { limit?: LimitName } | undefined;
 };
