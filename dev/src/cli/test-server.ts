@@ -16,7 +16,7 @@ void supervisor.runUntilStopped(async () => {
     });
     supervisor.resources.add({ close: () => dropDatabase(databaseUrl) });
     const webExport = await serveWebExport(supervisor);
-    const standIns = supervisor.resources.add(await startStandIns());
+    const standIns = supervisor.resources.add(await startStandIns({ repeatsOneTile: true }));
     const apiUrl = await startApiProcess(supervisor, {
         host: LOOPBACK_HOST,
         port: await probePort(),

@@ -18,6 +18,8 @@ export interface StandInOptions {
     port?: number;
     /** A further address of this machine that serves the tiles alone, for a phone on its network. */
     tileHost?: string;
+    /** Serves one picture per layer at every tile address, which saves rendering each tile. */
+    repeatsOneTile?: boolean;
     sites?: Site[];
     onMail?: (message: MailMessage) => void;
 }
@@ -63,7 +65,8 @@ export async function startStandIns(options: StandInOptions = {}): Promise<Stand
     const resources = new ResourceStack();
     try {
         const mailServer = resources.add(await startMailServer(onMail));
-        const tileRouter = createTileRouter(scenario, resources.add(new TilePool(sites)));
+        const tilePool = resources.add(new TilePool(sites));
+        const tileRouter = createTileRouter(scenario, tilePool, options.repeatsOneTile);
         const app = express()
             .use('/weather', createNwsRouter(scenario))
             .use('/elevation', createElevationRouter(scenario, getGround))

@@ -5,6 +5,9 @@ import type { TilePool } from '../tiles/tile-pool';
 import { createInterceptor, sendMaintenancePage, sendUnavailablePage } from './faults';
 import type { Scenario } from './scenario';
 
+/** Timbered hills in Wisconsin. */
+const REPEATED_TILE = { zoom: 15, column: 8116, row: 11977 };
+
 function parseTileAddress(requestPath: string): TileAddress | null {
     const [, layer, ...numbers] = /^\/(\w+)\/(\d+)\/(\d+)\/(\d+)$/.exec(requestPath) ?? [];
     if (layer !== 'topo' && layer !== 'satellite') return null;
@@ -14,7 +17,11 @@ function parseTileAddress(requestPath: string): TileAddress | null {
 }
 
 /** The USGS base maps, at `/{layer}/{z}/{y}/{x}`. */
-export function createTileRouter(scenario: Scenario, tilePool: TilePool): Router {
+export function createTileRouter(
+    scenario: Scenario,
+    tilePool: TilePool,
+    repeatsOneTile = false
+): Router {
     const intercept = createInterceptor(scenario, 'tiles', {
         down: sendUnavailablePage,
         nonsense: sendMaintenancePage,
@@ -28,6 +35,7 @@ export function createTileRouter(scenario: Scenario, tilePool: TilePool): Router
         }
         if (await intercept(response, getBoundsCenter(createTileProjection(address).bounds)))
             return;
-        response.type('jpeg').send(Buffer.from(await tilePool.getTile(address)));
+        const tile = await tilePool.getTile({ ...address, ...(repeatsOneTile && REPEATED_TILE) });
+        response.type('jpeg').send(Buffer.from(tile));
     });
 }
