@@ -8,6 +8,7 @@ import {
     MapCanvas,
     type MapHandle,
     StandMarker,
+    usePngUri,
 } from '../../src/components/Map';
 import type { Transport } from '../../src/services/http.service';
 import { buildProperty, buildSnapshot, PROPERTY_CENTER } from '../support/builders';
@@ -106,10 +107,14 @@ describe('a draggable marker', () => {
 });
 
 describe('ImageLayer', () => {
+    function PngLayer({ png }: { png: Uint8Array }) {
+        return <ImageLayer uri={usePngUri(png)} bounds={BOUNDS} level="scores" />;
+    }
+
     function createMap(png: Uint8Array) {
         return (
             <TestMap>
-                <ImageLayer png={png} bounds={BOUNDS} level="scores" />
+                <PngLayer png={png} />
             </TestMap>
         );
     }

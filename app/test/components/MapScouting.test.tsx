@@ -1,9 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DOWNLOAD_TIMEOUT_MS } from '../../src/components/MapTab/controls/ScoutingProgress';
 import type { Transport } from '../../src/services/http.service';
 import { buildFeature, buildRun, PROPERTY_ID } from '../support/builders';
 import { DONE_RUN, renderMapTab, renderScoutedMapTab } from '../support/map-fixtures';
 
 const unansweredTransport: Transport = () => new Promise(() => undefined);
+
+afterEach(() => jest.useRealTimers());
 
 describe('scouting on the Map tab', () => {
     it('queues a run that is started offline', async () => {
@@ -29,6 +32,25 @@ describe('scouting on the Map tab', () => {
 
         expect(screen.getByText(failureReason)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Run scouting' })).toBeEnabled();
+    });
+
+    it('offers another run when the results do not load', async () => {
+        jest.useFakeTimers();
+        await renderMapTab({ runs: [DONE_RUN] }, { transport: unansweredTransport });
+        expect(screen.queryByRole('button', { name: 'Run scouting' })).toBeNull();
+
+        act(() => jest.advanceTimersByTime(DOWNLOAD_TIMEOUT_MS));
+
+        expect(screen.getByRole('button', { name: 'Run scouting' })).toBeOnTheScreen();
+    });
+
+    it('keeps the legend while another run waits for a connection', async () => {
+        await renderScoutedMapTab();
+
+        fireEvent.press(screen.getByRole('button', { name: 'Run scouting' }));
+
+        expect(await screen.findByText(/Scouting is queued/)).toBeOnTheScreen();
+        expect(screen.getByText(/^\d+ best$/)).toBeOnTheScreen();
     });
 
     it('does not mark a current run out of date', async () => {

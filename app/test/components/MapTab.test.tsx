@@ -47,7 +47,7 @@ describe('wind', () => {
 
         fireEvent.press(screen.getByRole('button', { name: 'Next hour' }));
 
-        expect(screen.getByText('Today 5 AM')).toBeOnTheScreen();
+        expect(screen.getByText('Today at 5 AM')).toBeOnTheScreen();
         expect(listDrawnCones()).toEqual([createScentCone(PROPERTY_CENTER, 90)]);
     });
 
@@ -57,7 +57,7 @@ describe('wind', () => {
 
         await act(async () => device.clock.advanceBy(2 * HOUR_MS));
 
-        expect(screen.getByText('Tomorrow 7 AM')).toBeOnTheScreen();
+        expect(screen.getByText('Tomorrow at 7 AM')).toBeOnTheScreen();
     });
 
     it('draws no cone without a forecast', async () => {

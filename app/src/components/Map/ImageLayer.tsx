@@ -3,24 +3,23 @@ import { useMemo } from 'react';
 import type { MapLevel } from './levels';
 import { MapSource } from './MapSource';
 import type { LayerStyle, MapSourceProps } from './types';
-import { usePngUri } from './usePngUri';
 
 const LAYERS: LayerStyle[] = [{ type: 'raster', paint: { 'raster-fade-duration': 0 } }];
 
 interface ImageLayerProps {
-    png: Uint8Array;
+    /** From `usePngUri`. Nothing is drawn while it is null. */
+    uri: string | null;
     /** The outer edges of the image. */
     bounds: Bounds;
     level: MapLevel;
 }
 
-export function ImageLayer({ png, bounds: { west, south, east, north }, level }: ImageLayerProps) {
-    const url = usePngUri(png);
+export function ImageLayer({ uri, bounds: { west, south, east, north }, level }: ImageLayerProps) {
     const source = useMemo((): MapSourceProps['source'] | null => {
-        if (!url) return null;
+        if (!uri) return null;
         return {
             type: 'image',
-            url,
+            url: uri,
             coordinates: [
                 [west, north],
                 [east, north],
@@ -28,6 +27,6 @@ export function ImageLayer({ png, bounds: { west, south, east, north }, level }:
                 [west, south],
             ],
         };
-    }, [url, west, south, east, north]);
+    }, [uri, west, south, east, north]);
     return source && <MapSource source={source} layers={LAYERS} level={level} />;
 }

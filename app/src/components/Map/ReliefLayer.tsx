@@ -3,6 +3,7 @@ import type { TerrainAnalysis } from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { usePalette } from '../../theme';
 import { ImageLayer } from './ImageLayer';
+import { usePngUri } from './usePngUri';
 
 /** Keeps every cell of a square property of up to about 6,000 acres. */
 const MAX_SIDE_CELLS = 200;
@@ -15,5 +16,6 @@ export function ReliefLayer({ analysis }: { analysis: TerrainAnalysis }) {
         [analysis]
     );
     const png = useMemo(() => encodePng(renderRelief(grid, scheme)), [grid, scheme]);
-    return <ImageLayer png={png} bounds={grid.spec} level="relief" />;
+    const uri = usePngUri(png);
+    return <ImageLayer uri={uri} bounds={grid.spec} level="relief" />;
 }

@@ -12,3 +12,4 @@ export * from './ShapeLayer';
 export * from './StandMarker';
 export type { LayerStyle, MapHandle, MapPadding, MapViewport } from './types';
 export type { BaseMapName } from './useBaseMap';
+export * from './usePngUri';

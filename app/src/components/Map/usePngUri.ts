@@ -7,10 +7,14 @@ import { useEffect, useState } from 'react';
  * because MapLibre on Android cannot read `data:` URIs, and the file has a new name each time,
  * because an image source reloads only when its URL changes.
  */
-export function usePngUri(png: Uint8Array): string | null {
+export function usePngUri(png: Uint8Array | undefined): string | null {
     const [uri, setUri] = useState<string | null>(null);
 
     useEffect(() => {
+        if (!png) {
+            setUri(null);
+            return undefined;
+        }
         const file = new File(Paths.cache, `map-image-${randomUUID()}.png`);
         try {
             file.write(png);

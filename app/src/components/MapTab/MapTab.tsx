@@ -23,10 +23,10 @@ import { type MapModal, MapModals } from './modals/MapModals';
 import { traceStandScents } from './stand-scent';
 import { selectDetailedStands, selectPinnedStands } from './stand-selection';
 import { CONTROL_MARGIN, createStyles, TOP_CONTROLS_HEIGHT, TYPICAL_CARD_HEIGHT } from './style';
-import { useLayerScores } from './useLayerScores';
 import { useLayerSettings } from './useLayerSettings';
 import { useMapHour } from './useMapHour';
 import { usePropertyCamera } from './usePropertyCamera';
+import { useScoreImage } from './useScoreImage';
 
 export function MapTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
@@ -44,7 +44,7 @@ export function MapTab({ property }: { property: Property }) {
 
     // Deferred, so that the slider answers at once and a fast drag skips the hours in between.
     const conditions = useDeferredValue(hour.conditions);
-    const layerScores = useLayerScores(analysis, settings.modelId, conditions);
+    const scoreImage = useScoreImage(analysis, settings.modelId, conditions);
     const detailedStands = useMemo(
         () => selectDetailedStands(stands, viewport),
         [stands, viewport]
@@ -82,7 +82,7 @@ export function MapTab({ property }: { property: Property }) {
                     <AnalysisLayers
                         analysis={analysis}
                         conditions={conditions}
-                        layerScores={layerScores}
+                        scoreImageUri={scoreImage.uri}
                         overlayIds={settings.overlayIds}
                         stands={stands}
                         scents={scents}
@@ -138,7 +138,7 @@ export function MapTab({ property }: { property: Property }) {
                         propertyId={property.id}
                         hasAnalysis={analysis !== undefined}
                         modelId={settings.modelId}
-                        bandMinimums={layerScores?.bandMinimums}
+                        bandMinimums={scoreImage.bandMinimums}
                         onOpenLayers={openLayers}
                     />
                     {hour.hourStarts.length > 1 && (

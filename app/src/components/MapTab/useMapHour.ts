@@ -17,7 +17,7 @@ export interface MapHour {
     /** The current hour, then every later hour of the forecast. */
     hourStarts: number[];
     selectedIndex: number;
-    /** "Now", or a day and an hour such as "Tomorrow 7 AM". */
+    /** "Now", or a day and an hour such as "Tomorrow at 7 AM". */
     label: string;
     weather: WeatherHour | undefined;
     conditions: HourConditions;
@@ -48,7 +48,7 @@ export function useMapHour({ id, timeZone }: Property): MapHour {
     return {
         hourStarts,
         selectedIndex,
-        label: selectedIndex === 0 ? 'Now' : `${dayLabel} ${formatHour(hourMs, timeZone)}`,
+        label: selectedIndex === 0 ? 'Now' : `${dayLabel} at ${formatHour(hourMs, timeZone)}`,
         weather,
         conditions,
         selectHour: (index) => setRequestedHourMs(hourStarts[index]),

@@ -27,6 +27,12 @@ export function Relief({ analysis, frame }: { analysis: TerrainAnalysis; frame: 
     const [left, top] = projectPosition(frame, [spec.west, spec.north]);
     const [right, bottom] = projectPosition(frame, [spec.east, spec.south]);
     const pointsPerCell = (right - left) / spec.columnCount;
+    // Sampled cells are larger than the run's, so they can overhang its east and south edges.
+    const scoutedBounds = {
+        ...analysis.spec,
+        east: Math.max(analysis.spec.east, spec.east),
+        south: Math.min(analysis.spec.south, spec.south),
+    };
 
     return (
         <>
@@ -53,7 +59,7 @@ export function Relief({ analysis, frame }: { analysis: TerrainAnalysis; frame: 
                     />
                 ))}
             </G>
-            <EdgeFade bounds={analysis.spec} frame={frame} />
+            <EdgeFade bounds={scoutedBounds} frame={frame} />
         </>
     );
 }

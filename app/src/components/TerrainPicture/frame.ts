@@ -4,7 +4,7 @@ import type { LatLon, Polygon, Position } from '@leeside/core/model';
 /** The share of the picture that the boundary fills along its tighter axis. */
 const MIN_BOUNDARY_FILL = 0.78;
 const MAX_BOUNDARY_FILL = 0.9;
-const FOCUS_METERS_PER_POINT = 2.4;
+const FOCUS_METERS_PER_POINT = 3;
 /** A tall picture is a backdrop whose lower part is covered by cards. */
 const TALL_FOCUS_TOP_FRACTION = 0.16;
 

@@ -9,7 +9,7 @@ export function ScentAlert({ scents, onPress }: { scents: StandScent[]; onPress:
     const alerts = scents.filter(({ plume }) => plume.contacts.length > 0);
     if (alerts.length === 0) return null;
     const { stand, plume } = alerts[0];
-    const suffix = alerts.length > 1 ? ` (+${alerts.length - 1} more)` : '';
+    const suffix = alerts.length > 1 ? ` (+${alerts.length - 1})` : '';
 
     return (
         <Touchable onPress={onPress} style={styles.scentAlert}>

@@ -1,7 +1,8 @@
 import { RUN_STAGES, type RunStage } from '@leeside/core/model';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { usePalette, useStyles } from '../../../theme';
-import { Meter, Typography } from '../../Common';
+import { Button, Meter, Typography } from '../../Common';
 import { createStyles } from '../style';
 
 export type ScoutingStep = 'queued' | RunStage | 'download';
@@ -15,9 +16,28 @@ const STEP_LABELS: Record<ScoutingStep, string> = {
     download: 'Loading the results…',
 };
 
-export function ScoutingProgress({ step }: { step: ScoutingStep }) {
+/** Results in a format that this version cannot read never load, so another run is offered. */
+export const DOWNLOAD_TIMEOUT_MS = 8000;
+
+interface ScoutingProgressProps {
+    step: ScoutingStep;
+    onRunScouting: () => void;
+}
+
+export function ScoutingProgress({ step, onRunScouting }: ScoutingProgressProps) {
     const styles = useStyles(createStyles);
     const palette = usePalette();
+    const [hasTimedOut, setHasTimedOut] = useState(false);
+
+    useEffect(() => {
+        if (step !== 'download') return undefined;
+        const timerId = setTimeout(() => setHasTimedOut(true), DOWNLOAD_TIMEOUT_MS);
+        return () => {
+            clearTimeout(timerId);
+            setHasTimedOut(false);
+        };
+    }, [step]);
+
     return (
         <View style={styles.stack}>
             <View style={styles.row}>
@@ -30,6 +50,14 @@ export function ScoutingProgress({ step }: { step: ScoutingStep }) {
                 label="Scouting progress"
                 value={((STEPS.indexOf(step) + 0.5) / STEPS.length) * 100}
             />
+            {hasTimedOut && (
+                <>
+                    <Typography variant="caption">
+                        This is taking longer than usual. Keep waiting, or scout again.
+                    </Typography>
+                    <Button title="Run scouting" icon="radar" onPress={onRunScouting} />
+                </>
+            )}
         </View>
     );
 }

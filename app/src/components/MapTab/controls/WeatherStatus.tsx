@@ -2,7 +2,7 @@ import type { Property } from '@leeside/core/model';
 import { getWeatherNotice } from '@leeside/core/score';
 import { useForecast } from '../../../hooks/useForecast';
 import { useNow } from '../../../hooks/useNow';
-import { Typography } from '../../Common';
+import { StatusLine } from './StatusLine';
 
 /** Renders nothing while the forecast is fresh. */
 export function WeatherStatus({ property }: { property: Property }) {
@@ -11,10 +11,5 @@ export function WeatherStatus({ property }: { property: Property }) {
     const notice = forecast
         ? getWeatherNotice(forecast, nowMs, property.timeZone)
         : 'No weather on this phone yet, so no scent cones.';
-    if (!notice) return null;
-    return (
-        <Typography variant="caption" color="warning" align="center">
-            {notice}
-        </Typography>
-    );
+    return notice ? <StatusLine icon="weather-cloudy-clock" message={notice} /> : null;
 }

@@ -32,7 +32,7 @@ export function WindReadout({ weather, onPress }: WindReadoutProps) {
                 </View>
             )}
             <View style={styles.shrink}>
-                <Typography variant="label" numberOfLines={1}>
+                <Typography variant="label" numberOfLines={1} adjustsFontSizeToFit>
                     {windText}
                 </Typography>
                 {temperatureF !== null && (

@@ -1,20 +1,18 @@
 import type { Stand } from '@leeside/core/model';
 import type { HourConditions, TerrainAnalysis } from '@leeside/core/terrain';
-import { type MapViewport, ReliefLayer } from '../../Map';
+import { ImageLayer, type MapViewport, ReliefLayer } from '../../Map';
 import type { MapModal } from '../modals/MapModals';
 import type { StandScent } from '../stand-scent';
-import type { LayerScores } from '../useLayerScores';
 import type { OverlayId } from '../useLayerSettings';
 import { CorridorLayer } from './CorridorLayer';
 import { FlowLayer } from './FlowLayer';
 import { PlumeLayer } from './PlumeLayer';
-import { ScoreLayer } from './ScoreLayer';
 import { SuggestionMarkers } from './SuggestionMarkers';
 
 interface AnalysisLayersProps {
     analysis: TerrainAnalysis;
     conditions: HourConditions;
-    layerScores: LayerScores | undefined;
+    scoreImageUri: string | null;
     overlayIds: OverlayId[];
     stands: readonly Stand[];
     scents: StandScent[];
@@ -26,7 +24,7 @@ interface AnalysisLayersProps {
 export function AnalysisLayers({
     analysis,
     conditions,
-    layerScores,
+    scoreImageUri,
     overlayIds,
     stands,
     scents,
@@ -36,7 +34,7 @@ export function AnalysisLayers({
     return (
         <>
             <ReliefLayer analysis={analysis} />
-            {layerScores && <ScoreLayer {...layerScores} grid={analysis.spec} />}
+            <ImageLayer uri={scoreImageUri} bounds={analysis.spec} level="scores" />
             {overlayIds.includes('plumes') && <PlumeLayer scents={scents} />}
             {overlayIds.includes('flow') && viewport && (
                 <FlowLayer analysis={analysis} conditions={conditions} viewport={viewport} />
