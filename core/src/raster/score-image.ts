@@ -6,7 +6,7 @@ import { SCORE_BAND_COLORS } from './score-bands';
 const TRANSPARENT: Rgba = [0, 0, 0, 0];
 const MAX_PIXELS_PER_CELL = 6;
 /** Bounds the work per image, which is redone on the phone for every hour of the slider. */
-const PIXEL_BUDGET = 200_000;
+const PIXEL_BUDGET = 130_000;
 
 type GridSize = Pick<GridSpec, 'columnCount' | 'rowCount'>;
 

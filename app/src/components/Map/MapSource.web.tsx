@@ -1,4 +1,4 @@
-import type { AddLayerObject, GeoJSONSource, ImageSource } from 'maplibre-gl';
+import type { GeoJSONSource, ImageSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useId, useRef } from 'react';
 import { getAnchorLayerId } from './levels';
 import type { MapSourceProps } from './types';
@@ -22,10 +22,7 @@ export function MapSource({ source, layers, level, onPress }: MapSourceProps) {
         appliedSourceRef.current = current.source;
         const layerIds = current.layers.map((layer, index) => {
             const id = `${sourceId}-${index}`;
-            map.addLayer(
-                { ...layer, id, source: sourceId } as AddLayerObject,
-                getAnchorLayerId(level)
-            );
+            map.addLayer({ ...layer, id, source: sourceId }, getAnchorLayerId(level));
             if (isPressable) {
                 pressHandlers.set(id, (properties) => getCurrentProps().onPress?.(properties));
             }
