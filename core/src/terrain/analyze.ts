@@ -38,11 +38,13 @@ export function analyzeTerrain(
     const cover = computeCover(grid, zones.flags);
     onStageEnd?.('zones and cover');
 
-    const funnels = computeFunnels(spec, { ...cover, slopeDeg });
+    const { status, concealmentPct } = cover;
+    const funnels = computeFunnels(spec, { status, concealmentPct, slopeDeg });
     onStageEnd?.('funnels');
 
     const ground = { slopeDeg, ...wind, ...landforms, ...zones, ...cover, ...funnels };
-    const habitat = { ...ground, ...computeHabitat(spec, ground, inference) };
+    // Extending one object, rather than copying it, keeps its shape stable for the JIT compiler.
+    const habitat = Object.assign(ground, computeHabitat(spec, ground, inference));
     onStageEnd?.('bedding and food');
 
     const routes = routeCorridors(input, habitat, inference, elevationM);
@@ -51,7 +53,7 @@ export function analyzeTerrain(
     );
     onStageEnd?.('corridors');
 
-    const layers = { ...habitat, ...computeTravel(spec, habitat, inference, routes) };
+    const layers = Object.assign(habitat, computeTravel(spec, habitat, inference, routes));
     onStageEnd?.('travel');
 
     const features = input.features.map(({ kind, name, geometry }) => ({ kind, name, geometry }));

@@ -79,18 +79,25 @@ function computeConcealment(coverPct: Uint8Array, landClass: Uint8Array) {
 function findEdges(size: GridSize, coverMask: Uint8Array, landClass: Uint8Array): Uint8Array {
     const { columnCount, rowCount } = size;
     const edgeMask = new Uint8Array(coverMask.length);
-    const markEdge = (first: number, second: number) => {
-        if (isDeveloped(landClass[first]) || isDeveloped(landClass[second])) return;
-        edgeMask[first] = edgeMask[second] = 1;
-    };
     for (let row = 0, cell = 0; row < rowCount; row++) {
         for (let column = 0; column < columnCount; column++, cell++) {
-            const north = cell - columnCount;
-            if (column > 0 && coverMask[cell] !== coverMask[cell - 1]) markEdge(cell, cell - 1);
-            if (row > 0 && coverMask[cell] !== coverMask[north]) markEdge(cell, north);
+            const west = column > 0 ? cell - 1 : cell;
+            const north = row > 0 ? cell - columnCount : cell;
+            if (coverMask[cell] !== coverMask[west]) markEdge(edgeMask, landClass, cell, west);
+            if (coverMask[cell] !== coverMask[north]) markEdge(edgeMask, landClass, cell, north);
         }
     }
     return edgeMask;
+}
+
+function markEdge(
+    edgeMask: Uint8Array,
+    landClass: Uint8Array,
+    first: number,
+    second: number
+): void {
+    if (isDeveloped(landClass[first]) || isDeveloped(landClass[second])) return;
+    edgeMask[first] = edgeMask[second] = 1;
 }
 
 /** An inside corner is the tip of an opening that cover wraps, with the cells that touch it. */

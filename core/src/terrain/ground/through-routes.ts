@@ -51,6 +51,21 @@ function findEntrances(size: GridSize, narrowMask: Uint8Array, barriers: Uint8Ar
     return entranceMask;
 }
 
+/** Returns each entrance's cells. The order decides between entrances equally far from a cell. */
+function listEntrances(size: GridSize, entranceMask: Uint8Array): number[][] {
+    const entrances: { cells: number[]; key: number }[] = [];
+    forEachRegion(size, entranceMask, 4, (region) => {
+        const cells: number[] = [];
+        let key = Infinity;
+        for (const cell of region) {
+            cells.push(cell);
+            key = Math.min(key, getTieBreakKey(size, cell));
+        }
+        entrances.push({ cells, key });
+    });
+    return entrances.sort((first, second) => first.key - second.key).map(({ cells }) => cells);
+}
+
 /** Runs one breadth-first search from all entrances, in which each cell accepts two of them. */
 function searchFromEntrances(
     size: GridSize,
@@ -59,16 +74,9 @@ function searchFromEntrances(
 ): EntranceSearch {
     const offsets = getNeighborOffsets(size);
     const queue: { cell: number; entrance: number; stepCount: number }[] = [];
-    let entranceCount = 0;
-    forEachRegion(size, entranceMask, 4, (cells) => {
-        entranceCount++;
-        for (const cell of cells) queue.push({ cell, entrance: entranceCount, stepCount: 0 });
+    listEntrances(size, entranceMask).forEach((cells, index) => {
+        for (const cell of cells) queue.push({ cell, entrance: index + 1, stepCount: 0 });
     });
-
-    // The order of the queue decides between entrances that are equally far from a cell.
-    queue.sort(
-        (first, second) => getTieBreakKey(size, first.cell) - getTieBreakKey(size, second.cell)
-    );
 
     const isOpen = narrowMask.slice();
     const firstEntrance = new Int32Array(narrowMask.length);

@@ -36,7 +36,7 @@ export function computeTravel(
             routeStrength[neighbor] = Math.max(routeStrength[neighbor], BESIDE_CORRIDOR_STRENGTH);
         }
     }
-    const travel = scoreGround(getModel(inference, 'movement'), { ...layers, routeStrength });
+    const travel = scoreGround(getModel(inference, 'movement'), { routeStrength, ...layers });
     return {
         routeStrength,
         nearbyTravel: computeNearbyTravel(size, travel),

@@ -1,5 +1,9 @@
 import type { GridSize } from './grid-size';
 
+function getRowStart({ columnCount, rowCount }: GridSize, row: number): number {
+    return Math.max(0, Math.min(rowCount - 1, row)) * columnCount;
+}
+
 /**
  * Returns the mean over a square of `2 * radius + 1` cells, repeating the edge cells outward.
  * Running sums make the cost independent of `radius`.
@@ -10,17 +14,16 @@ export function applyMeanFilter(size: GridSize, input: Float32Array, radius: num
     const scale = 1 / (2 * radius + 1) ** 2;
     const output = new Float32Array(input.length);
     const columnSums = new Float64Array(columnCount);
-    const getRowStart = (row: number) => Math.max(0, Math.min(rowCount - 1, row)) * columnCount;
 
     for (let row = -radius - 1; row < radius; row++) {
-        const rowStart = getRowStart(row);
+        const rowStart = getRowStart(size, row);
         for (let column = 0; column < columnCount; column++) {
             columnSums[column] += input[rowStart + column];
         }
     }
     for (let row = 0; row < rowCount; row++) {
-        const addedStart = getRowStart(row + radius);
-        const removedStart = getRowStart(row - radius - 1);
+        const addedStart = getRowStart(size, row + radius);
+        const removedStart = getRowStart(size, row - radius - 1);
         for (let column = 0; column < columnCount; column++) {
             columnSums[column] += input[addedStart + column] - input[removedStart + column];
         }
