@@ -1,5 +1,6 @@
 import { App } from '@leeside/app/App';
 import { registerRootComponent } from 'expo';
+import { createStandInBilling } from './stand-in-billing';
 
 function getApiUrl(): string {
     const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
@@ -10,9 +11,10 @@ function getApiUrl(): string {
 }
 
 const API_URL = getApiUrl();
+const createBilling = (userId: string) => createStandInBilling(API_URL, userId);
 
 function DevelopmentApp() {
-    return <App apiUrl={API_URL} />;
+    return <App apiUrl={API_URL} createBilling={createBilling} />;
 }
 
 registerRootComponent(DevelopmentApp);

@@ -1,5 +1,7 @@
-import { createDatabase } from '../database';
+import path from 'node:path';
+import { createDatabase, getDatabaseName } from '../database';
 import { LOOPBACK_HOST } from '../network';
+import { DATA_DIRECTORY } from '../paths';
 import { startApiProcess } from './api-process';
 import { startExpoProcess } from './expo-process';
 import { loadJwtSecret } from './jwt-secret';
@@ -24,6 +26,10 @@ export async function startProduct(
             ...serviceEnvironment,
             DATABASE_URL: databaseUrl,
             JWT_SECRET: loadJwtSecret(),
+            STORE_STAND_IN_FILE: path.join(
+                DATA_DIRECTORY,
+                `store-${getDatabaseName(databaseUrl)}.json`
+            ),
             CORS_ORIGINS: ['localhost', LOOPBACK_HOST, host].map(getAppUrl).join(','),
         },
     });
