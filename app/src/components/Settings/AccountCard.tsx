@@ -6,6 +6,7 @@ import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Card, MenuRow, Notice } from '../Common';
 import { useSignOut } from '../Sync';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { createStyles } from './style';
 
 export function AccountCard() {
@@ -28,12 +29,8 @@ export function AccountCard() {
                     }
                     onPress={() => navigation.navigate('Changes')}
                 />
-                <MenuRow
-                    destructive
-                    icon="logout"
-                    title="Sign out"
-                    onPress={() => runAction(signOut)}
-                />
+                <MenuRow icon="logout" title="Sign out" onPress={() => runAction(signOut)} />
+                <DeleteAccountRow />
             </Card>
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
         </>

@@ -6,6 +6,7 @@ import { useStyles } from '../../theme';
 import { Avatar, Card, MenuRow, Screen, Typography } from '../Common';
 import { AccountCard } from './AccountCard';
 import { DataSourcesModal } from './DataSourcesModal';
+import { PlanCard } from './PlanCard';
 import { createStyles } from './style';
 import { UnitsCard } from './UnitsCard';
 
@@ -24,6 +25,7 @@ export function SettingsScreen() {
                     </View>
                 </Card>
             )}
+            <PlanCard />
 
             <Typography variant="sectionTitle" style={styles.sectionTitle}>
                 Units

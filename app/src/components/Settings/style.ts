@@ -7,5 +7,6 @@ export function createStyles() {
         profileText: { flex: 1 },
         sectionTitle: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
         menu: { gap: 0, paddingVertical: SPACING.xs },
+        menuFootnote: { marginBottom: SPACING.md },
     });
 }

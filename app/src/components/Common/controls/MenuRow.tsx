@@ -1,6 +1,7 @@
 import { ListItem } from '@rneui/themed';
 import type { ReactNode } from 'react';
-import { SPACING, useStyles } from '../../../theme';
+import { ActivityIndicator } from 'react-native';
+import { SPACING, usePalette, useStyles } from '../../../theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Typography } from '../content/Typography';
 import { createStyles } from './style';
@@ -10,6 +11,8 @@ interface MenuRowProps {
     title: string;
     subtitle?: string;
     icon?: IconName;
+    /** Takes the place of `icon`. */
+    leading?: ReactNode;
     /** Without it the row only displays information. */
     onPress?: () => void;
     /** Makes the row a radio button that displays whether it is selected. */
@@ -17,6 +20,8 @@ interface MenuRowProps {
     /** Replaces the chevron. */
     trailing?: ReactNode;
     destructive?: boolean;
+    /** Shows a spinner and ignores presses. */
+    loading?: boolean;
 }
 
 function RowIndicator({ selected }: Pick<MenuRowProps, 'selected'>) {
@@ -30,21 +35,25 @@ export function MenuRow({
     title,
     subtitle,
     icon,
+    leading,
     onPress,
     selected,
     trailing,
     destructive = false,
+    loading = false,
 }: MenuRowProps) {
     const styles = useStyles(createStyles);
+    const palette = usePalette();
     const row = (
         <ListItem pad={SPACING.md} containerStyle={styles.menuRow}>
-            {icon && <Icon name={icon} color={destructive ? 'danger' : 'heading'} />}
+            {leading ?? (icon && <Icon name={icon} color={destructive ? 'danger' : 'heading'} />)}
             <ListItem.Content>
                 <Typography variant="label" color={destructive ? 'danger' : 'text'}>
                     {title}
                 </Typography>
                 {subtitle ? <Typography variant="caption">{subtitle}</Typography> : null}
             </ListItem.Content>
+            {loading && <ActivityIndicator aria-hidden color={palette.selection} />}
             {trailing ?? (onPress && !destructive && <RowIndicator selected={selected} />)}
         </ListItem>
     );
@@ -53,6 +62,7 @@ export function MenuRow({
         <Touchable
             role={selected === undefined ? 'button' : 'radio'}
             aria-checked={selected}
+            disabled={loading}
             onPress={() => onPress()}
         >
             {row}
