@@ -1,0 +1,56 @@
+import type { GrayImage, Size } from '@leeside/core/antler';
+
+import { clamp } from '../../ground/field';
+import type { Tube } from '../scene/tube';
+import { projectPoint, type Camera } from './camera';
+import type { Sensor } from './sensor';
+
+interface RackAppearance {
+    tubes: Tube[];
+    camera: Camera;
+    sensor: Sensor;
+    scene: GrayImage;
+    background: GrayImage;
+    rackMask: GrayImage;
+}
+
+function computeRamp(value: number, start: number, end: number): number {
+    return clamp((value - start) / (end - start), 0, 1);
+}
+
+function measureFractionInside(tubes: Tube[], camera: Camera, { width, height }: Size): number {
+    const points = tubes.flatMap(({ rings }) => rings.map(({ center }) => projectPoint(camera, center)));
+    return points.filter(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height).length / points.length;
+}
+
+function measureRackContrast({ scene, background, rackMask }: RackAppearance): number {
+    let [differenceSum, area] = [0, 0];
+    for (let index = 0; index < rackMask.data.length; index++) {
+        if (rackMask.data[index] > 0) {
+            differenceSum += Math.abs(Math.min(scene.data[index], 1) - Math.min(background.data[index], 1));
+            area += rackMask.data[index];
+        }
+    }
+    return area > 0 ? differenceSum / area : 0;
+}
+
+/**
+ * Rates from 0 to 1 how well a rack can be judged. This is the target of the model's confidence.
+ * It falls when the rack or head is cut off, too small, blurred, or lost in darkness and noise.
+ */
+export function rateReadability(appearance: RackAppearance): number {
+    const { tubes, camera, sensor, scene } = appearance;
+    const [rackFraction, headFraction] = ['rack', 'head'].map((name) =>
+        measureFractionInside(tubes.filter(({ part }) => part === name), camera, scene)
+    );
+    const blurWidth = 1 + 0.8 * (sensor.blurRadiusX + sensor.blurRadiusY);
+    const detailsPerInch = camera.pixelsPerInch / blurWidth;
+    const contrastToNoise = (measureRackContrast(appearance) * sensor.gain) / (0.02 + sensor.noiseDeviation);
+    return (
+        computeRamp(rackFraction, 0.84, 0.99) *
+        computeRamp(headFraction, 0.5, 0.8) *
+        computeRamp(camera.pixelsPerInch, 0.9, 2) *
+        computeRamp(detailsPerInch, 0.4, 1.2) *
+        computeRamp(contrastToNoise, 0.8, 3.6)
+    );
+}
