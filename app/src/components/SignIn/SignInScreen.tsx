@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Backdrop } from '../Artwork';
-import { Button, FrostedLayout, Notice, Typography } from '../Common';
+import { Button, FrostedLayout, Notice, Touchable, Typography } from '../Common';
 import { Brand } from './Brand';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
@@ -13,6 +14,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     const styles = useStyles(createStyles);
     const { signIn } = useSession();
     const form = useAccountForm({ email: '', password: '' }, signIn);
+    const openForm = (name: 'Register' | 'Recovery') =>
+        navigation.navigate(name, { email: form.getValues('email') });
     return (
         <FrostedLayout backdrop={<Backdrop />} header={<Brand />}>
             <Typography variant="modalTitle">Sign in</Typography>
@@ -36,12 +39,18 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
                 onPress={form.submitForm}
                 style={styles.submitButton}
             />
-            <Button
-                variant="link"
-                title="Create an account"
-                onPress={() => navigation.navigate('Register', { email: form.getValues('email') })}
-                style={styles.linkButton}
-            />
+            <View style={styles.links}>
+                <Touchable onPress={() => openForm('Register')} style={styles.link}>
+                    <Typography variant="chip" color="heading">
+                        Create an account
+                    </Typography>
+                </Touchable>
+                <Touchable onPress={() => openForm('Recovery')} style={styles.link}>
+                    <Typography variant="chip" color="heading">
+                        Forgot password?
+                    </Typography>
+                </Touchable>
+            </View>
         </FrostedLayout>
     );
 }

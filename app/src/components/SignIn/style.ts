@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme';
+import { SIZE, SPACING } from '../../theme';
 
 export function createStyles() {
     return StyleSheet.create({
@@ -11,6 +11,14 @@ export function createStyles() {
         },
         brandText: { flex: 1 },
         submitButton: { marginTop: SPACING.xs },
+        links: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            justifyContent: 'space-between',
+            columnGap: SPACING.md,
+            marginVertical: -SPACING.xs,
+        },
+        link: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
         linkButton: { marginVertical: -SPACING.sm },
     });
 }
