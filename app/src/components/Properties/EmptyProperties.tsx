@@ -11,8 +11,13 @@ const FIRST_STEPS: readonly { icon: IconName; text: string }[] = [
     { icon: 'weather-windy', text: 'Get each stand’s best hour.' },
 ];
 
+interface EmptyPropertiesProps {
+    onCreate: () => void;
+    onJoin: () => void;
+}
+
 /** An empty list means "no properties" only after the first sync; until then it is unknown. */
-export function EmptyProperties({ onCreate }: { onCreate: () => void }) {
+export function EmptyProperties({ onCreate, onJoin }: EmptyPropertiesProps) {
     const styles = useStyles(createStyles);
     const { hasSnapshot, connection, refresh } = useSyncStatus();
 
@@ -46,6 +51,12 @@ export function EmptyProperties({ onCreate }: { onCreate: () => void }) {
                     title="New property"
                     onPress={onCreate}
                     style={styles.welcomeButton}
+                />
+                <Button
+                    variant="secondary"
+                    icon="account-multiple-plus"
+                    title="Join with code"
+                    onPress={onJoin}
                 />
             </Card>
         </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { useLimitGate } from '../../hooks/useLimitGate';
 import { useProperties } from '../../hooks/useProperties';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { RootNavigation } from '../../navigation/routes';
@@ -16,10 +17,14 @@ export function PropertiesScreen() {
     const contentStyle = useContentStyle();
     const navigation = useNavigation<RootNavigation>();
     const properties = useProperties();
+    const checkLimit = useLimitGate();
     const { refresh } = useSyncStatus();
     const [isRefreshing, setIsRefreshing] = useState(false);
 
-    const openEditor = () => navigation.navigate('PropertyEditor');
+    const openEditor = async () => {
+        if (await checkLimit('properties')) navigation.navigate('PropertyEditor');
+    };
+    const openJoinForm = () => navigation.navigate('Join');
 
     const refreshProperties = () => {
         setIsRefreshing(true);
@@ -28,7 +33,16 @@ export function PropertiesScreen() {
 
     const actions = (
         <View style={styles.actions}>
-            <InlineAction icon="plus-circle" title="New property" onPress={openEditor} />
+            <InlineAction
+                icon="plus-circle"
+                title="New property"
+                onPress={() => void openEditor()}
+            />
+            <InlineAction
+                icon="account-multiple-plus"
+                title="Join with code"
+                onPress={openJoinForm}
+            />
         </View>
     );
 
@@ -48,7 +62,9 @@ export function PropertiesScreen() {
                     </>
                 }
                 ListHeaderComponentStyle={styles.listHeader}
-                ListEmptyComponent={<EmptyProperties onCreate={openEditor} />}
+                ListEmptyComponent={
+                    <EmptyProperties onCreate={() => void openEditor()} onJoin={openJoinForm} />
+                }
                 refreshing={isRefreshing}
                 onRefresh={refreshProperties}
                 contentContainerStyle={contentStyle}
