@@ -105,13 +105,44 @@ describe('PUT /properties/:id', () => {
 
     test('stores rut settings and legal light offsets', async () => {
         const { owner, property } = await createOwner(api);
-        const changes = { rutRegion: 'North', rutPeakDate: '11-12', minutesAfterSunset: 0 };
+        const changes = {
+            state: 'AR',
+            rutRegion: 'North Arkansas',
+            rutPeakDate: '11-12',
+            minutesAfterSunset: 0,
+        };
 
         const response = await owner.http
             .put(`/properties/${property.id}`)
             .send({ version: 1, ...changes });
 
         expect(response.body).toMatchObject({ ...changes, minutesBeforeSunrise: 30 });
+    });
+
+    test('drops the rut region when the state changes', async () => {
+        const owner = await api.registerUser();
+        const { body: property } = await owner.http
+            .post('/properties')
+            .send({ ...PROPERTY_FIELDS, state: 'AL', rutRegion: 'Southwest Alabama' });
+
+        const response = await owner.http
+            .put(`/properties/${property.id}`)
+            .send({ version: 1, state: 'GA' });
+
+        expect(response.body).toMatchObject({ state: 'GA', rutRegion: null });
+    });
+
+    test('refuses a rut region of another state', async () => {
+        const { owner, property } = await createOwner(api);
+
+        const response = await owner.http
+            .put(`/properties/${property.id}`)
+            .send({ version: 1, rutRegion: 'Southwest Alabama' });
+
+        expect(response.body).toMatchObject({
+            statusCode: 400,
+            message: 'Choose a rut region of this property’s state.',
+        });
     });
 
     test('clears a nullable field with null', async () => {

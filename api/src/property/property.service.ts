@@ -1,10 +1,11 @@
-import { Injectable } from '@nestjs/common';
+import { BadRequestException, Injectable } from '@nestjs/common';
 import { getAcres, getCentroid } from '@leeside/core/geo';
 import {
     DEFAULT_LIGHT_OFFSET_MINUTES,
     type Polygon,
     type VersionedRecord,
 } from '@leeside/core/model';
+import { normalizeRutRegion, validateRutRegion } from '@leeside/core/rut';
 import { find as findTimeZones } from 'geo-tz';
 import { Any } from 'typeorm';
 import { AccessService } from '../access/access.service';
@@ -20,6 +21,17 @@ import type { PropertyInput } from './interfaces/property.input';
 function deriveBoundaryColumns(boundary: Polygon): Pick<PropertyEntity, 'acres' | 'timeZone'> {
     const { lat, lon } = getCentroid(boundary);
     return { acres: getAcres(boundary), timeZone: findTimeZones(lat, lon)[0] };
+}
+
+/** Refuses a new region that is not in the state, and drops the old one when the state changes. */
+function deriveRutRegion(
+    current: Pick<PropertyEntity, 'state' | 'rutRegion'>,
+    { state = current.state, rutRegion = current.rutRegion }: Partial<PropertyInput>
+): string | null {
+    if (rutRegion === current.rutRegion) return normalizeRutRegion(state, rutRegion);
+    const error = validateRutRegion(state, rutRegion);
+    if (error) throw new BadRequestException(error);
+    return rutRegion;
 }
 
 @Injectable()
@@ -63,6 +75,7 @@ export class PropertyService extends RecordService<PropertyEntity, PropertyInput
             minutesAfterSunset: DEFAULT_LIGHT_OFFSET_MINUTES,
             ...fields,
             ...deriveBoundaryColumns(fields.boundary),
+            rutRegion: deriveRutRegion({ state: fields.state, rutRegion: null }, fields),
             ownerId: userId,
             inviteCode: generateCode(),
         };
@@ -71,10 +84,14 @@ export class PropertyService extends RecordService<PropertyEntity, PropertyInput
     /** Stands that a new boundary leaves outside are kept, so a slip in drawing loses nothing. */
     protected prepareUpdate(
         _scope: Scope,
-        _property: PropertyEntity,
+        property: PropertyEntity,
         changes: Partial<PropertyInput>
     ) {
-        return { ...changes, ...(changes.boundary && deriveBoundaryColumns(changes.boundary)) };
+        return {
+            ...changes,
+            ...(changes.boundary && deriveBoundaryColumns(changes.boundary)),
+            rutRegion: deriveRutRegion(property, changes),
+        };
     }
 
     protected override async insertEntity(

@@ -38,6 +38,12 @@ export function isRutRegionRequired(state: string): boolean {
     return REGION_REQUIRED_STATES.includes(state);
 }
 
+export function validateRutRegion(state: string, region: string | null): string | undefined {
+    return normalizeRutRegion(state, region) === region
+        ? undefined
+        : 'Choose a rut region of this property’s state.';
+}
+
 /** Returns `region` if `state` has it, and otherwise null. */
 export function normalizeRutRegion(state: string, region: string | null): string | null {
     return findRutCalendar(state, region)?.region ?? null;

@@ -55,17 +55,20 @@ export const STATE_PEAKS: Record<string, PeakRow> = {
     WY: ['11-11', '11-25'],
 };
 
-/** Properties store the region's name, so renaming one needs a data migration. */
+/**
+ * Properties store a region's name, so renaming one needs a data migration. Names are unique across
+ * states, so a property that changes state cannot keep its region.
+ */
 export const REGION_PEAKS: Partial<Record<string, Record<string, PeakRow>>> = {
     AL: {
         'Bankhead and Black Warrior': ['11-15', '11-30', 'alabamaBankhead', 'wording'],
         Choccolocco: ['12-03', '12-17', 'alabamaForum', 'date'],
         'Chattahoochee Valley': ['11-10', '11-30'],
-        Southwest: ['01-25', '02-10'],
+        'Southwest Alabama': ['01-25', '02-10'],
     },
     AR: {
-        North: ['11-06', '11-20', 'arkansas', 'date'],
-        'Central and south': ['11-27', '12-11', 'arkansas', 'date'],
+        'North Arkansas': ['11-06', '11-20', 'arkansas', 'date'],
+        'Central and south Arkansas': ['11-27', '12-11', 'arkansas', 'date'],
     },
     FL: {
         'South (Zone A)': ['07-15', '08-15', 'florida', 'wording'],
@@ -74,20 +77,20 @@ export const REGION_PEAKS: Partial<Record<string, Record<string, PeakRow>>> = {
         'Panhandle (Zone D)': ['01-20', '02-20'],
     },
     GA: {
-        Coast: ['10-10', '10-26'],
-        Southwest: ['11-24', '12-21'],
+        'Georgia coast': ['10-10', '10-26'],
+        'Southwest Georgia': ['11-24', '12-21'],
         'Forsyth County': ['11-10', '11-16', 'georgia', 'range'],
     },
     LA: {
         'Mermentau Basin': ['09-24', '10-07', 'louisiana', 'wording'],
         'Late Mississippi and Atchafalaya bottoms': ['02-15', '02-28', 'louisiana', 'wording'],
-        Southwest: ['10-10', '10-31'],
-        'Northwest and central': ['11-08', '11-30'],
-        'East and southeast': ['12-20', '01-25'],
+        'Southwest Louisiana': ['10-10', '10-31'],
+        'Northwest and central Louisiana': ['11-08', '11-30'],
+        'East and southeast Louisiana': ['12-20', '01-25'],
     },
     MS: {
-        Northwest: ['12-05', '12-25'],
-        Southeast: ['01-20', '02-08'],
+        'Northwest Mississippi': ['12-05', '12-25'],
+        'Southeast Mississippi': ['01-20', '02-08'],
     },
     NC: {
         'Unit I (west)': ['11-28', '12-12', 'northCarolina', 'date'],
@@ -100,7 +103,7 @@ export const REGION_PEAKS: Partial<Record<string, Record<string, PeakRow>>> = {
         'Eastern plains': ['11-15', '12-05'],
     },
     SC: {
-        Coast: ['10-01', '11-01', 'southCarolina', 'range'],
+        'South Carolina coast': ['10-01', '11-01', 'southCarolina', 'range'],
         'Northwest mountains': ['11-15', '12-15', 'southCarolina', 'range'],
     },
     TX: {

@@ -37,7 +37,7 @@ export function resolveSeasonDate(monthDay: MonthDay, seasonYear: number): Local
 }
 
 export function toMonthDay(date: LocalDate): MonthDay {
-    return date.slice(5);
+    return date.slice(-5);
 }
 
 function getYear(date: LocalDate): number {

@@ -46,7 +46,3 @@ export function resolveRutTiming({ state, rutRegion, rutPeakDate }: RutSettings)
         ? { origin: 'calendar', ...calendar }
         : { origin: 'nationalMedian', ...getNationalMedianPeak() };
 }
-
-export function isRutTimingApproximate(timing: RutTiming): boolean {
-    return timing.origin === 'calendar' ? timing.basis === null : timing.origin !== 'owner';
-}
