@@ -1,6 +1,7 @@
 import type { Property, Stand } from '@leeside/core/model';
 import { UNSCORED_CELL_NOTICE } from '@leeside/core/score';
 import { ChartPanel, Notice } from '../Common';
+import { SitReminderCard } from '../Reminders';
 import { ScoreNotices } from '../Stands/ScoreNotices';
 import { useScoreNotices } from '../Stands/useScoreNotices';
 import { BestHourSummary } from './BestHourSummary';
@@ -49,6 +50,7 @@ export function StandForecast({ property, stand }: { property: Property; stand: 
                     onSelect={forecast.selectHour}
                 />
             </ChartPanel>
+            <SitReminderCard standId={stand.id} hour={hour} timeZone={timeZone} />
             <HourBreakdown scorer={scorer} stand={stand} hour={hour} />
         </>
     );

@@ -1,0 +1,68 @@
+import { MIN_MORNING_ALERT_SCORE } from '@leeside/core/reminder';
+import { View } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useReminderSettings } from '../../hooks/useReminderSettings';
+import { useReminderStatus } from '../../hooks/useReminderStatus';
+import { useStyles } from '../../theme';
+import { Card, ChipGroup, Notice, SwitchRow } from '../Common';
+import { ReminderNotice } from './ReminderNotice';
+import { createStyles } from './style';
+import { UnsupportedCard } from './UnsupportedCard';
+
+const LEAD_TIME_OPTIONS = [
+    { value: 30, label: '30 min' },
+    { value: 45, label: '45 min' },
+    { value: 60, label: '1 hr' },
+    { value: 90, label: '1½ hr' },
+    { value: 120, label: '2 hr' },
+    { value: 180, label: '3 hr' },
+];
+
+export function ReminderSettingsCard() {
+    const styles = useStyles(createStyles);
+    const { permission, requestPermission } = useReminderStatus();
+    const { settings, updateSettings } = useReminderSettings();
+    const { runAction, errorMessage } = useAsyncAction();
+    if (permission === 'unsupported') return <UnsupportedCard />;
+
+    const { areSitRemindersEnabled, areMorningAlertsEnabled } = settings;
+
+    function setEnabled(key: 'areSitRemindersEnabled' | 'areMorningAlertsEnabled', value: boolean) {
+        runAction(() => updateSettings({ [key]: value }));
+        if (value) void requestPermission();
+    }
+
+    return (
+        <Card style={styles.menu}>
+            <SwitchRow
+                icon="alarm"
+                title="Before a sit"
+                subtitle="For each sit you claim or set on a stand"
+                value={areSitRemindersEnabled}
+                onChange={(value) => setEnabled('areSitRemindersEnabled', value)}
+            />
+            {areSitRemindersEnabled && (
+                <View style={styles.detail}>
+                    <ChipGroup
+                        hideLabel
+                        label="How long before"
+                        options={LEAD_TIME_OPTIONS}
+                        value={settings.leadMinutes}
+                        onChange={(leadMinutes) => runAction(() => updateSettings({ leadMinutes }))}
+                    />
+                </View>
+            )}
+            <SwitchRow
+                icon="weather-sunset-up"
+                title="Very good mornings"
+                subtitle={`The evening before one scores ${MIN_MORNING_ALERT_SCORE} or more`}
+                value={areMorningAlertsEnabled}
+                onChange={(value) => setEnabled('areMorningAlertsEnabled', value)}
+            />
+            {(areSitRemindersEnabled || areMorningAlertsEnabled) && <ReminderNotice />}
+            {errorMessage ? (
+                <Notice tone="error" message={errorMessage} style={styles.detail} />
+            ) : null}
+        </Card>
+    );
+}

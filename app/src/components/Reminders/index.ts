@@ -1,0 +1,4 @@
+export * from './ReminderScheduler';
+export * from './ReminderSettingsCard';
+export * from './SitReminderCard';
+export * from './useReminderTaps';
