@@ -95,6 +95,17 @@ describe('saving', () => {
         ]);
     });
 
+    it('asks for the rut region in Alabama', async () => {
+        const { getRecords } = await renderEditor();
+        await drawCorners(getVertices(createSquare({ lat: 31.7, lon: -87.8 }, 160)).map(toLatLon));
+        await enterName('River Camp');
+        await pressButton('Save property');
+        await act(async () => fireEvent.press(screen.getByText('Southwest Alabama')));
+        expect(getRecords('properties')).toMatchObject([
+            { state: 'AL', rutRegion: 'Southwest Alabama' },
+        ]);
+    });
+
     it('requires a name', async () => {
         await renderEditor();
         await drawCorners(CORNERS);
@@ -110,7 +121,7 @@ describe('saving', () => {
             { properties: [property], stands: [stand] }
         );
         await act(async () => dragMarker('Corner 1', { ...CORNERS[0], lon: CENTER.lon }));
-        await pressButton('Save property');
+        await pressButton('Save boundary');
         expect(screen.getByText(/leaves out Oak Saddle/)).toBeOnTheScreen();
     });
 });

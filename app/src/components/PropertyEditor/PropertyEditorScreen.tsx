@@ -6,8 +6,9 @@ import { MAP_COLORS } from '../../theme/map-colors';
 import { Button, Notice, SquareButton, Typography } from '../Common';
 import { DeviceLocationLayer, type MapHandle } from '../Map';
 import { MIN_DRAWING_ZOOM, ShapeEditorLayout, useShapeEditor } from '../ShapeEditor';
+import { BoundaryForm } from './BoundaryForm';
 import { CoordinatesModal } from './CoordinatesModal';
-import { PropertyForm } from './PropertyForm';
+import { NewPropertyForm } from './NewPropertyForm';
 import { useLandFinder } from './useLandFinder';
 import { usePropertyForm } from './usePropertyForm';
 
@@ -33,6 +34,11 @@ export function PropertyEditorScreen({ route }: RootScreenProps<'PropertyEditor'
     const isDrawing = hasVertices || isZoomedIn;
     const openCoordinates = () => setIsEnteringCoordinates(true);
     const locateDevice = () => void finder.showDeviceLocation();
+    const saveForm = property ? (
+        <BoundaryForm property={property} propertyForm={propertyForm} />
+    ) : (
+        <NewPropertyForm propertyForm={propertyForm} />
+    );
 
     return (
         <ShapeEditorLayout
@@ -69,7 +75,7 @@ export function PropertyEditorScreen({ route }: RootScreenProps<'PropertyEditor'
                 <Notice message="Your location is not available. Enter coordinates or zoom in." />
             )}
             {isDrawing ? (
-                <PropertyForm property={property} propertyForm={propertyForm} />
+                saveForm
             ) : (
                 <>
                     <Typography variant="modalTitle">Find your land</Typography>

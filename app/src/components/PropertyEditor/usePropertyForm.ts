@@ -12,6 +12,8 @@ interface PropertyFormValues {
     chosenState: string | null;
 }
 
+export type PropertyForm = ReturnType<typeof usePropertyForm>;
+
 /** Holds the editor's fields, and derives the boundary, its error and the state from them. */
 export function usePropertyForm(property: Property | undefined) {
     const draftForm = useDraftForm<PropertyFormValues>(`property-draft-${property?.id ?? 'new'}`, {

@@ -29,7 +29,7 @@ export function PropertyHomeScreen({ navigation, route }: RootScreenProps<'Prope
             variant="card"
             icon="pencil-outline"
             label="Edit property"
-            onPress={() => navigation.navigate('PropertyEditor', { propertyId })}
+            onPress={() => navigation.navigate('PropertySettings', { propertyId })}
         />
     );
 

@@ -1,46 +1,62 @@
-import type { Property } from '@leeside/core/model';
+import { DEFAULT_LIGHT_OFFSET_MINUTES } from '@leeside/core/model';
+import { isRutRegionRequired } from '@leeside/core/rut';
 import { validateName } from '@leeside/core/validation';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
 import { getErrorMessage } from '../../services/errors';
 import { useStyles } from '../../theme';
 import { Button, FormTextField, Notice } from '../Common';
 import { BoundarySummary } from './BoundarySummary';
+import { RutRegionModal } from './RutRegionModal';
 import { StateField } from './StateField';
 import { createStyles } from './style';
-import type { usePropertyForm } from './usePropertyForm';
-import { useSaveProperty } from './useSaveProperty';
+import type { PropertyForm } from './usePropertyForm';
 
-interface PropertyFormProps {
-    property: Property | undefined;
-    propertyForm: ReturnType<typeof usePropertyForm>;
-}
-
-export function PropertyForm({ property, propertyForm }: PropertyFormProps) {
+export function NewPropertyForm({ propertyForm }: { propertyForm: PropertyForm }) {
     const { form, vertices, boundary, boundaryError, state, draftError, closeDraft } = propertyForm;
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
-    const saveProperty = useSaveProperty(property);
+    const { createRecord } = useWrites();
+    const [isChoosingRegion, setIsChoosingRegion] = useState(false);
     const { errors, isSubmitting } = useFormState({ control: form.control });
     const errorMessage = errors.root?.message ?? draftError;
 
-    const submitForm = form.handleSubmit(async ({ name }) => {
+    /** `rutRegion` is undefined until the user has been asked for it. */
+    async function saveProperty(name: string, rutRegion: string | null | undefined) {
         if (!boundary || !state) {
             form.setError('root', { message: 'Choose the state that this land is in.' });
             return;
         }
+        if (rutRegion === undefined && isRutRegionRequired(state)) {
+            Keyboard.dismiss();
+            setIsChoosingRegion(true);
+            return;
+        }
         try {
-            const propertyId = await saveProperty({ name: name.trim(), state, boundary });
-            if (propertyId === null) return;
+            const propertyId = await createRecord('properties', {
+                name: name.trim(),
+                state,
+                boundary,
+                rutRegion: rutRegion ?? null,
+                rutPeakDate: null,
+                minutesBeforeSunrise: DEFAULT_LIGHT_OFFSET_MINUTES,
+                minutesAfterSunset: DEFAULT_LIGHT_OFFSET_MINUTES,
+            });
             closeDraft();
-            if (property) navigation.goBack();
-            else navigation.replace('PropertyHome', { propertyId });
+            navigation.replace('PropertyHome', { propertyId });
         } catch (error) {
             form.setError('root', { message: getErrorMessage(error) });
         }
-    });
+    }
+
+    function submitForm(rutRegion?: string | null) {
+        setIsChoosingRegion(false);
+        void form.handleSubmit(({ name }) => saveProperty(name, rutRegion))();
+    }
 
     return (
         <>
@@ -60,10 +76,17 @@ export function PropertyForm({ property, propertyForm }: PropertyFormProps) {
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
             <Button
                 title="Save property"
-                onPress={() => void submitForm()}
+                onPress={submitForm}
                 disabled={!boundary}
                 loading={isSubmitting}
             />
+            {isChoosingRegion && state ? (
+                <RutRegionModal
+                    state={state}
+                    onSelect={submitForm}
+                    onClose={() => setIsChoosingRegion(false)}
+                />
+            ) : null}
         </>
     );
 }

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+
+export function createStyles() {
+    return StyleSheet.create({
+        fill: { flex: 1 },
+        fieldRow: { flexDirection: 'row', gap: SPACING.md },
+        identity: { paddingBottom: SPACING.sm },
+        menu: { gap: 0, paddingVertical: SPACING.xs },
+    });
+}
