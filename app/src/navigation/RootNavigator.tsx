@@ -2,9 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { JoinScreen } from '../components/Join/JoinScreen';
 import { PaywallScreen } from '../components/Paywall/PaywallScreen';
 import { PropertyEditorScreen } from '../components/PropertyEditor/PropertyEditorScreen';
 import { PropertyHomeScreen } from '../components/PropertyHome/PropertyHomeScreen';
+import { RecoveryScreen } from '../components/Recovery/RecoveryScreen';
 import { RegisterScreen } from '../components/SignIn/RegisterScreen';
 import { SignInScreen } from '../components/SignIn/SignInScreen';
 import { SitEditorScreen } from '../components/Sit/SitEditorScreen';
@@ -46,6 +48,7 @@ export function RootNavigator() {
                         <Stack.Screen name="StandEditor" component={StandEditorScreen} />
                         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
                         <Stack.Screen name="SitEditor" component={SitEditorScreen} />
+                        <Stack.Screen name="Join" component={JoinScreen} />
                         <Stack.Screen name="Changes" component={ChangesScreen} />
                         <Stack.Screen name="Paywall" component={PaywallScreen} />
                     </>
@@ -53,6 +56,7 @@ export function RootNavigator() {
                     <>
                         <Stack.Screen name="SignIn" component={SignInScreen} />
                         <Stack.Screen name="Register" component={RegisterScreen} />
+                        <Stack.Screen name="Recovery" component={RecoveryScreen} />
                     </>
                 )}
             </Stack.Navigator>

@@ -3,19 +3,26 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from '../../src/components/Common';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
+import { BillingProvider } from '../../src/providers/BillingProvider';
 import { SessionProvider } from '../../src/providers/SessionProvider';
+import type { BillingServiceFactory } from '../../src/services/billing.service';
 import { ThemeProvider } from '../../src/theme';
 import type { TestDevice } from './test-device';
 
 /** Renders every screen under the real navigators, on `device`. */
-export async function renderApp(device: TestDevice): Promise<void> {
+export async function renderApp(
+    device: TestDevice,
+    createBilling?: BillingServiceFactory
+): Promise<void> {
     render(
         <SafeAreaProvider>
             <ThemeProvider>
                 <SessionProvider auth={device.auth}>
-                    <ConfirmProvider>
-                        <RootNavigator />
-                    </ConfirmProvider>
+                    <BillingProvider createBilling={createBilling}>
+                        <ConfirmProvider>
+                            <RootNavigator />
+                        </ConfirmProvider>
+                    </BillingProvider>
                 </SessionProvider>
             </ThemeProvider>
         </SafeAreaProvider>
