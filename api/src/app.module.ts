@@ -13,6 +13,7 @@ import { PropertyModule } from './property/property.module';
 import { RecoveryModule } from './recovery/recovery.module';
 import { RetentionModule } from './retention/retention.module';
 import { RunModule } from './run/run.module';
+import { RutModule } from './rut/rut.module';
 import { type Environment, SettingsModule } from './settings/settings.module';
 import { StandModule } from './stand/stand.module';
 import { SyncModule } from './sync/sync.module';
@@ -40,6 +41,7 @@ export class AppModule {
                 PropertyModule,
                 WeatherModule,
                 RunModule,
+                RutModule,
                 MapModule,
                 MembershipModule,
                 StandModule,

@@ -66,6 +66,7 @@ test.each(Object.entries(ACCESS_TABLE))('%s', async (route, { statuses, createIn
     const collection = pattern.split('/')[1];
     const path = pattern
         .replace(':id', fixture.ids[collection])
+        .replace(':state', fixture.property.state)
         .replace(':userId', fixture.author.id);
     const actualStatuses: Record<string, number> = {};
 

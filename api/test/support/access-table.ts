@@ -69,6 +69,8 @@ export const ACCESS_TABLE: Record<string, AccessCase> = {
         statuses: forSignedIn(400),
         createInput: () => ({ receipt: 'forged' }),
     },
+    'GET /rut-calendars': { statuses: forSignedIn(200) },
+    'GET /rut-calendars/:state': { statuses: forSignedIn(200) },
     'GET /sync': { statuses: forSignedIn(200) },
 
     'GET /properties': { statuses: forSignedIn(200) },

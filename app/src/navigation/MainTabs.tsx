@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { Icon, type IconName } from '../components/Common';
 import { PropertiesScreen } from '../components/Properties/PropertiesScreen';
+import { useReminderTaps } from '../components/Reminders';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { BottomTabBar } from './BottomTabBar';
 import type { MainTabParamList } from './routes';
@@ -24,6 +25,7 @@ function createIconOptions(selectedIcon: IconName, idleIcon: IconName): BottomTa
 }
 
 export function MainTabs() {
+    useReminderTaps();
     return (
         <Tabs.Navigator
             screenOptions={{ headerShown: false }}

@@ -4,6 +4,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { JoinScreen } from '../components/Join/JoinScreen';
 import { PaywallScreen } from '../components/Paywall/PaywallScreen';
+import { PropertySettingsScreen } from '../components/PropertySettings/PropertySettingsScreen';
+import { ReminderScheduler } from '../components/Reminders';
 import { PropertyEditorScreen } from '../components/PropertyEditor/PropertyEditorScreen';
 import { PropertyHomeScreen } from '../components/PropertyHome/PropertyHomeScreen';
 import { RecoveryScreen } from '../components/Recovery/RecoveryScreen';
@@ -45,6 +47,7 @@ export function RootNavigator() {
                         <Stack.Screen name="Main" component={MainTabs} />
                         <Stack.Screen name="PropertyHome" component={PropertyHomeScreen} />
                         <Stack.Screen name="PropertyEditor" component={PropertyEditorScreen} />
+                        <Stack.Screen name="PropertySettings" component={PropertySettingsScreen} />
                         <Stack.Screen name="StandEditor" component={StandEditorScreen} />
                         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
                         <Stack.Screen name="SitEditor" component={SitEditorScreen} />
@@ -60,6 +63,7 @@ export function RootNavigator() {
                     </>
                 )}
             </Stack.Navigator>
+            <ReminderScheduler />
         </NavigationContainer>
     );
 }

@@ -10,3 +10,4 @@ jest.mock(
 );
 jest.mock('@maplibre/maplibre-react-native', () => require('./maplibre'));
 jest.mock('@react-native-community/datetimepicker', () => require('./datetimepicker'));
+jest.mock('expo-notifications', () => require('./notifications'));
