@@ -26,6 +26,7 @@ export class Ledger {
     /** The label of each create and update that the server applied, in order, by record id. */
     readonly appliedLabels = new Map<string, string[]>();
     private readonly appliedKeys = new Set<string>();
+    private readonly conflictedKeys = new Set<string>();
     private readonly records = new Map<
         string,
         { savedLabels: SavedLabel[]; deletedBy: string[] }
@@ -63,7 +64,11 @@ export class Ledger {
         if (status >= 400) this.countEvent(`status ${status}`);
         if (!key) return;
         const { id, current } = (body || {}) as { id?: string; current?: unknown };
-        if (getLabel(current).startsWith(userName)) this.selfConflicts.push(getLabel(current));
+        // A late copy of a refused request can arrive after the user has kept their own version.
+        if (current && !this.conflictedKeys.has(key)) {
+            this.conflictedKeys.add(key);
+            if (getLabel(current).startsWith(userName)) this.selfConflicts.push(getLabel(current));
+        }
         if (!id || this.appliedKeys.has(key)) return;
         this.appliedKeys.add(key);
         this.appliedLabels.set(id, [...(this.appliedLabels.get(id) ?? []), getLabel(body)]);
