@@ -1,0 +1,3 @@
+export * from './photo';
+export * from './tape-measure';
+export * from './timeline';
