@@ -45,6 +45,10 @@ export type RootStackParamList = {
     StandDetail: { standId: string };
     SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
     WalkIn: { standId: string; interval: TimeInterval };
+    BuckEditor: { buckId?: string } | undefined;
+    /** The timeline opens on `year`, or without one, on the newest year. */
+    BuckDetail: { buckId: string; year?: number };
+    TapeSheet: { buckId: string; year: number; buckYearId?: string };
     AntlerScore: { buckId?: string } | undefined;
     Join: undefined;
     Changes: undefined;

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './buck';
 export * from './code';
 export * from './hunt';
 export * from './number';
