@@ -12,6 +12,7 @@ import {
     STAND_ID,
 } from '../support/builders';
 import { type RenderOptions, renderWithProviders } from '../support/render';
+import { pressButton } from '../support/render-app';
 
 function renderTab(stands: Stand[], { snapshot, ...options }: RenderOptions = {}) {
     const [property = buildProperty()] = snapshot?.properties ?? [];
@@ -82,7 +83,7 @@ test('an archived stand has no score but still opens', async () => {
 
 test('the owner can add the first stand', async () => {
     const { navigationActions } = await renderTab([]);
-    fireEvent.press(screen.getByRole('button', { name: 'Add stand' }));
+    await pressButton('Add stand');
     expect(navigationActions).toMatchObject([{ payload: { name: 'StandEditor' } }]);
 });
 

@@ -4,6 +4,7 @@ import { validateGoodWinds, validateStandLocation } from '@leeside/core/validati
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { useHunts } from '../../hooks/useHunts';
+import { useLimitGate } from '../../hooks/useLimitGate';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
 import { getErrorMessage } from '../../services/errors';
@@ -29,6 +30,7 @@ function toFormValues(fields: Partial<StandFields>): StandFormValues {
 export function useStandForm({ property, stand, initialValues }: StandFormOptions) {
     const navigation = useNavigation<RootNavigation>();
     const confirm = useConfirm();
+    const checkLimit = useLimitGate();
     const { createRecord, updateRecord, deleteRecord } = useWrites();
     const sitCount = useHunts(property.id).filter((hunt) => hunt.standId === stand?.id).length;
 
@@ -69,6 +71,8 @@ export function useStandForm({ property, stand, initialValues }: StandFormOption
 
     async function saveStand({ location: point, name, ...values }: StandFormValues) {
         if (!point) return;
+        // The limit can be reached, or Pro can lapse, while the form is open.
+        if (!stand && !(await checkLimit('stands', { propertyId: property.id }))) return;
         const fields = { ...values, name: name.trim(), lat: point.lat, lon: point.lon };
         const write = stand
             ? updateRecord('stands', stand.id, fields, stand)

@@ -2,21 +2,22 @@ import { hasPermission } from '@leeside/core/access';
 import type { Property } from '@leeside/core/model';
 import { rankStands } from '@leeside/core/score';
 import { getLocalDate } from '@leeside/core/time';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
 import { useStandScorer } from '../../hooks/useStandScorer';
-import type { RootNavigation } from '../../navigation/routes';
-import { Button, EmptyState, Screen, useContentStyle } from '../Common';
+import { useStyles } from '../../theme';
+import { EmptyState, Screen, Typography, useContentStyle } from '../Common';
+import { AddStandButton } from './AddStandButton';
 import { ArchivedStands } from './ArchivedStands';
 import { ScoreNotices } from './ScoreNotices';
 import { StandRow } from './StandRow';
+import { createStyles } from './style';
 import { useScoreNotices } from './useScoreNotices';
 
 export function StandsTab({ property }: { property: Property }) {
-    const navigation = useNavigation<RootNavigation>();
+    const styles = useStyles(createStyles);
     const stands = useStands(property.id);
     const scorer = useStandScorer(property);
     const nowMs = useNow();
@@ -27,12 +28,11 @@ export function StandsTab({ property }: { property: Property }) {
     const canAddStands = hasPermission(property.role, 'manage');
     const contentStyle = useContentStyle({ hasFooter: canAddStands });
     const today = getLocalDate(nowMs, property.timeZone);
-    const addStand = () => navigation.navigate('StandEditor', { propertyId: property.id });
 
     return (
         <Screen
             scrollable={false}
-            footer={canAddStands && <Button icon="plus" title="Add stand" onPress={addStand} />}
+            footer={canAddStands && <AddStandButton propertyId={property.id} />}
         >
             <FlatList
                 data={rankedStands}
@@ -58,7 +58,17 @@ export function StandsTab({ property }: { property: Property }) {
                         }
                     />
                 }
-                ListFooterComponent={<ArchivedStands propertyId={property.id} />}
+                ListFooterComponent={
+                    <>
+                        {!canAddStands && stands.length > 0 && (
+                            <Typography variant="caption" align="center">
+                                The owner adds stands, under the owner’s plan.
+                            </Typography>
+                        )}
+                        <ArchivedStands propertyId={property.id} />
+                    </>
+                }
+                ListFooterComponentStyle={styles.notices}
             />
         </Screen>
     );
