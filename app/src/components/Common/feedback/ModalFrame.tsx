@@ -52,6 +52,8 @@ export function ModalFrame({ visible = true, title, onClose, footer, children }:
                                 />
                             </View>
                             <ScrollView
+                                // Lets a keyboard scroll content that has no control in it.
+                                tabIndex={0}
                                 contentContainerStyle={styles.modalContent}
                                 keyboardShouldPersistTaps="handled"
                             >
