@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
 import { Avatar, Card, MenuRow, Screen, Typography } from '../Common';
+import { ReminderSettingsCard } from '../Reminders';
 import { AccountCard } from './AccountCard';
 import { DataSourcesModal } from './DataSourcesModal';
 import { PlanCard } from './PlanCard';
@@ -31,6 +32,11 @@ export function SettingsScreen() {
                 Units
             </Typography>
             <UnitsCard />
+
+            <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                Reminders
+            </Typography>
+            <ReminderSettingsCard />
 
             <Typography variant="sectionTitle" style={styles.sectionTitle}>
                 About
