@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PropertyTabParamList } from '../../navigation/routes';
 import { TabScene } from '../../navigation/TabScene';
 import { TopTabBar } from '../../navigation/TopTabBar';
+import { AssessmentTab } from '../Assessment/AssessmentTab';
 import { MapTab } from '../MapTab/MapTab';
 import { StandsTab } from '../Stands/StandsTab';
 
@@ -19,6 +20,9 @@ export function PropertyTabs({ property }: { property: Property }) {
         >
             <Tabs.Screen name="Map">{() => <MapTab property={property} />}</Tabs.Screen>
             <Tabs.Screen name="Stands">{() => <StandsTab property={property} />}</Tabs.Screen>
+            <Tabs.Screen name="Assessment">
+                {() => <AssessmentTab property={property} />}
+            </Tabs.Screen>
         </Tabs.Navigator>
     );
 }

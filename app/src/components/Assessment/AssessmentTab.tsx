@@ -1,0 +1,70 @@
+import { hasPermission } from '@leeside/core/access';
+import type { Property } from '@leeside/core/model';
+import { createRutSeason, findRutSeason, resolveRutTiming } from '@leeside/core/rut';
+import { getLocalDate } from '@leeside/core/time';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useStands } from '../../hooks/useStands';
+import type { RootNavigation } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { Button, Card, Screen, Typography } from '../Common';
+import { CorridorList } from './CorridorList';
+import { OutlookSection } from './OutlookSection';
+import { RutCard } from './RutCard';
+import { createStyles } from './style';
+import { WindCoverageCard } from './WindCoverageCard';
+
+export function AssessmentTab({ property }: { property: Property }) {
+    const styles = useStyles(createStyles);
+    const navigation = useNavigation<RootNavigation>();
+    const stands = useStands(property.id);
+    const today = getLocalDate(useNow(), property.timeZone);
+    const timing = useMemo(() => resolveRutTiming(property), [property]);
+    const seasons = useMemo(() => {
+        const season = findRutSeason(timing, today);
+        const isPeakOver = today > season.phases.peak.end;
+        return isPeakOver ? [season, createRutSeason(timing, season.year + 1)] : [season];
+    }, [timing, today]);
+
+    const addStand = hasPermission(property.role, 'manage')
+        ? () => navigation.navigate('StandEditor', { propertyId: property.id })
+        : undefined;
+
+    return (
+        <Screen>
+            <RutCard property={property} timing={timing} season={seasons[0]} today={today} />
+
+            <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                Season outlook
+            </Typography>
+            {stands.length > 0 ? (
+                <>
+                    <OutlookSection
+                        property={property}
+                        stands={stands}
+                        seasons={seasons}
+                        today={today}
+                    />
+                    <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                        Wind coverage
+                    </Typography>
+                    <WindCoverageCard stands={stands} onAddStand={addStand} />
+                </>
+            ) : (
+                <Card title="No stands to score">
+                    <Typography color="caption">
+                        {addStand ? 'Add a stand to see' : 'Once the owner adds a stand, you see'}{' '}
+                        the best weeks of the season and the winds that have no stand.
+                    </Typography>
+                    {addStand && <Button icon="plus" title="Add a stand" onPress={addStand} />}
+                </Card>
+            )}
+
+            <Typography variant="sectionTitle" style={styles.sectionTitle}>
+                Corridors
+            </Typography>
+            <CorridorList propertyId={property.id} />
+        </Screen>
+    );
+}
