@@ -5,6 +5,7 @@ import { TabScene } from '../../navigation/TabScene';
 import { TopTabBar } from '../../navigation/TopTabBar';
 import { AssessmentTab } from '../Assessment/AssessmentTab';
 import { MapTab } from '../MapTab/MapTab';
+import { MembersTab } from '../Members/MembersTab';
 import { StandsTab } from '../Stands/StandsTab';
 
 const Tabs = createBottomTabNavigator<PropertyTabParamList>();
@@ -23,6 +24,7 @@ export function PropertyTabs({ property }: { property: Property }) {
             <Tabs.Screen name="Assessment">
                 {() => <AssessmentTab property={property} />}
             </Tabs.Screen>
+            <Tabs.Screen name="Members">{() => <MembersTab property={property} />}</Tabs.Screen>
         </Tabs.Navigator>
     );
 }
