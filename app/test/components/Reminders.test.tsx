@@ -1,0 +1,196 @@
+import type { Claim } from '@leeside/core/model';
+import { HOUR_MS, MINUTE_MS } from '@leeside/core/time';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { Notification } from 'expo-notifications';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import {
+    ReminderScheduler,
+    ReminderSettingsCard,
+    SitReminderCard,
+    useReminderTaps,
+} from '../../src/components/Reminders';
+import { useStandScorer } from '../../src/hooks/useStandScorer';
+import { SessionProvider } from '../../src/providers/SessionProvider';
+import { forecastChanged } from '../../src/store/downloads.slice';
+import {
+    buildClaim,
+    buildForecast,
+    buildProperty,
+    buildStand,
+    NOW_MS,
+    PROPERTY_ID,
+    STAND_ID,
+} from '../support/builders';
+import {
+    notificationCenter,
+    notificationHandler,
+    resetNotificationCenter,
+    tapNotification,
+} from '../support/notifications';
+import { renderWithProviders } from '../support/render';
+
+const PROPERTY = buildProperty();
+const THREE_PM_MS = NOW_MS + 10.5 * HOUR_MS;
+
+function SitReminder({ hourStartMs = THREE_PM_MS }) {
+    const hour = useStandScorer(PROPERTY).scoreHour(buildStand(), hourStartMs);
+    return <SitReminderCard standId={STAND_ID} hour={hour} timeZone={PROPERTY.timeZone} />;
+}
+
+function TapListener() {
+    useReminderTaps();
+    return null;
+}
+
+function renderScheduler(children: ReactNode, claims: Claim[] = []) {
+    return renderWithProviders(
+        <>
+            <ReminderScheduler />
+            {children}
+        </>,
+        {
+            snapshot: { properties: [PROPERTY], stands: [buildStand()], claims },
+            forecasts: { [PROPERTY_ID]: buildForecast() },
+        }
+    );
+}
+
+async function setSwitch(name: string, value: boolean) {
+    await act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', value));
+}
+
+const listPending = () => [...notificationCenter.pending.values()];
+
+beforeEach(() => resetNotificationCenter());
+
+describe('a chosen sit', () => {
+    it('does not prompt for permission before it is chosen', async () => {
+        await renderScheduler(<SitReminder />);
+        expect(notificationCenter.promptCount).toBe(0);
+    });
+
+    it('is scheduled once permission is granted', async () => {
+        await renderScheduler(<SitReminder />);
+        await setSwitch('Remind me at 2:00 PM', true);
+        expect(listPending()).toMatchObject([
+            {
+                content: { title: 'Oak Saddle at 3:00 PM', interruptionLevel: 'timeSensitive' },
+                trigger: { type: 'date', date: THREE_PM_MS - HOUR_MS, channelId: 'reminders' },
+            },
+        ]);
+    });
+
+    it('is canceled when it is switched off', async () => {
+        await renderScheduler(<SitReminder />);
+        await setSwitch('Remind me at 2:00 PM', true);
+        await setSwitch('Remind me at 2:00 PM', false);
+        expect(listPending()).toEqual([]);
+    });
+
+    it('links to the system settings when permission is denied', async () => {
+        notificationCenter.promptAnswer = 'denied';
+        await renderScheduler(<SitReminder />);
+        await setSwitch('Remind me at 2:00 PM', true);
+        expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    });
+
+    it('reports a failure to schedule', async () => {
+        notificationCenter.isSchedulingBroken = true;
+        await renderScheduler(<SitReminder />);
+        await setSwitch('Remind me at 2:00 PM', true);
+        expect(screen.getByText(/could not set a reminder/)).toBeOnTheScreen();
+    });
+
+    it('needs an hour in legal light', async () => {
+        await renderScheduler(<SitReminder hourStartMs={THREE_PM_MS + 6 * HOUR_MS} />);
+        expect(screen.getByText('Pick an hour in legal light')).toBeOnTheScreen();
+    });
+});
+
+describe('the reminder of a claim', () => {
+    const claim = buildClaim();
+
+    beforeEach(() => resetNotificationCenter({ status: 'granted' }));
+
+    it('has a channel on Android only', async () => {
+        await renderScheduler(null, [claim]);
+        expect(notificationCenter.channelIds.has('reminders')).toBe(Platform.OS === 'android');
+    });
+
+    it('moves with the lead time', async () => {
+        await renderScheduler(<ReminderSettingsCard />, [claim]);
+        await act(async () => fireEvent.press(screen.getByRole('radio', { name: '30 min' })));
+        expect(listPending()).toMatchObject([
+            { trigger: { date: Date.parse(claim.start) - 30 * MINUTE_MS } },
+        ]);
+    });
+
+    it('is canceled when sit reminders are switched off', async () => {
+        await renderScheduler(<ReminderSettingsCard />, [claim]);
+        await setSwitch('Before a sit', false);
+        expect(listPending()).toEqual([]);
+    });
+
+    it('is rewritten when the forecast changes', async () => {
+        const { device } = await renderScheduler(null, [claim]);
+        const forecast = buildForecast({}, () => ({ windFromDeg: 135 }));
+        await act(async () => {
+            device.userData.store.dispatch(forecastChanged({ propertyId: PROPERTY_ID, forecast }));
+        });
+        expect(listPending()).toMatchObject([
+            { content: { body: expect.stringContaining('wrong for this stand') } },
+        ]);
+    });
+
+    it('is not rescheduled after an unrelated change', async () => {
+        const { device } = await renderScheduler(null, [claim]);
+        await act(() => device.writes.updateRecord('stands', STAND_ID, { type: 'blind' }));
+        expect(notificationCenter.scheduleCallCount).toBe(1);
+    });
+
+    it('is canceled with the claim', async () => {
+        const { device } = await renderScheduler(null, [claim]);
+        await act(() => device.writes.deleteRecord('claims', claim.id));
+        expect(listPending()).toEqual([]);
+    });
+
+    it('is canceled at sign-out', async () => {
+        const { device, unmount } = await renderScheduler(null, [claim]);
+        // In the app, the scheduler outlives the signed-in screens.
+        unmount();
+        render(
+            <SessionProvider auth={device.auth}>
+                <ReminderScheduler />
+            </SessionProvider>
+        );
+        await act(async () => undefined);
+        expect(listPending()).toHaveLength(1);
+
+        await act(() => device.auth.signOut());
+
+        expect(listPending()).toEqual([]);
+    });
+});
+
+describe('a delivered reminder', () => {
+    const request = { content: { data: { standId: STAND_ID } }, trigger: null };
+    const openStand = { payload: { name: 'StandDetail', params: { standId: STAND_ID } } };
+
+    it('is displayed while the app is open', async () => {
+        const behavior = await notificationHandler?.handleNotification({} as Notification);
+        expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+    });
+
+    it('opens its stand when tapped', async () => {
+        const { navigationActions } = await renderScheduler(<TapListener />);
+        act(() => tapNotification(request));
+        expect(navigationActions).toMatchObject([openStand]);
+    });
+
+    it('opens its stand when the tap launched the app', async () => {
+        tapNotification(request);
+        const { navigationActions } = await renderScheduler(<TapListener />);
+        expect(navigationActions).toMatchObject([openStand]);
+    });
+});
