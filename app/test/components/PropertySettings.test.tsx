@@ -16,7 +16,7 @@ function renderSettings(fields: Partial<Property> = {}) {
 }
 
 async function renderOnlineSettings() {
-    const { owner, propertyId } = await createSharedProperty(createInMemoryApi().transport);
+    const { owner, propertyId } = await createSharedProperty(createInMemoryApi().handleRequest);
     return renderOnDevice(createScreen(propertyId), owner);
 }
 
