@@ -63,6 +63,11 @@ export class UserData {
         return response;
     };
 
+    /** For a native library that calls the API itself. */
+    getAuthorizationHeader(): string {
+        return `Bearer ${this.session.token}`;
+    }
+
     getUser(): User {
         return this.store.getState().records.view?.user ?? this.session.user;
     }
