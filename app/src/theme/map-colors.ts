@@ -12,6 +12,7 @@ export const MAP_COLORS = {
     scentPlumeFill: '#FFD9E8',
     corridor: '#FFD23F',
     flow: '#FFFFFF',
+    selection: '#3FE0BE',
     deviceLocation: '#1C68D1',
 } as const;
 

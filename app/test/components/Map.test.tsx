@@ -1,8 +1,10 @@
 import { getDestination, toPosition } from '@leeside/core/geo';
+import { MINUTE_MS, toTimestamp } from '@leeside/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { createRef, type ComponentProps } from 'react';
 import {
+    BaseMapButton,
     BoundaryLayer,
     ImageLayer,
     MapCanvas,
@@ -10,8 +12,8 @@ import {
     StandMarker,
     usePngUri,
 } from '../../src/components/Map';
-import type { Transport } from '../../src/services/http.service';
-import { buildProperty, buildSnapshot, PROPERTY_CENTER } from '../support/builders';
+import { buildProperty, buildUser, NOW_MS, PROPERTY_CENTER } from '../support/builders';
+import { buildMapStyle, getTileUrl } from '../support/map-styles';
 import { setCameraStop } from '../support/maplibre';
 import { dragMarker, listDrawnGeometries, loadMap } from '../support/maplibre-actions';
 import { renderWithProviders } from '../support/render';
@@ -19,12 +21,6 @@ import { renderWithProviders } from '../support/render';
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 const BOUNDS = { west: -90.81, south: 43.59, east: -90.79, north: 43.61 };
-const TILE_URL = 'http://tiles.test/{z}/{y}/{x}';
-const TOPO_STYLE = {
-    version: 8,
-    sources: { base: { type: 'raster', tiles: [TILE_URL], attribution: 'Synthetic topo' } },
-    layers: [{ id: 'base', type: 'raster', source: 'base' }],
-};
 
 function TestMap(props: Partial<ComponentProps<typeof MapCanvas>>) {
     return <MapCanvas initialBounds={BOUNDS} {...props} />;
@@ -32,24 +28,68 @@ function TestMap(props: Partial<ComponentProps<typeof MapCanvas>>) {
 
 beforeEach(() => setCameraStop.mockClear());
 
+describe('the base map', () => {
+    const storedStyles = {
+        'map-style.topo.light': buildMapStyle('topo'),
+        'map-style.satellite.light': buildMapStyle('satellite'),
+    };
+
+    function renderMap(user = buildUser()) {
+        return renderWithProviders(
+            <>
+                <TestMap />
+                <BaseMapButton />
+            </>,
+            { snapshot: { user }, values: storedStyles }
+        );
+    }
+
+    async function pressSatelliteButton() {
+        const button = screen.getByRole('button', { name: 'Show the satellite map' });
+        await act(async () => fireEvent.press(button));
+    }
+
+    const getDrawnTileUrl = () => screen.getByTestId('map-raster-source').props.tiles[0];
+
+    it('draws and credits the stored topo style while the server is unreachable', async () => {
+        await renderMap();
+
+        expect(getDrawnTileUrl()).toBe(getTileUrl('topo'));
+        expect(screen.getByText('Synthetic topo')).toBeOnTheScreen();
+    });
+
+    it('switches to satellite for a Pro user', async () => {
+        await renderMap(buildUser({ isPro: true }));
+
+        await pressSatelliteButton();
+
+        expect(getDrawnTileUrl()).toBe(getTileUrl('satellite'));
+    });
+
+    it('opens the Paywall for a free user, and stays on topo', async () => {
+        const { navigationActions } = await renderMap();
+
+        await pressSatelliteButton();
+
+        expect(navigationActions).toMatchObject([
+            { payload: { name: 'Paywall', params: { limit: 'satellite' } } },
+        ]);
+        expect(getDrawnTileUrl()).toBe(getTileUrl('topo'));
+    });
+
+    it('returns to topo when Pro expires', async () => {
+        const proExpiresAt = toTimestamp(NOW_MS + MINUTE_MS);
+        const { device } = await renderMap(buildUser({ isPro: true, proExpiresAt }));
+        await pressSatelliteButton();
+        expect(getDrawnTileUrl()).toBe(getTileUrl('satellite'));
+
+        act(() => device.clock.advanceBy(MINUTE_MS));
+
+        expect(getDrawnTileUrl()).toBe(getTileUrl('topo'));
+    });
+});
+
 describe('MapCanvas', () => {
-    it("draws and credits the tiles of the API's style", async () => {
-        const transport: Transport = async ({ path }) => ({
-            status: 200,
-            body: path === '/map/styles/topo' ? TOPO_STYLE : buildSnapshot(),
-        });
-        await renderWithProviders(<TestMap />, { transport });
-
-        expect(await screen.findByText('Synthetic topo')).toBeOnTheScreen();
-        expect(screen.getByTestId('map-raster-source')).toHaveProp('tiles', [TILE_URL]);
-    });
-
-    it('uses the stored style while the server is unreachable', async () => {
-        await renderWithProviders(<TestMap />, { values: { 'map-style.topo.light': TOPO_STYLE } });
-
-        expect(screen.getByTestId('map-raster-source')).toHaveProp('tiles', [TILE_URL]);
-    });
-
     it('draws overlays on an inline style when no style was ever fetched', async () => {
         const { boundary } = buildProperty();
         await renderWithProviders(

@@ -170,6 +170,20 @@ describe('camera', () => {
         expect(screen.queryByRole('button', { name: 'My location' })).toBeNull();
     });
 
+    it('centers on the boundary when the prompt is declined', async () => {
+        const { west, south, east, north } = PROPERTY_VIEWPORT.bounds;
+        mockedLocationService.requestLocationPermission.mockResolvedValue('denied');
+        await renderMapTab();
+        await loadMap(PROPERTY_VIEWPORT);
+        setCameraStop.mockClear();
+
+        await act(async () => fireEvent.press(screen.getByRole('button', { name: 'My location' })));
+
+        expect(setCameraStop).toHaveBeenCalledWith(
+            expect.objectContaining({ bounds: [west, south, east, north] })
+        );
+    });
+
     it('returns to a property that is out of view', async () => {
         const { west, south, east, north } = PROPERTY_VIEWPORT.bounds;
         await renderMapTab();

@@ -5,6 +5,8 @@
 import { type PropsWithChildren, type Ref, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
+export { OfflineManager, TransformRequestManager } from './offline-manager';
+
 export const setCameraStop = jest.fn(() => Promise.resolve());
 export const getViewState = jest.fn();
 

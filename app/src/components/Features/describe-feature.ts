@@ -24,7 +24,7 @@ export function describeFeature({ kind, geometry }: FeatureShape, units: UnitSys
     return `${FEATURE_KIND_LABELS[kind]} · ${formatFeatureSize(geometry, units)}`;
 }
 
-/** Returns text such as "12 mi outside the boundary", or undefined within reach of scouting. */
+/** Returns text such as "12 mi off the property", or undefined within reach of scouting. */
 export function describeRemoteness(
     geometry: FeatureShape['geometry'],
     boundary: Polygon,
@@ -32,5 +32,5 @@ export function describeRemoteness(
 ): string | undefined {
     const distanceM = getRemoteDistanceM(geometry, boundary);
     if (distanceM === undefined) return undefined;
-    return `${formatDistance(distanceM, units)} outside the boundary`;
+    return `${formatDistance(distanceM, units)} off the property`;
 }

@@ -56,18 +56,27 @@ export const FEATURE_SYMBOLS: Record<FeatureKind, FeatureSymbol> = {
     parking: { fillOpacity: 0.8, strokes: [{ color: CASING, width: 1.5 }] },
 };
 
-export function createFeatureLayers(kind: FeatureKind): LayerStyle[] {
-    const { fillOpacity, strokes } = FEATURE_SYMBOLS[kind];
-    const lineLayers = strokes.map(({ color, width, dash }): LayerStyle => ({
+export function getLineCap({ dash }: Stroke): 'butt' | 'round' {
+    return dash && dash[0] > 0 ? 'butt' : 'round';
+}
+
+function createLineLayer(stroke: Stroke): LayerStyle {
+    const { color, width, dash } = stroke;
+    return {
         type: 'line',
-        layout: { 'line-join': 'round', 'line-cap': dash && dash[0] > 0 ? 'butt' : 'round' },
+        layout: { 'line-join': 'round', 'line-cap': getLineCap(stroke) },
         paint: {
             'line-color': color,
             'line-width': width,
             // MapLibre measures dashes in line widths.
             ...(dash && { 'line-dasharray': dash.map((length) => length / width) }),
         },
-    }));
+    };
+}
+
+export function createFeatureLayers(kind: FeatureKind): LayerStyle[] {
+    const { fillOpacity, strokes } = FEATURE_SYMBOLS[kind];
+    const lineLayers = strokes.map(createLineLayer);
     if (fillOpacity === undefined) return lineLayers;
     const fillPaint = { 'fill-color': FEATURE_COLORS[kind], 'fill-opacity': fillOpacity };
     return [{ type: 'fill', paint: fillPaint }, ...lineLayers];

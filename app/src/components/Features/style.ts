@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { type Palette, RADIUS, SIZE, SPACING } from '../../theme';
 import { MAP_COLORS, PICTURE_COLORS } from '../../theme/map-colors';
 
-export const THUMBNAIL_SIZE = 84;
-
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 
 export function createStyles(palette: Palette) {
@@ -27,9 +25,7 @@ export function createStyles(palette: Palette) {
         rowTarget: { flex: 1, flexDirection: 'row', gap: SPACING.lg },
         rowText: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: SPACING.md },
         thumbnail: { ...CENTERED, backgroundColor: PICTURE_COLORS[palette.scheme].ground },
-        thumbnailBadge: { position: 'absolute', top: 6, left: 6 },
 
-        kindList: { gap: 0, paddingVertical: SPACING.sm },
         kindRow: {
             flexDirection: 'row',
             alignItems: 'center',

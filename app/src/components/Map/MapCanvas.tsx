@@ -4,7 +4,7 @@ import { MapSource } from './MapSource';
 import { MapView } from './MapView';
 import { createStyles } from './style';
 import type { MapPadding, MapViewProps } from './types';
-import { type BaseMapName, useBaseMap } from './useBaseMap';
+import { useBaseMap } from './useBaseMap';
 
 /** Kept clear around fitted bounds in addition to `padding`. */
 const FIT_MARGIN = 24;
@@ -12,21 +12,19 @@ const FIT_MARGIN = 24;
 interface MapCanvasProps extends Omit<MapViewProps, 'fitPadding' | 'backgroundColor'> {
     /** How far controls cover each edge, in points. The camera and attribution keep clear of it. */
     padding?: Partial<MapPadding>;
-    baseMap?: BaseMapName;
     style?: StyleProp<ViewStyle>;
 }
 
 /** A north-up map that fills its parent. Its children are layers and markers only. */
 export function MapCanvas({
     padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
-    baseMap = 'topo',
     style,
     children,
     ...viewProps
 }: MapCanvasProps) {
     const styles = useStyles(createStyles);
     const palette = usePalette();
-    const tiles = useBaseMap(baseMap);
+    const tiles = useBaseMap();
     const fitPadding = {
         top: top + FIT_MARGIN,
         right: right + FIT_MARGIN,

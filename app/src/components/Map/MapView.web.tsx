@@ -7,6 +7,7 @@ import { BACKGROUND_LAYER_ID, ROOT_STYLE } from './levels';
 import type { LatLon } from '@leeside/core/model';
 import type { MapViewProps } from './types';
 import { addPressListeners, PRESS_TOLERANCE } from './web/gestures';
+import { redirectTileRequest } from './web/stored-tiles';
 import { type WebMap, WebMapContext } from './web/WebMapContext';
 
 // scripts/copy-map-worker.mjs puts this file in the public directory.
@@ -34,7 +35,8 @@ export function MapView({
 
     useImperativeHandle(ref, () => ({
         fitBounds(bounds) {
-            mapRef.current?.fitBounds(toBoundsArray(bounds), {
+            // A map that was just uncovered has not yet observed its new size.
+            mapRef.current?.resize().fitBounds(toBoundsArray(bounds), {
                 padding: fitPadding,
                 duration: CAMERA_DURATION_MS,
             });
@@ -74,6 +76,7 @@ export function MapView({
             renderWorldCopies: false,
             attributionControl: false,
             clickTolerance: PRESS_TOLERANCE,
+            transformRequest: redirectTileRequest,
         });
         map.touchZoomRotate.disableRotation();
         map.keyboard.disableRotation();

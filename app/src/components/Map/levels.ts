@@ -6,6 +6,7 @@ const MAP_LEVELS = [
     'tiles',
     'scores',
     'mask',
+    'selection',
     'areas',
     'flow',
     'lines',

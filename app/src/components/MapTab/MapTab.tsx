@@ -4,20 +4,30 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useFeatures } from '../../hooks/useFeatures';
 import { useStands } from '../../hooks/useStands';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Card, SquareButton } from '../Common';
-import { BoundaryLayer, DeviceLocationLayer, MapCanvas, ScentConeLayer } from '../Map';
+import { FeatureLayer } from '../Features';
+import {
+    BoundaryLayer,
+    DeviceLocationLayer,
+    LocateButton,
+    MapCanvas,
+    ScentConeLayer,
+} from '../Map';
 import { HourSlider } from './controls/HourSlider';
-import { LocateButton } from './controls/LocateButton';
 import { ScentAlert } from './controls/ScentAlert';
 import { ScoutingPanel } from './controls/ScoutingPanel';
+import { SelectionPanel } from './controls/SelectionPanel';
 import { WeatherStatus } from './controls/WeatherStatus';
 import { WindReadout } from './controls/WindReadout';
 import { AnalysisLayers } from './layers/AnalysisLayers';
+import { FeatureMarkers } from './layers/FeatureMarkers';
 import { OutsideMask } from './layers/OutsideMask';
+import { SelectionLayer } from './layers/SelectionLayer';
 import { StandLayer } from './layers/StandLayer';
 import { type MapModal, MapModals } from './modals/MapModals';
 import { traceStandScents } from './stand-scent';
@@ -25,6 +35,7 @@ import { selectDetailedStands, selectPinnedStands } from './stand-selection';
 import { CONTROL_MARGIN, createStyles, TOP_CONTROLS_HEIGHT, TYPICAL_CARD_HEIGHT } from './style';
 import { useLayerSettings } from './useLayerSettings';
 import { useMapHour } from './useMapHour';
+import { useMapSelection } from './useMapSelection';
 import { usePropertyCamera } from './usePropertyCamera';
 import { useScoreImage } from './useScoreImage';
 
@@ -32,12 +43,15 @@ export function MapTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const stands = useStands(property.id);
+    const features = useFeatures(property.id);
     const analysis = useTerrainAnalysis(property.id);
     const device = useDeviceLocation();
     const settings = useLayerSettings();
     const hour = useMapHour(property);
     const camera = usePropertyCamera(property.boundary);
     const { mapRef, viewport } = camera;
+    const corridors = analysis?.corridors;
+    const { selection, setFocus } = useMapSelection({ features, corridors, mapRef });
     const [modal, setModal] = useState<MapModal | null>(null);
     const [cardHeight, setCardHeight] = useState(TYPICAL_CARD_HEIGHT);
     const cardBottom = Math.max(CONTROL_MARGIN, useSafeAreaInsets().bottom);
@@ -49,6 +63,7 @@ export function MapTab({ property }: { property: Property }) {
         () => selectDetailedStands(stands, viewport),
         [stands, viewport]
     );
+    const pinnedStands = selectPinnedStands(detailedStands, viewport);
     const scents = useMemo(
         () => (analysis ? traceStandScents(analysis, conditions, detailedStands) : []),
         [analysis, conditions, detailedStands]
@@ -57,6 +72,8 @@ export function MapTab({ property }: { property: Property }) {
     const openLayers = () => setModal({ kind: 'layers' });
     const openScent = () => setModal({ kind: 'scent' });
     const showProperty = () => mapRef.current?.fitBounds(camera.bounds);
+    const clearSelection = () => setFocus(undefined);
+    const selectFeature = useCallback((featureId: string) => setFocus({ featureId }), [setFocus]);
     const openStand = useCallback(
         (standId: string) => navigation.navigate('StandDetail', { standId }),
         [navigation]
@@ -73,11 +90,22 @@ export function MapTab({ property }: { property: Property }) {
                 ref={mapRef}
                 initialBounds={camera.bounds}
                 padding={{ top: TOP_CONTROLS_HEIGHT, bottom: cardBottom + cardHeight }}
+                onPress={clearSelection}
                 onLongPress={(location) => setModal({ kind: 'cell', location })}
                 onViewportChange={camera.setViewport}
             >
                 <OutsideMask boundary={property.boundary} />
                 <BoundaryLayer boundary={property.boundary} />
+                {selection && <SelectionLayer selection={selection} />}
+                <FeatureLayer features={features} onPress={selectFeature} />
+                {viewport && (
+                    <FeatureMarkers
+                        features={features}
+                        pinnedStands={pinnedStands}
+                        viewport={viewport}
+                        onPress={selectFeature}
+                    />
+                )}
                 {analysis && (
                     <AnalysisLayers
                         analysis={analysis}
@@ -87,13 +115,15 @@ export function MapTab({ property }: { property: Property }) {
                         stands={stands}
                         scents={scents}
                         viewport={viewport}
+                        selectedCorridor={selection?.corridor}
+                        onSelectCorridor={({ rank }) => setFocus({ corridorRank: rank })}
                         onOpenModal={setModal}
                     />
                 )}
                 <ScentConeLayer origins={stands} windFromDeg={conditions.windFromDeg} />
                 <StandLayer
                     stands={stands}
-                    pinnedStands={selectPinnedStands(detailedStands, viewport)}
+                    pinnedStands={pinnedStands}
                     windFromDeg={conditions.windFromDeg}
                     onPress={openStand}
                 />
@@ -104,6 +134,11 @@ export function MapTab({ property }: { property: Property }) {
                 <View style={styles.topRow}>
                     <WindReadout weather={hour.weather} onPress={openScent} />
                     <SquareButton icon="layers" label="Layers" onPress={openLayers} />
+                    <SquareButton
+                        icon="vector-polygon"
+                        label="Trails and zones"
+                        onPress={() => navigation.navigate('Features', { propertyId: property.id })}
+                    />
                     {property.role === 'owner' && (
                         <SquareButton
                             icon="map-marker-plus"
@@ -111,10 +146,6 @@ export function MapTab({ property }: { property: Property }) {
                             onPress={openStandEditor}
                         />
                     )}
-                    <LocateButton
-                        device={device}
-                        onLocated={(location) => mapRef.current?.flyTo(location)}
-                    />
                 </View>
                 {settings.overlayIds.includes('plumes') && (
                     <ScentAlert scents={scents} onPress={openScent} />
@@ -122,29 +153,45 @@ export function MapTab({ property }: { property: Property }) {
             </View>
 
             <View style={[styles.bottomControls, { bottom: cardBottom }]}>
-                {!camera.isPropertyFramed && (
-                    <SquareButton
-                        icon="fit-to-screen-outline"
-                        label="Show the whole property"
-                        onPress={showProperty}
-                        style={styles.recenterButton}
+                <View style={styles.cameraButtons}>
+                    {!camera.isPropertyFramed && (
+                        <SquareButton
+                            icon="fit-to-screen-outline"
+                            label="Show the whole property"
+                            onPress={showProperty}
+                        />
+                    )}
+                    <LocateButton
+                        device={device}
+                        onLocated={(location) => mapRef.current?.flyTo(location)}
+                        onUnavailable={showProperty}
                     />
-                )}
+                </View>
                 <Card
                     onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
                     style={styles.card}
                 >
-                    <ScoutingPanel
-                        propertyId={property.id}
-                        hasAnalysis={analysis !== undefined}
-                        modelId={settings.modelId}
-                        bandMinimums={scoreImage.bandMinimums}
-                        onOpenLayers={openLayers}
-                    />
-                    {hour.hourStarts.length > 1 && (
-                        <HourSlider hour={hour} timeZone={property.timeZone} />
+                    {selection ? (
+                        <SelectionPanel
+                            property={property}
+                            selection={selection}
+                            onClose={clearSelection}
+                        />
+                    ) : (
+                        <>
+                            <ScoutingPanel
+                                propertyId={property.id}
+                                hasAnalysis={analysis !== undefined}
+                                modelId={settings.modelId}
+                                bandMinimums={scoreImage.bandMinimums}
+                                onOpenLayers={openLayers}
+                            />
+                            {hour.hourStarts.length > 1 && (
+                                <HourSlider hour={hour} timeZone={property.timeZone} />
+                            )}
+                            <WeatherStatus property={property} />
+                        </>
                     )}
-                    <WeatherStatus property={property} />
                 </Card>
             </View>
 

@@ -1,6 +1,6 @@
-import { getOffsetM } from '@leeside/core/geo';
 import type { Stand } from '@leeside/core/model';
-import { getMetersPerPoint, type MapViewport } from '../Map';
+import type { MapViewport } from '../Map';
+import { isInView, selectSpacedPoints } from './marker-spacing';
 
 /** Each pin is a native view and each plume a trace, so a crowd of stands is drawn as dots. */
 const MAX_DETAILED_STANDS = 20;
@@ -14,10 +14,7 @@ export function selectDetailedStands(
 ): readonly Stand[] {
     if (stands.length <= MAX_DETAILED_STANDS) return stands;
     if (!viewport) return [];
-    const { west, south, east, north } = viewport.bounds;
-    const visibleStands = stands.filter(
-        ({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east
-    );
+    const visibleStands = stands.filter((stand) => isInView(stand, viewport));
     return visibleStands.length <= MAX_DETAILED_STANDS ? visibleStands : [];
 }
 
@@ -26,18 +23,5 @@ export function selectPinnedStands(
     stands: readonly Stand[],
     viewport: MapViewport | null
 ): readonly Stand[] {
-    if (!viewport) return stands;
-    const metersPerPoint = getMetersPerPoint(viewport);
-    const pinnedStands: Stand[] = [];
-    for (const stand of stands) {
-        const hasOverlap = pinnedStands.some((other) => {
-            const { eastM, northM } = getOffsetM(stand, other);
-            return (
-                Math.abs(eastM) < PIN_FOOTPRINT.width * metersPerPoint &&
-                Math.abs(northM) < PIN_FOOTPRINT.height * metersPerPoint
-            );
-        });
-        if (!hasOverlap) pinnedStands.push(stand);
-    }
-    return pinnedStands;
+    return viewport ? selectSpacedPoints(stands, viewport, PIN_FOOTPRINT) : stands;
 }

@@ -56,7 +56,8 @@ export function createStyles(palette: Palette) {
         },
 
         bottomControls: { ...FLOATING, alignItems: 'center', gap: SPACING.sm },
-        recenterButton: { alignSelf: 'flex-end' },
+        cameraButtons: { ...ROW, alignSelf: 'flex-end' },
+        selectionHeader: { ...ROW, gap: SPACING.md },
         card: { width: '100%', maxWidth: SIZE.maxPanelWidth, gap: SPACING.sm, padding: SPACING.md },
         layerSummary: { flex: 1, justifyContent: 'center', minHeight: SIZE.touchTarget },
         rerunButton: {

@@ -5,7 +5,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING, useStyles } from '../../theme';
 import { FloatingHeader, KeyboardAvoider, SquareButton, Typography } from '../Common';
-import { MapCanvas, type MapHandle, type MapViewport } from '../Map';
+import { BaseMapButton, MapCanvas, type MapHandle, type MapViewport } from '../Map';
 import { EditableShape, listHandleIndexes } from './EditableShape';
 import { createStyles } from './style';
 import type { ShapeEditor } from './useShapeEditor';
@@ -58,17 +58,26 @@ export function ShapeEditorLayout({
 
     return (
         <KeyboardAvoider style={styles.page}>
-            <MapCanvas
-                ref={mapRef}
-                initialBounds={initialBounds}
-                padding={{ top: insets.top + SIZE.squareButton + SPACING.md, bottom: SPACING.md }}
-                onPress={handleMapPress}
-                onViewportChange={handleViewportChange}
-                style={styles.map}
-            >
-                {mapContent}
-                <EditableShape editor={editor} color={color} handleIndexes={handleIndexes ?? []} />
-            </MapCanvas>
+            <View style={styles.map}>
+                <MapCanvas
+                    ref={mapRef}
+                    initialBounds={initialBounds}
+                    padding={{
+                        top: insets.top + SIZE.squareButton + SPACING.md,
+                        bottom: SPACING.md,
+                    }}
+                    onPress={handleMapPress}
+                    onViewportChange={handleViewportChange}
+                >
+                    {mapContent}
+                    <EditableShape
+                        editor={editor}
+                        color={color}
+                        handleIndexes={handleIndexes ?? []}
+                    />
+                </MapCanvas>
+                <BaseMapButton style={styles.baseMapButton} />
+            </View>
             <FloatingHeader
                 actions={
                     <>

@@ -6,7 +6,12 @@ export function createStyles(palette: Palette) {
     return StyleSheet.create({
         page: { backgroundColor: palette.card },
         // The map extends under the card's rounded corners.
-        map: { marginBottom: -RADIUS.card },
+        map: { flex: 1, marginBottom: -RADIUS.card },
+        baseMapButton: {
+            position: 'absolute',
+            right: SPACING.xl,
+            bottom: RADIUS.card + SPACING.md,
+        },
         card: {
             maxHeight: '70%',
             borderTopLeftRadius: RADIUS.card,

@@ -1,5 +1,6 @@
 import type { Stand } from '@leeside/core/model';
-import type { HourConditions, TerrainAnalysis } from '@leeside/core/terrain';
+import type { Corridor, HourConditions, TerrainAnalysis } from '@leeside/core/terrain';
+import { useMemo } from 'react';
 import { ImageLayer, type MapViewport, ReliefLayer } from '../../Map';
 import type { MapModal } from '../modals/MapModals';
 import type { StandScent } from '../stand-scent';
@@ -17,6 +18,9 @@ interface AnalysisLayersProps {
     stands: readonly Stand[];
     scents: StandScent[];
     viewport: MapViewport | null;
+    /** Drawn even while the corridors overlay is off. */
+    selectedCorridor: Corridor | undefined;
+    onSelectCorridor: (corridor: Corridor) => void;
     onOpenModal: (modal: MapModal) => void;
 }
 
@@ -29,8 +33,17 @@ export function AnalysisLayers({
     stands,
     scents,
     viewport,
+    selectedCorridor,
+    onSelectCorridor,
     onOpenModal,
 }: AnalysisLayersProps) {
+    const corridors = useMemo(
+        () =>
+            analysis.corridors.filter(
+                (corridor) => overlayIds.includes('corridors') || corridor === selectedCorridor
+            ),
+        [analysis, overlayIds, selectedCorridor]
+    );
     return (
         <>
             <ReliefLayer analysis={analysis} />
@@ -39,11 +52,8 @@ export function AnalysisLayers({
             {overlayIds.includes('flow') && viewport && (
                 <FlowLayer analysis={analysis} conditions={conditions} viewport={viewport} />
             )}
-            {overlayIds.includes('corridors') && (
-                <CorridorLayer
-                    corridors={analysis.corridors}
-                    onPress={(corridor) => onOpenModal({ kind: 'corridor', corridor })}
-                />
+            {corridors.length > 0 && (
+                <CorridorLayer corridors={corridors} onPress={onSelectCorridor} />
             )}
             {overlayIds.includes('suggestions') && (
                 <SuggestionMarkers

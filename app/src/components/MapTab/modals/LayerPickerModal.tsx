@@ -5,6 +5,7 @@ import { useStyles } from '../../../theme';
 import { Chip, type IconName, MenuRow, ModalCard, Notice, Typography } from '../../Common';
 import { createStyles } from '../style';
 import { type LayerSettings, OVERLAY_IDS, type OverlayId } from '../useLayerSettings';
+import { BaseMapChips } from './BaseMapChips';
 import { DataSources } from './DataSources';
 
 const MODEL_ROWS: Record<ModelId, { icon: IconName; subtitle: string }> = {
@@ -44,6 +45,7 @@ export function LayerPickerModal({
 
     return (
         <ModalCard title="Layers" onClose={onClose}>
+            <BaseMapChips onClose={onClose} />
             {hasAnalysis ? (
                 <Typography variant="caption">
                     Color marks your best ground for the hour. Press and hold any spot to see why it

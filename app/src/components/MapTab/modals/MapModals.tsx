@@ -1,13 +1,12 @@
 import { containsPoint } from '@leeside/core/geo';
 import type { LatLon, Property, StandFields } from '@leeside/core/model';
 import { formatWind } from '@leeside/core/score';
-import type { Corridor, StandSuggestion, TerrainAnalysis } from '@leeside/core/terrain';
+import type { StandSuggestion, TerrainAnalysis } from '@leeside/core/terrain';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { CellExplanationModal } from '../../CellExplanation';
 import type { StandScent } from '../stand-scent';
 import { DEFAULT_MODEL_ID, type LayerSettings } from '../useLayerSettings';
 import type { MapHour } from '../useMapHour';
-import { CorridorModal } from './CorridorModal';
 import { LayerPickerModal } from './LayerPickerModal';
 import { ScentModal } from './ScentModal';
 import { SuggestionModal } from './SuggestionModal';
@@ -16,8 +15,7 @@ export type MapModal =
     | { kind: 'layers' }
     | { kind: 'scent' }
     | { kind: 'cell'; location: LatLon }
-    | { kind: 'suggestion'; suggestion: StandSuggestion }
-    | { kind: 'corridor'; corridor: Corridor };
+    | { kind: 'suggestion'; suggestion: StandSuggestion };
 
 interface MapModalsProps {
     modal: MapModal;
@@ -85,7 +83,5 @@ export function MapModals({
                 />
             );
         }
-        case 'corridor':
-            return <CorridorModal corridor={modal.corridor} onClose={onClose} />;
     }
 }

@@ -1,14 +1,17 @@
 import type { LatLon } from '@leeside/core/model';
 import { useState } from 'react';
-import type { DeviceLocation } from '../../../hooks/useDeviceLocation';
-import { ModalCard, SquareButton, Typography } from '../../Common';
+import type { DeviceLocation } from '../../hooks/useDeviceLocation';
+import { ModalCard, SquareButton, Typography } from '../Common';
 
 interface LocateButtonProps {
     device: DeviceLocation;
     onLocated: (location: LatLon) => void;
+    /** Called when the user denies permission, or when no fix arrives. */
+    onUnavailable: () => void;
 }
 
-export function LocateButton({ device, onLocated }: LocateButtonProps) {
+/** Asks for permission only when it is pressed, and disappears once permission is denied. */
+export function LocateButton({ device, onLocated, onUnavailable }: LocateButtonProps) {
     const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
 
     async function locateDevice() {
@@ -16,6 +19,7 @@ export function LocateButton({ device, onLocated }: LocateButtonProps) {
         const location = device.location ?? (await device.requestLocation().catch(() => null));
         setStatus(location ? 'idle' : 'failed');
         if (location) onLocated(location);
+        else onUnavailable();
     }
 
     return (

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { type Palette, RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../theme';
+
+export function createStyles(palette: Palette) {
+    return StyleSheet.create({
+        fill: { flex: 1 },
+        row: { flexDirection: 'row', gap: SPACING.md },
+        // Two lines are reserved, so the map does not shift between taps.
+        hint: { minHeight: 2 * TEXT_STYLES.chip.lineHeight },
+
+        kindChips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+        kindChip: {
+            flexGrow: 1,
+            alignItems: 'center',
+            gap: 2,
+            minWidth: 56,
+            paddingTop: SPACING.sm,
+            paddingBottom: SPACING.xs,
+            paddingHorizontal: 6,
+            borderRadius: RADIUS.card,
+            backgroundColor: palette.divider,
+        },
+        selectedKindChip: { backgroundColor: palette.selectionFill },
+        check: { position: 'absolute', top: 3, right: 3 },
+
+        field: { flex: 1, gap: 6 },
+        propertyButton: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            minHeight: SIZE.field,
+            paddingLeft: SPACING.md,
+            paddingRight: SPACING.xs,
+            borderWidth: 1,
+            borderRadius: RADIUS.field,
+            borderColor: palette.border,
+            backgroundColor: palette.card,
+        },
+    });
+}

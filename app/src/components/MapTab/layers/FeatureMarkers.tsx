@@ -1,0 +1,44 @@
+import type { Feature, Stand } from '@leeside/core/model';
+import { useMemo } from 'react';
+import { FEATURE_KIND_LABELS, FeatureBadge, getBadgeLocation } from '../../Features';
+import { type MapViewport, NamedMarker } from '../../Map';
+import { isInView, selectSpacedPoints } from '../marker-spacing';
+
+const MAX_BADGE_COUNT = 20;
+/** Names appear only in a close view, about 400 m across. */
+const MIN_NAME_ZOOM = 15.5;
+const BADGE_FOOTPRINT = { width: 34, height: 34 };
+const NAMED_BADGE_FOOTPRINT = { width: 72, height: 48 };
+
+interface FeatureMarkersProps {
+    features: readonly Feature[];
+    /** A badge gives way to a stand's pin. */
+    pinnedStands: readonly Stand[];
+    viewport: MapViewport;
+    onPress: (featureId: string) => void;
+}
+
+export function FeatureMarkers({ features, pinnedStands, viewport, onPress }: FeatureMarkersProps) {
+    const badges = useMemo(
+        () => features.map((feature) => ({ ...getBadgeLocation(feature.geometry), feature })),
+        [features]
+    );
+    const hasNames = viewport.zoom >= MIN_NAME_ZOOM;
+    const spacedBadges = selectSpacedPoints(
+        badges.filter((badge) => isInView(badge, viewport)),
+        viewport,
+        hasNames ? NAMED_BADGE_FOOTPRINT : BADGE_FOOTPRINT,
+        pinnedStands
+    );
+    return spacedBadges.slice(0, MAX_BADGE_COUNT).map(({ feature, ...location }) => (
+        <NamedMarker
+            key={feature.id}
+            location={location}
+            name={hasNames ? feature.name : undefined}
+            accessibilityLabel={`${FEATURE_KIND_LABELS[feature.kind]}: ${feature.name}`}
+            onPress={() => onPress(feature.id)}
+        >
+            <FeatureBadge kind={feature.kind} />
+        </NamedMarker>
+    ));
+}
