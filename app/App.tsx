@@ -6,6 +6,7 @@ import { ConfirmProvider, ErrorBoundary } from './src/components/Common';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { BillingProvider } from './src/providers/BillingProvider';
 import { DataProvider } from './src/providers/DataProvider';
+import { OfflineMapsProvider } from './src/providers/OfflineMapsProvider';
 import type { BillingServiceFactory } from './src/services/billing.service';
 import { ThemeProvider } from './src/theme';
 import { FONT_ASSETS } from './src/theme/fonts';
@@ -31,7 +32,11 @@ export function App({ apiUrl, createBilling }: AppProps) {
                 <ErrorBoundary>
                     <DataProvider apiUrl={apiUrl}>
                         <BillingProvider createBilling={createBilling}>
-                            <ConfirmProvider>{canRenderText && <RootNavigator />}</ConfirmProvider>
+                            <OfflineMapsProvider>
+                                <ConfirmProvider>
+                                    {canRenderText && <RootNavigator />}
+                                </ConfirmProvider>
+                            </OfflineMapsProvider>
                         </BillingProvider>
                     </DataProvider>
                 </ErrorBoundary>

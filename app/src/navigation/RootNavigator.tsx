@@ -2,7 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { FeatureEditorScreen } from '../components/FeatureEditor/FeatureEditorScreen';
+import { FeaturesScreen } from '../components/Features/FeaturesScreen';
 import { JoinScreen } from '../components/Join/JoinScreen';
+import { OfflineMapsScreen } from '../components/OfflineMaps/OfflineMapsScreen';
 import { PaywallScreen } from '../components/Paywall/PaywallScreen';
 import { PropertySettingsScreen } from '../components/PropertySettings/PropertySettingsScreen';
 import { ReminderScheduler } from '../components/Reminders';
@@ -48,6 +51,9 @@ export function RootNavigator() {
                         <Stack.Screen name="PropertyHome" component={PropertyHomeScreen} />
                         <Stack.Screen name="PropertyEditor" component={PropertyEditorScreen} />
                         <Stack.Screen name="PropertySettings" component={PropertySettingsScreen} />
+                        <Stack.Screen name="Features" component={FeaturesScreen} />
+                        <Stack.Screen name="FeatureEditor" component={FeatureEditorScreen} />
+                        <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
                         <Stack.Screen name="StandEditor" component={StandEditorScreen} />
                         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
                         <Stack.Screen name="SitEditor" component={SitEditorScreen} />

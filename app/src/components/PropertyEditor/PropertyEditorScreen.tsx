@@ -4,7 +4,7 @@ import { useProperty } from '../../hooks/useProperty';
 import type { RootScreenProps } from '../../navigation/routes';
 import { MAP_COLORS } from '../../theme/map-colors';
 import { Button, Notice, SquareButton, Typography } from '../Common';
-import { DeviceLocationLayer, type MapHandle } from '../Map';
+import { DeviceLocationLayer, type MapHandle, PropertyRelief } from '../Map';
 import { MIN_DRAWING_ZOOM, ShapeEditorLayout, useShapeEditor } from '../ShapeEditor';
 import { BoundaryForm } from './BoundaryForm';
 import { CoordinatesModal } from './CoordinatesModal';
@@ -50,7 +50,12 @@ export function PropertyEditorScreen({ route }: RootScreenProps<'PropertyEditor'
             }
             onViewportChange={({ zoom }) => setIsZoomedIn(zoom >= MIN_DRAWING_ZOOM)}
             mapContent={
-                finder.deviceLocation && <DeviceLocationLayer location={finder.deviceLocation} />
+                <>
+                    <PropertyRelief propertyId={property?.id} />
+                    {finder.deviceLocation && (
+                        <DeviceLocationLayer location={finder.deviceLocation} />
+                    )}
+                </>
             }
             actions={
                 isDrawing && (

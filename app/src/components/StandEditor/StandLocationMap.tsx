@@ -2,9 +2,11 @@ import { expandBounds, getBounds, toPosition } from '@leeside/core/geo';
 import type { LatLon, Property } from '@leeside/core/model';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useFeatures } from '../../hooks/useFeatures';
 import { useStyles } from '../../theme';
 import { Notice, SquareButton, Tag } from '../Common';
-import { BoundaryLayer, MapCanvas, type MapHandle, StandMarker } from '../Map';
+import { FeatureLayer } from '../Features';
+import { BoundaryLayer, MapCanvas, type MapHandle, PropertyRelief, StandMarker } from '../Map';
 import { createStyles } from './style';
 import { useDevicePlacement } from './useDevicePlacement';
 
@@ -22,6 +24,7 @@ export function StandLocationMap({ property, location, error, onChange }: StandL
     const styles = useStyles(createStyles);
     const mapRef = useRef<MapHandle>(null);
     const { boundary } = property;
+    const features = useFeatures(property.id);
     const device = useDevicePlacement(boundary, (point) => {
         onChange(point);
         mapRef.current?.flyTo(point);
@@ -41,7 +44,9 @@ export function StandLocationMap({ property, location, error, onChange }: StandL
         <View style={styles.mapSection}>
             <View style={styles.mapFrame}>
                 <MapCanvas ref={mapRef} initialBounds={initialBounds} onPress={moveStand}>
+                    <PropertyRelief propertyId={property.id} />
                     <BoundaryLayer boundary={boundary} />
+                    <FeatureLayer features={features} />
                     {location && <StandMarker location={location} onDragEnd={moveStand} />}
                 </MapCanvas>
                 <View style={styles.mapHint}>
