@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
 import { Avatar, Card, MenuRow, Screen, Typography } from '../Common';
 import { ReminderSettingsCard } from '../Reminders';
+import { OfflineMapsRow } from '../OfflineMaps/OfflineMapsRow';
 import { AccountCard } from './AccountCard';
 import { DataSourcesModal } from './DataSourcesModal';
 import { PlanCard } from './PlanCard';
@@ -40,8 +41,10 @@ export function SettingsScreen() {
 
             <Typography variant="sectionTitle" style={styles.sectionTitle}>
                 About
+                Maps and data
             </Typography>
             <Card style={styles.menu}>
+                <OfflineMapsRow />
                 <MenuRow
                     icon="database-outline"
                     title="Data sources"
