@@ -41,6 +41,7 @@ export type RootStackParamList = {
     OfflineMaps: undefined;
     PropertySettings: { propertyId: string };
     MapImport: { propertyId?: string } | undefined;
+    MapExport: { propertyId: string };
     StandEditor: { propertyId: string; standId?: string; initialValues?: Partial<StandFields> };
     StandDetail: { standId: string };
     SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
