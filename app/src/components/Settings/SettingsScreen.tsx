@@ -40,7 +40,6 @@ export function SettingsScreen() {
             <ReminderSettingsCard />
 
             <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                About
                 Maps and data
             </Typography>
             <Card style={styles.menu}>
