@@ -6,8 +6,10 @@ import { computeWindFactors, listLegalHours, scoreWinds } from './typical-day';
 
 export const PEAK_RUT_BOOST = 15;
 
+/** A cap at 100 would hide the rut on a property with good stands. */
+export const MAX_OUTLOOK_SCORE = 100 + PEAK_RUT_BOOST;
+
 const WEEK_DAY_COUNT = 7;
-const MAX_SCORE = 100;
 
 /** Monday to Sunday. */
 export interface OutlookWeek extends DateRange {
@@ -75,7 +77,7 @@ function addForecastScores(scorer: StandScorer, stand: ScorableStand, days: DayP
 
 function summarizeWeek(days: DayPeaks[], peak: DateRange): OutlookWeek {
     const getBoost = (date: LocalDate) => (containsDate(peak, date) ? PEAK_RUT_BOOST : 0);
-    const toWeekScore = (scores: number[]) => Math.min(MAX_SCORE, Math.round(getMean(scores)));
+    const toWeekScore = (scores: number[]) => Math.round(getMean(scores));
     const forecastScores = days.flatMap(({ date, forecastScore }) =>
         forecastScore === null ? [] : [forecastScore + getBoost(date)]
     );

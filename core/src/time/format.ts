@@ -6,6 +6,8 @@ import { getZoneOptions, UTC_OPTIONS } from './zone';
 const DATE_PATTERNS = {
     /** "Sat" */
     weekday: 'ccc',
+    /** "Saturday" */
+    longWeekday: 'cccc',
     /** "Nov" */
     month: 'LLL',
     /** "Nov 6" */

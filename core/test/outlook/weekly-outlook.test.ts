@@ -143,12 +143,12 @@ describe('the forecast figure', () => {
         expect(scoreWeek(DATE, { scorer }).forecast?.score).toBe(58 + 15);
     });
 
-    it('is capped at 100', () => {
+    it('keeps the whole boost above 100', () => {
         const coldFront = buildForecast((hourStartMs) => ({
             temperatureF: hourStartMs < resolveTime('00:00') ? 50 : 30,
         }));
         const scorer = buildScorer({ forecast: coldFront });
-        expect(scoreWeek(DATE, { scorer }).forecast?.score).toBe(100);
+        expect(scoreWeek(DATE, { scorer }).forecast?.score).toBe(86 + 15);
     });
 
     it('is absent without a forecast', () => {

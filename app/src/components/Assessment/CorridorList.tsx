@@ -7,6 +7,7 @@ import { useScouting } from '../../hooks/useScouting';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { PropertyTabParamList } from '../../navigation/routes';
 import { Button, Card, RowCard, Typography } from '../Common';
+import { useShowOnMap } from '../MapTab/useShowOnMap';
 
 function describeInference({ isBeddingInferred, isFoodInferred }: TerrainAnalysis): string {
     const kinds = [isBeddingInferred && 'bedding', isFoodInferred && 'food'].filter(Boolean);
@@ -17,6 +18,7 @@ function describeInference({ isBeddingInferred, isFoodInferred }: TerrainAnalysi
 
 export function CorridorList({ propertyId }: { propertyId: string }) {
     const navigation = useNavigation<BottomTabNavigationProp<PropertyTabParamList>>();
+    const showOnMap = useShowOnMap();
     const analysis = useTerrainAnalysis(propertyId);
     const { doneRun } = useScouting(propertyId);
     const { units } = usePreferences();
@@ -57,7 +59,7 @@ export function CorridorList({ propertyId }: { propertyId: string }) {
                     title={name}
                     subtitle={description}
                     accessibilityLabel={`${name}, ${formatDistance(lengthM, units)}. ${description}`}
-                    onPress={() => navigation.navigate('Map')}
+                    onPress={() => showOnMap(propertyId, { corridorRank: rank })}
                 />
             ))}
             <Typography variant="caption">

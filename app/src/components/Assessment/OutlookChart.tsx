@@ -1,4 +1,4 @@
-import type { OutlookWeek } from '@leeside/core/outlook';
+import { MAX_OUTLOOK_SCORE, type OutlookWeek } from '@leeside/core/outlook';
 import { containsDate } from '@leeside/core/rut';
 import { formatDate, type LocalDate } from '@leeside/core/time';
 import Svg, { Circle, G, Line, Rect, Text } from 'react-native-svg';
@@ -32,7 +32,7 @@ function getMonthLabel(week: OutlookWeek): string | null {
 export function OutlookChart({ weeks, selectedWeek, today, width }: OutlookChartProps) {
     const palette = usePalette();
     const weekWidth = width / weeks.length;
-    const getY = (score: number) => BAR_BASELINE - (score / 100) * MAX_BAR_HEIGHT;
+    const getY = (score: number) => BAR_BASELINE - (score / MAX_OUTLOOK_SCORE) * MAX_BAR_HEIGHT;
     const labelProps = {
         fill: palette.onControl,
         fontFamily: FONT_FAMILY.medium,
@@ -70,7 +70,7 @@ export function OutlookChart({ weeks, selectedWeek, today, width }: OutlookChart
                             rx={2}
                             fill={isPeak ? palette.activeTab : palette.onControl}
                             fillOpacity={isPeak ? 1 : 0.55}
-                            opacity={week.end < today ? 0.5 : 1}
+                            opacity={week.end < today ? 0.6 : 1}
                         />
                         {containsDate(week, today) && (
                             <>

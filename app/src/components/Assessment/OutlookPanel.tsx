@@ -5,12 +5,10 @@ import { formatCount } from '@leeside/core/units';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { ChartPanel, SquareButton, Typography } from '../Common';
-import { useHorizontalScrub } from '../StandDetail/useHorizontalScrub';
+import { ChartSlider } from '../ChartSlider';
+import { ChartPanel, Typography } from '../Common';
 import { OutlookChart } from './OutlookChart';
-import { createStyles } from './style';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { createStyles, OUTLOOK_CHART_HEIGHT } from './style';
 
 const LEGEND_ENTRIES = [
     { label: 'Fair weather', swatch: 'typicalSwatch' },
@@ -30,25 +28,29 @@ function describeWeek({ end, forecast, peakDayCount }: OutlookWeek, today: Local
     return end < today ? 'Already past' : 'Beyond the forecast';
 }
 
-/** The outlook chart as a slider. A bar is narrower than a gloved thumb, so buttons also step it. */
+function OutlookLegend() {
+    const styles = useStyles(createStyles);
+    return (
+        <View aria-hidden style={styles.legend}>
+            {LEGEND_ENTRIES.map(({ label, swatch }) => (
+                <View key={label} style={styles.legendEntry}>
+                    <View style={[styles.swatch, styles[swatch]]} />
+                    <Typography variant="caption" color="onControl">
+                        {label}
+                    </Typography>
+                </View>
+            ))}
+        </View>
+    );
+}
+
 export function OutlookPanel({ weeks, today }: OutlookPanelProps) {
     const styles = useStyles(createStyles);
-    const [width, setWidth] = useState(0);
     const [selectedDate, setSelectedDate] = useState(today);
     const bestWeek = findBestWeek(weeks, today);
     const week = weeks.find((item) => containsDate(item, selectedDate)) ?? bestWeek ?? weeks[0];
-    const weekIndex = weeks.indexOf(week);
-    const lastIndex = weeks.length - 1;
     const summary = `${formatDateRange(week)}: ${week.score}`;
     const description = describeWeek(week, today);
-
-    function selectIndex(index: number) {
-        setSelectedDate(weeks[Math.min(lastIndex, Math.max(0, index))].start);
-    }
-
-    const scrubProps = useHorizontalScrub((x) => {
-        if (width > 0) selectIndex(Math.floor((x / width) * weeks.length));
-    });
 
     return (
         <ChartPanel>
@@ -69,61 +71,20 @@ export function OutlookPanel({ weeks, today }: OutlookPanelProps) {
                     </View>
                 </View>
             )}
-            <View
-                {...scrubProps}
-                accessible
-                // Unlike role="slider", this enables the swipe gestures of VoiceOver.
-                accessibilityRole="adjustable"
-                aria-label="Week"
-                aria-valuemin={0}
-                aria-valuemax={lastIndex}
-                aria-valuenow={weekIndex}
-                aria-valuetext={`${summary}. ${description}`}
-                accessibilityActions={ACCESSIBILITY_ACTIONS}
-                onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-                    selectIndex(weekIndex + (actionName === 'increment' ? 1 : -1))
-                }
-                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-                style={styles.outlookChart}
-            >
-                {width > 0 && (
+            <ChartSlider
+                label="Week"
+                barCount={weeks.length}
+                selectedIndex={weeks.indexOf(week)}
+                summary={summary}
+                caption={description}
+                valueText={`${summary}. ${description}`}
+                chartHeight={OUTLOOK_CHART_HEIGHT}
+                renderChart={(width) => (
                     <OutlookChart weeks={weeks} selectedWeek={week} today={today} width={width} />
                 )}
-            </View>
-            <View aria-hidden style={styles.legend}>
-                {LEGEND_ENTRIES.map(({ label, swatch }) => (
-                    <View key={label} style={styles.legendEntry}>
-                        <View style={[styles.swatch, styles[swatch]]} />
-                        <Typography variant="caption" color="onControl">
-                            {label}
-                        </Typography>
-                    </View>
-                ))}
-            </View>
-            <View style={styles.row}>
-                <SquareButton
-                    variant="card"
-                    icon="chevron-left"
-                    label="Previous week"
-                    disabled={weekIndex === 0}
-                    onPress={() => selectIndex(weekIndex - 1)}
-                />
-                <View accessible aria-live="polite" style={styles.fill}>
-                    <Typography variant="cardTitle" color="onControl" align="center">
-                        {summary}
-                    </Typography>
-                    <Typography variant="caption" color="onControl" align="center">
-                        {description}
-                    </Typography>
-                </View>
-                <SquareButton
-                    variant="card"
-                    icon="chevron-right"
-                    label="Next week"
-                    disabled={weekIndex === lastIndex}
-                    onPress={() => selectIndex(weekIndex + 1)}
-                />
-            </View>
+                legend={<OutlookLegend />}
+                onSelect={(index) => setSelectedDate(weeks[index].start)}
+            />
         </ChartPanel>
     );
 }

@@ -110,7 +110,7 @@ export function RutTimingCard({ control, timeZone }: RutTimingCardProps) {
                         onChange={setPeakDate}
                     />
                     <Typography variant="caption">
-                        Peak rut runs a week either side, every year:{' '}
+                        Peak rut each year:{' '}
                         {formatRutPeak(
                             resolveRutTiming({ state, rutRegion, rutPeakDate: field.value })
                         )}

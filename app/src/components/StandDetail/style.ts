@@ -35,7 +35,6 @@ export function createStyles(palette: Palette) {
         dayValue: { flexGrow: 1, justifyContent: 'center' },
 
         daylightTitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-        hourStrip: { height: HOUR_STRIP_HEIGHT, pointerEvents: 'box-only' },
         legend: {
             flexDirection: 'row',
             flexWrap: 'wrap',
@@ -43,8 +42,6 @@ export function createStyles(palette: Palette) {
             columnGap: SPACING.md,
         },
         legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-        hourStepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-        hourStepButton: { width: 64 },
 
         breakdownRow: {
             gap: 6,
