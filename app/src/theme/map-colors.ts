@@ -12,6 +12,8 @@ export const MAP_COLORS = {
     scentPlumeFill: '#FFD9E8',
     corridor: '#FFD23F',
     flow: '#FFFFFF',
+    featureInk: '#4A2C14',
+    sanctuaryFence: '#C8324F',
     selection: '#3FE0BE',
     deviceLocation: '#1C68D1',
 } as const;

@@ -43,6 +43,7 @@ export function FeatureForm({
     const { createRecord, updateRecord, deleteRecord } = useWrites();
     const { errors, isSubmitting } = useFormState({ control: form.control });
     const errorMessage = errors.root?.message ?? draftError;
+    const noun = kind === 'trail' ? 'trail' : 'zone';
     const remoteness = geometry && describeRemoteness(geometry, property.boundary, units);
 
     const showError = (error: unknown) =>
@@ -70,7 +71,7 @@ export function FeatureForm({
         const isConfirmed = await confirm({
             title: `Delete ${name}?`,
             message: 'It leaves the map for everyone on this property.',
-            confirmLabel: 'Delete',
+            confirmLabel: `Delete ${noun}`,
             destructive: true,
         });
         if (!isConfirmed) return;
@@ -108,7 +109,7 @@ export function FeatureForm({
                     />
                 )}
                 <Button
-                    title={kind === 'trail' ? 'Save trail' : 'Save zone'}
+                    title={`Save ${noun}`}
                     onPress={() => void submitForm()}
                     disabled={!geometry}
                     loading={isSubmitting}

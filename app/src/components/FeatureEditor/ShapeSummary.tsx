@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useStyles } from '../../theme';
 import { Typography } from '../Common';
-import { describeFeature, FEATURE_KIND_NOUNS, FEATURE_KIND_PURPOSES } from '../Features';
+import { describeFeature, FEATURE_KIND_EFFECTS, FEATURE_KIND_NOUNS } from '../Features';
 import { createStyles } from './style';
 import type { FeatureFormState } from './useFeatureForm';
 
@@ -11,7 +11,11 @@ function getHint({ kind, geometry }: FeatureFormState): string {
     if (geometry) {
         return `Tap the map to add a ${vertexNoun}, drag one to move it, or tap one to remove it.`;
     }
-    return `${kind === 'trail' ? 'Tap along it.' : 'Tap its corners.'} ${FEATURE_KIND_PURPOSES[kind]}`;
+    const step =
+        kind === 'trail'
+            ? 'Tap along it, end to end.'
+            : 'Tap each corner in order, all the way around.';
+    return `${step} ${FEATURE_KIND_EFFECTS[kind]}`;
 }
 
 /** The live length or area, above either the next step or the reason that the shape is invalid. */

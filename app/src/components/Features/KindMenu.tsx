@@ -2,7 +2,11 @@ import { FEATURE_KINDS, type FeatureKind } from '@leeside/core/model';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Card, Icon, Touchable, Typography } from '../Common';
-import { FEATURE_KIND_LABELS, FEATURE_KIND_PURPOSES } from './feature-kinds';
+import {
+    FEATURE_KIND_DEFINITIONS,
+    FEATURE_KIND_EFFECTS,
+    FEATURE_KIND_LABELS,
+} from './feature-kinds';
 import { FeatureBadge } from './FeatureBadge';
 import { createStyles } from './style';
 
@@ -20,7 +24,9 @@ export function KindMenu({ onSelect }: { onSelect: (kind: FeatureKind) => void }
                         <FeatureBadge kind={kind} size={40} />
                         <View style={styles.kindText}>
                             <Typography variant="label">{FEATURE_KIND_LABELS[kind]}</Typography>
-                            <Typography variant="caption">{FEATURE_KIND_PURPOSES[kind]}</Typography>
+                            <Typography variant="caption">
+                                {FEATURE_KIND_DEFINITIONS[kind]} {FEATURE_KIND_EFFECTS[kind]}
+                            </Typography>
                         </View>
                         <Icon name="chevron-right" color="caption" />
                     </Touchable>

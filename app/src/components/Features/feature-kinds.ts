@@ -32,11 +32,19 @@ export const FEATURE_KIND_OPTIONS: ChipOption<FeatureKind>[] = FEATURE_KINDS.map
     icon: FEATURE_KIND_ICONS[kind],
 }));
 
-/** What each kind is, and what it does to the models. */
-export const FEATURE_KIND_PURPOSES: Record<FeatureKind, string> = {
-    trail: 'Where you walk or drive. Mature bucks bed away from it.',
-    food: 'A plot, crop field or oak flat. Likely travel leads to it.',
-    bedding: 'Where you know deer bed. Likely travel starts here.',
-    sanctuary: 'Bedding you stay out of. No stand is suggested in it.',
-    parking: 'Where you leave the truck. Your walk in starts here.',
+export const FEATURE_KIND_DEFINITIONS: Record<FeatureKind, string> = {
+    trail: 'Where you walk or drive.',
+    food: 'A plot, crop field or oak flat.',
+    bedding: 'Where you know deer bed.',
+    sanctuary: 'Bedding you stay out of.',
+    parking: 'Where you leave the truck.',
+};
+
+/** What each kind does to the models. */
+export const FEATURE_KIND_EFFECTS: Record<FeatureKind, string> = {
+    trail: 'Mature bucks tend to bed away from it.',
+    food: 'Likely travel leads here.',
+    bedding: 'Likely travel starts here.',
+    sanctuary: 'No stand is suggested here.',
+    parking: 'Your walk in starts here.',
 };

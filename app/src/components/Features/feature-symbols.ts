@@ -20,11 +20,11 @@ const CASING = MAP_COLORS.darkCasing;
 
 /** Each kind has its own line pattern, so that it can be told apart without color. */
 export const FEATURE_SYMBOLS: Record<FeatureKind, FeatureSymbol> = {
-    // Dashed.
+    // Dashed, as on a topo sheet.
     trail: {
         strokes: [
-            { color: CASING, width: 4.5 },
-            { color: FEATURE_COLORS.trail, width: 2.5, dash: [8, 4] },
+            { color: FEATURE_COLORS.trail, width: 4 },
+            { color: MAP_COLORS.featureInk, width: 2, dash: [6, 3] },
         ],
     },
     // Solid.
@@ -39,17 +39,17 @@ export const FEATURE_SYMBOLS: Record<FeatureKind, FeatureSymbol> = {
     bedding: {
         fillOpacity: 0.3,
         strokes: [
-            { color: CASING, width: 4.5 },
-            { color: FEATURE_COLORS.bedding, width: 3.5, dash: [0, 5.25] },
+            { color: FEATURE_COLORS.bedding, width: 4.5 },
+            { color: MAP_COLORS.featureInk, width: 3, dash: [0, 6] },
         ],
     },
     // Ticked, like a fence.
     sanctuary: {
         fillOpacity: 0.25,
         strokes: [
-            { color: FEATURE_COLORS.sanctuary, width: 11, dash: [2.2, 6.6] },
-            { color: CASING, width: 4 },
-            { color: FEATURE_COLORS.sanctuary, width: 2.5 },
+            { color: MAP_COLORS.sanctuaryFence, width: 10, dash: [2, 6] },
+            { color: MAP_COLORS.sanctuaryFence, width: 3.5 },
+            { color: FEATURE_COLORS.sanctuary, width: 1.5 },
         ],
     },
     // Paved: a nearly opaque fill inside a hairline.

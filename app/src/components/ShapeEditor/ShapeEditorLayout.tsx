@@ -58,30 +58,23 @@ export function ShapeEditorLayout({
 
     return (
         <KeyboardAvoider style={styles.page}>
-            <View style={styles.map}>
-                <MapCanvas
-                    ref={mapRef}
-                    initialBounds={initialBounds}
-                    padding={{
-                        top: insets.top + SIZE.squareButton + SPACING.md,
-                        bottom: SPACING.md,
-                    }}
-                    onPress={handleMapPress}
-                    onViewportChange={handleViewportChange}
-                >
-                    {mapContent}
-                    <EditableShape
-                        editor={editor}
-                        color={color}
-                        handleIndexes={handleIndexes ?? []}
-                    />
-                </MapCanvas>
-                <BaseMapButton style={styles.baseMapButton} />
-            </View>
+            <MapCanvas
+                ref={mapRef}
+                initialBounds={initialBounds}
+                padding={{ top: insets.top + SIZE.squareButton + SPACING.md, bottom: SPACING.md }}
+                onPress={handleMapPress}
+                onViewportChange={handleViewportChange}
+                style={styles.map}
+            >
+                {mapContent}
+                <EditableShape editor={editor} color={color} handleIndexes={handleIndexes ?? []} />
+            </MapCanvas>
             <FloatingHeader
                 actions={
                     <>
-                        {editor.selectedIndex !== null && (
+                        {editor.selectedIndex === null ? (
+                            <BaseMapButton />
+                        ) : (
                             <SquareButton
                                 icon="trash-can-outline"
                                 label={editor.isClosed ? 'Remove corner' : 'Remove point'}

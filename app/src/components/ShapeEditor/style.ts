@@ -6,12 +6,7 @@ export function createStyles(palette: Palette) {
     return StyleSheet.create({
         page: { backgroundColor: palette.card },
         // The map extends under the card's rounded corners.
-        map: { flex: 1, marginBottom: -RADIUS.card },
-        baseMapButton: {
-            position: 'absolute',
-            right: SPACING.xl,
-            bottom: RADIUS.card + SPACING.md,
-        },
+        map: { marginBottom: -RADIUS.card },
         card: {
             maxHeight: '70%',
             borderTopLeftRadius: RADIUS.card,

@@ -36,6 +36,7 @@ function isPackNeeded(pack: TilePack, packs: TilePack[], regions: TileRegion[]):
 export class OfflineMaps {
     /** The keys of the styles that were fetched since launch. */
     private readonly fetchedStyleKeys = new Set<string>();
+    private hasDeletedAbandonedPacks = false;
     private isSignedOut = false;
 
     constructor(
@@ -69,6 +70,7 @@ export class OfflineMaps {
     }
 
     private readonly reconcilePacks = coalesceCalls(async () => {
+        await this.deleteAbandonedPacks();
         const packs = await this.listUserPacks();
         const regions = this.planRegions();
         for (const pack of packs) {
@@ -84,6 +86,18 @@ export class OfflineMaps {
             else if (pack.state !== 'complete') await this.packStore.resumePack(pack, styleRequest);
         }
     });
+
+    /** Finishes the cleanup of an earlier user, if the app was closed during their sign-out. */
+    private async deleteAbandonedPacks(): Promise<void> {
+        if (this.hasDeletedAbandonedPacks) return;
+        const userId = this.userData.getUser().id;
+        const packs = (await this.packStore.listPacks()).filter(
+            (pack) => pack.region.userId !== userId
+        );
+        for (const pack of packs) await this.packStore.deletePack(pack);
+        if (packs.length > 0) await this.packStore.clearSessionData();
+        this.hasDeletedAbandonedPacks = true;
+    }
 
     private async fetchStyle(baseMap: BaseMapName, theme: MapTheme): Promise<void> {
         const key = getStyleKey(baseMap, theme);

@@ -12,20 +12,29 @@ const NAMED_BADGE_FOOTPRINT = { width: 72, height: 48 };
 
 interface FeatureMarkersProps {
     features: readonly Feature[];
+    selectedId: string | undefined;
     /** A badge gives way to a stand's pin. */
     pinnedStands: readonly Stand[];
     viewport: MapViewport;
     onPress: (featureId: string) => void;
 }
 
-export function FeatureMarkers({ features, pinnedStands, viewport, onPress }: FeatureMarkersProps) {
+export function FeatureMarkers({
+    features,
+    selectedId,
+    pinnedStands,
+    viewport,
+    onPress,
+}: FeatureMarkersProps) {
     const badges = useMemo(
         () => features.map((feature) => ({ ...getBadgeLocation(feature.geometry), feature })),
         [features]
     );
     const hasNames = viewport.zoom >= MIN_NAME_ZOOM;
+    // A trail's dashes identify it, so its badge would only add clutter to a wide view.
+    const hasBadge = ({ id, kind }: Feature) => hasNames || kind !== 'trail' || id === selectedId;
     const spacedBadges = selectSpacedPoints(
-        badges.filter((badge) => isInView(badge, viewport)),
+        badges.filter((badge) => hasBadge(badge.feature) && isInView(badge, viewport)),
         viewport,
         hasNames ? NAMED_BADGE_FOOTPRINT : BADGE_FOOTPRINT,
         pinnedStands
