@@ -70,7 +70,8 @@ class Network(nn.Module):
         self.to(memory_format=torch.channels_last)
 
     def forward(self, images):
-        features = normalize_contrast(images).contiguous(memory_format=torch.channels_last)
+        # With one channel, only explicit strides select the faster channels-last kernels.
+        features = normalize_contrast(images)[:, 0, :, :, None].permute(0, 3, 1, 2)
         mask_logits = []
         for index, block in enumerate(self.blocks):
             features = block(features)

@@ -121,3 +121,10 @@ export function normalizeContrast(image: GrayImage): GrayImage {
         data: details.map((value, index) => value / (deviations[index] + CONTRAST_FLOOR)),
     };
 }
+
+export function scaleSize({ width, height }: Size, scale: number): Size {
+    return {
+        width: Math.max(Math.round(width * scale), 1),
+        height: Math.max(Math.round(height * scale), 1),
+    };
+}

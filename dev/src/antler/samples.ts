@@ -50,7 +50,7 @@ function listSubjectLabels(subject: Subject): number[] {
 }
 
 export function renderFinderSample(random: Random, textures: TextureBank): Sample {
-    const subject = random.drawWeighted({ buck: 66, doe: 12, other: 8, branches: 6, empty: 8 });
+    const subject = random.drawWeighted({ buck: 62, doe: 11, other: 6, branches: 7, empty: 14 });
     // An oversized animal shows the finder the legs, ears and tines that it meets on fine levels.
     const isOversized = random.drawBoolean(0.12);
     const margin = isOversized ? -40 : 6;
@@ -74,9 +74,9 @@ export function renderFinderSample(random: Random, textures: TextureBank): Sampl
 
 /** Lays out a photo around a frame. Some edges come close to the frame or cut through it. */
 function drawReaderLayout(random: Random): Pick<PhotoSpec, 'size' | 'frame'> {
-    const side = random.drawBoolean(0.25) ? random.drawUniform(22, 90) : random.drawUniform(90, 104);
-    const [left, top, right, bottom] = [0.08, 0.14, 0.08, 0.06].map(
-        (probability) => side * (random.drawBoolean(probability) ? random.drawUniform(0.15, 0.7) : 0.72)
+    const side = random.drawBoolean(0.22) ? random.drawUniform(22, 90) : random.drawUniform(90, 104);
+    const [left, top, right, bottom] = [0.07, 0.13, 0.07, 0.05].map(
+        (probability) => side * (random.drawBoolean(probability) ? random.drawUniform(0.18, 0.7) : 0.72)
     );
     return {
         size: { width: Math.ceil(left + right), height: Math.ceil(top + bottom) },
@@ -94,21 +94,34 @@ function displaceFrame(random: Random, frame: Frame): Frame {
     };
 }
 
+/** Leaves room for a rack above an antlerless head, so that a small head is no sign of a buck. */
+function shrinkFrame(random: Random, frame: Frame): Frame {
+    const side = frame.side * random.drawUniform(0.45, 0.9);
+    const slack = (frame.side - side) / 2;
+    return {
+        centerX: frame.centerX + slack * random.drawUniform(-0.7, 0.7),
+        centerY: frame.centerY + slack * random.drawUniform(0, 1.4),
+        side,
+    };
+}
+
 export function renderReaderSample(random: Random, textures: TextureBank): Sample {
-    const subject = random.drawWeighted({ buck: 76, doe: 10, other: 4, branches: 5, empty: 5 });
+    const subject = random.drawWeighted({ buck: 63, doe: 16, other: 4, branches: 7, empty: 10 });
     const isHeadOutside = random.drawBoolean(0.04);
+    const isLoose = subject !== 'buck' && random.drawBoolean();
     const { size, frame } = drawReaderLayout(random);
+    const headFrame = isLoose ? shrinkFrame(random, frame) : frame;
     const photo = renderPhoto(random, textures, {
         ...drawConditions(random),
         size,
-        frame: isHeadOutside ? displaceFrame(random, frame) : frame,
+        frame: isHeadOutside ? displaceFrame(random, frame) : headFrame,
         subject,
-        degradation: random.drawWeighted({ none: 85, blur: 9, darkness: 6 }),
+        degradation: random.drawWeighted({ none: 88, blur: 7, darkness: 5 }),
     });
     const region = getFrameRegion({ ...frame, side: (frame.side * READER_SIDE) / READER_FRAME_SIDE });
     return {
         labels: [
-            ...listSubjectLabels(isHeadOutside ? 'empty' : subject),
+            ...listSubjectLabels(isHeadOutside || isLoose ? 'empty' : subject),
             isHeadOutside ? 0 : photo.readability,
             ...listRackLabels(photo.measurements),
             frame.side / photo.pixelsPerInch,

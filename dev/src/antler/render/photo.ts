@@ -4,11 +4,11 @@ import type { RackMeasurements } from '@leeside/core/model';
 import { clamp } from '../../ground/field';
 import type { Random } from '../random';
 import { buildAnimal, type AnimalKind, type View } from '../scene/animal';
-import { buildBareBranch, buildCylinder, buildHunter } from '../scene/props';
+import { buildBareBranch, buildCylinder, buildHunter, scrambleTubes } from '../scene/props';
 import { transformTubes, type Tube } from '../scene/tube';
-import { createRotation, createVector, type Vector } from '../scene/vector';
+import { createRotation, createVector, ORIGIN, type Vector } from '../scene/vector';
 import { fitCamera, type Camera } from './camera';
-import { createShader } from './lighting';
+import { drawLighting } from './lighting';
 import { rasterizeTubes, type Layer } from './rasterizer';
 import { rateReadability } from './readability';
 import { drawObjectCount, paintBackground, paintBrush, paintInfoBar, type SceneContext } from './scenery';
@@ -37,6 +37,9 @@ export interface RenderedPhoto {
     viewAngle: number;
 }
 
+/** The chance of a spotted or striped coat. */
+const PATTERN_PROBABILITIES = { buck: 0, doe: 0.05, other: 0.5, branches: 0.2, empty: 0.2 };
+
 function buildProps(context: SceneContext, camera: Camera, subject: Subject): Tube[] {
     const { random, size, pixelsPerInch, isInfrared } = context;
     const drawPosition = (): Vector =>
@@ -59,10 +62,10 @@ function buildProps(context: SceneContext, camera: Camera, subject: Subject): Tu
 function compositeLayer(context: SceneContext, layer: Layer, background: GrayImage, hasPattern: boolean): GrayImage {
     const { random, textures, size, pixelsPerInch, isInfrared } = context;
     const furKind = random.drawWeighted({ noise: 2, leaves: 1, grass: 1 });
-    const fur = textures.drawPatch(random, furKind, size, pixelsPerInch * random.drawLogUniform(0.08, 0.3));
+    const fur = textures.drawPatch(random, furKind, size, pixelsPerInch * random.drawLogUniform(0.08, hasPattern ? 0.6 : 0.3));
     const mottling = textures.drawPatch(random, 'noise', size, pixelsPerInch * random.drawLogUniform(0.3, 1.6));
-    const furGain = hasPattern ? random.drawUniform(0.1, 0.4) : random.drawUniform(0.01, isInfrared ? 0.07 : 0.14);
-    const shadeGain = random.drawUniform(0.03, isInfrared ? 0.14 : 0.33);
+    const furGain = hasPattern ? random.drawUniform(0.15, 0.6) : random.drawUniform(0.01, isInfrared ? 0.07 : 0.14);
+    const shadeGain = random.drawUniform(0.03, isInfrared ? 0.16 : 0.42);
     const shadeHardness = random.drawLogUniform(0.5, 2.5);
     const scene = createGrayImage(size);
     for (let index = 0; index < scene.data.length; index++) {
@@ -88,17 +91,19 @@ export function renderPhoto(random: Random, textures: TextureBank, spec: PhotoSp
     const { pixelsPerInch } = camera;
     const context = { random, textures, size, pixelsPerInch, isInfrared };
 
-    const visibleTubes = [...(hasAnimal ? tubes : []), ...buildProps(context, camera, subject)];
-    const layer = rasterizeTubes(visibleTubes, camera, createShader(random, isInfrared), size);
-    const background = paintBackground(context);
-    const scene = compositeLayer(context, layer, background, subject === 'other' && random.drawBoolean(0.4));
+    const isScrambled = subject === 'branches' && random.drawBoolean();
+    const decoys = isScrambled ? scrambleTubes(random, tubes, ORIGIN) : [];
+    const visibleTubes = [...(hasAnimal ? tubes : decoys), ...buildProps(context, camera, subject)];
+    const layer = rasterizeTubes(visibleTubes, camera, drawLighting(random, isInfrared), size);
+    const background = paintBackground(context, subject === 'empty' && random.drawBoolean(0.8));
+    const scene = compositeLayer(context, layer, background, random.drawBoolean(PATTERN_PROBABILITIES[subject]));
     if (random.drawBoolean(0.25)) {
         paintBrush(scene, context, 1);
     }
     const sensor = drawSensor(random, degradation, pixelsPerInch, isInfrared);
     const image = exposeImage(scene, sensor, random);
-    if (random.drawBoolean(0.08)) {
-        paintInfoBar(image, random);
+    if (random.drawBoolean(hasAnimal ? 0.07 : 0.16)) {
+        paintInfoBar(image, random, Math.max(2, size.height / (hasAnimal ? 8 : 3)));
     }
 
     const { rackMask, headMask } = layer;

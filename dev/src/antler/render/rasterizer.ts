@@ -3,7 +3,7 @@ import { createGrayImage, type GrayImage, type Size } from '@leeside/core/antler
 import type { Part, Tube } from '../scene/tube';
 import { addScaled, computeCross, computeDot, measureDistance, normalizeVector, ORIGIN } from '../scene/vector';
 import { projectPoint, type Camera } from './camera';
-import type { Shader } from './lighting';
+import type { Lighting, Shader } from './lighting';
 
 /** Antialiased images of the tubes. `luminance` is premultiplied by `coverage`. */
 export interface Layer {
@@ -28,6 +28,8 @@ interface SampleBuffer extends Size {
 }
 
 const SAMPLES_PER_SIDE = 2;
+/** How much nearer to the camera, in inches, a surface must be to cast a shadow. */
+const SHADOW_DEPTH_BIAS = 1.8;
 const PART_CODES: Record<Part, number> = { rack: 1, head: 2, body: 3, prop: 4 };
 
 function buildVertexRings(tube: Tube, camera: Camera, shade: Shader): Vertex[][] {
@@ -92,6 +94,18 @@ function fillTriangle(buffer: SampleBuffer, a: Vertex, b: Vertex, c: Vertex, par
     }
 }
 
+/** Darkens each sample that has a nearer surface beside it, in the direction of the light. */
+function castShadows(buffer: SampleBuffer, lighting: Lighting, samplesPerInch: number): void {
+    const { width, depths, luminances, partCodes } = buffer;
+    const { shadowOffset, shadowGain } = lighting;
+    const offset = Math.ceil(shadowOffset.y * samplesPerInch) * width - Math.round(shadowOffset.x * samplesPerInch);
+    for (let index = Math.max(offset, 0) | 0, caster = 0; index < depths.length; index++, caster++) {
+        if (partCodes[caster] !== 0 && depths[caster] > depths[index] + SHADOW_DEPTH_BIAS) {
+            luminances[index] *= shadowGain;
+        }
+    }
+}
+
 function resolveSamples({ width, height, partCodes, luminances }: SampleBuffer, size: Size): Layer {
     const [luminance, coverage, rackMask, headMask] = Array.from({ length: 4 }, () => createGrayImage(size));
     const weight = 1 / SAMPLES_PER_SIDE ** 2;
@@ -112,7 +126,7 @@ function resolveSamples({ width, height, partCodes, luminances }: SampleBuffer, 
 }
 
 /** Draws Gouraud-shaded tubes through a supersampled depth buffer. */
-export function rasterizeTubes(tubes: Tube[], camera: Camera, shade: Shader, size: Size): Layer {
+export function rasterizeTubes(tubes: Tube[], camera: Camera, lighting: Lighting, size: Size): Layer {
     const width = size.width * SAMPLES_PER_SIDE;
     const height = size.height * SAMPLES_PER_SIDE;
     const buffer = {
@@ -123,7 +137,7 @@ export function rasterizeTubes(tubes: Tube[], camera: Camera, shade: Shader, siz
         partCodes: new Uint8Array(width * height),
     };
     for (const tube of tubes) {
-        const rings = buildVertexRings(tube, camera, shade);
+        const rings = buildVertexRings(tube, camera, lighting.shade);
         const partCode = PART_CODES[tube.part];
         for (let ringIndex = 1; ringIndex < rings.length; ringIndex++) {
             const start = rings[ringIndex - 1];
@@ -135,5 +149,6 @@ export function rasterizeTubes(tubes: Tube[], camera: Camera, shade: Shader, siz
             }
         }
     }
+    castShadows(buffer, lighting, camera.pixelsPerInch * SAMPLES_PER_SIDE);
     return resolveSamples(buffer, size);
 }

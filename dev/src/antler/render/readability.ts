@@ -14,6 +14,9 @@ interface RackAppearance {
     rackMask: GrayImage;
 }
 
+/** Clutter is the difference between background pixels this far apart. */
+const CLUTTER_DISTANCE = 2;
+
 function computeRamp(value: number, start: number, end: number): number {
     return clamp((value - start) / (end - start), 0, 1);
 }
@@ -23,20 +26,25 @@ function measureFractionInside(tubes: Tube[], camera: Camera, { width, height }:
     return points.filter(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height).length / points.length;
 }
 
-function measureRackContrast({ scene, background, rackMask }: RackAppearance): number {
-    let [differenceSum, area] = [0, 0];
-    for (let index = 0; index < rackMask.data.length; index++) {
-        if (rackMask.data[index] > 0) {
-            differenceSum += Math.abs(Math.min(scene.data[index], 1) - Math.min(background.data[index], 1));
-            area += rackMask.data[index];
+/** The rack's contrast with what is behind it, over sensor noise and background clutter. */
+function measureContrastToNoise({ scene, background, rackMask, sensor }: RackAppearance): number {
+    let [contrastSum, clutterSum, area] = [0, 0, 0];
+    for (let index = CLUTTER_DISTANCE; index < rackMask.data.length; index++) {
+        const coverage = rackMask.data[index];
+        if (coverage > 0) {
+            const behind = background.data[index];
+            contrastSum += Math.abs(Math.min(scene.data[index], 1) - Math.min(behind, 1));
+            clutterSum += coverage * Math.abs(behind - background.data[index - CLUTTER_DISTANCE]);
+            area += coverage;
         }
     }
-    return area > 0 ? differenceSum / area : 0;
+    const noiseSum = area * (0.02 + sensor.noiseDeviation) + 0.4 * clutterSum * sensor.gain;
+    return area > 0 ? (contrastSum * sensor.gain) / noiseSum : 0;
 }
 
 /**
  * Rates from 0 to 1 how well a rack can be judged. This is the target of the model's confidence.
- * It falls when the rack or head is cut off, too small, blurred, or lost in darkness and noise.
+ * It falls when the rack or head is cut off, too small, blurred, or lost in darkness or brush.
  */
 export function rateReadability(appearance: RackAppearance): number {
     const { tubes, camera, sensor, scene } = appearance;
@@ -45,12 +53,11 @@ export function rateReadability(appearance: RackAppearance): number {
     );
     const blurWidth = 1 + 0.8 * (sensor.blurRadiusX + sensor.blurRadiusY);
     const detailsPerInch = camera.pixelsPerInch / blurWidth;
-    const contrastToNoise = (measureRackContrast(appearance) * sensor.gain) / (0.02 + sensor.noiseDeviation);
     return (
         computeRamp(rackFraction, 0.84, 0.99) *
         computeRamp(headFraction, 0.5, 0.8) *
         computeRamp(camera.pixelsPerInch, 0.9, 2) *
         computeRamp(detailsPerInch, 0.4, 1.2) *
-        computeRamp(contrastToNoise, 0.8, 3.6)
+        computeRamp(measureContrastToNoise(appearance), 0.8, 3.2)
     );
 }

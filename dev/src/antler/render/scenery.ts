@@ -2,7 +2,7 @@ import { applyBoxBlur, createGrayImage, type GrayImage, type Size } from '@leesi
 
 import { clamp } from '../../ground/field';
 import type { Random } from '../random';
-import { paintBlade, paintStroke, paintTree, type Stroke } from './strokes';
+import { paintBlade, paintGlyph, paintLeaf, paintPlant, paintStroke, paintTree, type Stroke } from './strokes';
 import type { TextureBank, TextureKind } from './textures';
 
 export interface SceneContext {
@@ -13,8 +13,8 @@ export interface SceneContext {
     isInfrared: boolean;
 }
 
-const DISTANT_TEXTURE_WEIGHTS = { noise: 2, leaves: 3, grass: 1.5, woods: 4 };
-const GROUND_TEXTURE_WEIGHTS = { noise: 2, leaves: 3, grass: 5, woods: 0.5 };
+const DISTANT_TEXTURE_WEIGHTS = { noise: 2, leaves: 3, weeds: 2, grass: 1.5, woods: 4 };
+const GROUND_TEXTURE_WEIGHTS = { noise: 2, leaves: 3, weeds: 2, grass: 5, woods: 0.5 };
 /** Densities count objects in a square of this side, in inches. */
 const DENSITY_SIDE = 45;
 const MAX_DENSITY_AREA = 8;
@@ -27,10 +27,15 @@ export function drawObjectCount({ random, size, pixelsPerInch }: SceneContext, d
 
 function drawSurface(context: SceneContext, weights: Record<TextureKind, number>, mean: number, contrast: number): Float32Array {
     const { random, textures, size, pixelsPerInch } = context;
-    const scale = Math.max(0.6, Math.sqrt(pixelsPerInch) * random.drawLogUniform(0.3, 1.2));
+    const scale = Math.max(0.6, Math.sqrt(pixelsPerInch) * random.drawLogUniform(0.3, 1.5));
     const patch = textures.drawPatch(random, random.drawWeighted(weights), size, scale * random.drawUniform(1, 1.4), scale);
+    // Real scenes are skewed: sunlit leaves in deep shade, or dark twigs against the sky.
+    const skew = random.drawUniform(0, 2) * (0.55 - mean);
+    const hasSkyGaps = !context.isInfrared && random.drawBoolean(0.08);
+    const skyThreshold = hasSkyGaps ? random.drawUniform(0, 1.5) : Infinity;
     for (let index = 0; index < patch.length; index++) {
-        patch[index] = mean + contrast * patch[index];
+        const value = patch[index];
+        patch[index] = Math.min(mean + contrast * (value + skew * Math.abs(value)) + Math.max(value - skyThreshold, 0), 1.1);
     }
     return patch;
 }
@@ -40,7 +45,7 @@ function paintLandscape(context: SceneContext): GrayImage {
     const { random, textures, size, isInfrared } = context;
     const distantMean = isInfrared ? random.drawLogUniform(0.02, 0.3) : random.drawLogUniform(0.12, 0.9);
     const groundMean = isInfrared ? random.drawUniform(0.08, 0.55) : random.drawUniform(0.2, 0.78);
-    const distant = drawSurface(context, DISTANT_TEXTURE_WEIGHTS, distantMean, isInfrared ? distantMean * random.drawUniform(0, 0.45) : random.drawUniform(0, 0.19));
+    const distant = drawSurface(context, DISTANT_TEXTURE_WEIGHTS, distantMean, isInfrared ? distantMean * random.drawUniform(0, 0.45) : random.drawUniform(0, 0.22));
     const ground = drawSurface(context, GROUND_TEXTURE_WEIGHTS, groundMean, isInfrared ? groundMean * random.drawUniform(0.08, 0.35) : random.drawUniform(0.02, 0.16));
     const variation = textures.drawPatch(random, 'noise', size, random.drawLogUniform(2, 8));
     const horizon = size.height * random.drawUniform(-0.2, 1.3);
@@ -69,7 +74,7 @@ function drawStroke(context: SceneContext, angleDeviation: number, length: numbe
         angle: random.drawNormal(0, angleDeviation),
         length: length * scale,
         radius: radius * scale,
-        luminance: isInfrared ? random.drawLogUniform(0.12, 0.9) : random.drawUniform(0.03, 0.8),
+        luminance: isInfrared ? random.drawUniform(0.1, 1) : random.drawUniform(0, 0.95),
     };
 }
 
@@ -96,35 +101,40 @@ export function paintBrush(image: GrayImage, context: SceneContext, density: num
         paintTree(image, random, drawStroke(context, 0.5, 36, 0.3), 2);
     }
     for (let count = drawObjectCount(context, 3 * density); count > 0; count--) {
-        paintBlade(image, random, drawStroke(context, 3, 2.5, 0.55));
+        paintLeaf(image, random, drawStroke(context, 3, 3, 0.55));
+    }
+    for (let count = drawObjectCount(context, 0.45 * density); count > 0; count--) {
+        paintPlant(image, random, drawStroke(context, 0.4, 18, 0.15));
     }
     if (random.drawBoolean(0.2)) {
-        paintStroke(image, drawStroke(context, 0.15, 150, 0.9 * density));
+        paintStroke(image, drawStroke(context, 0.15, 150, 0.9 * Math.min(density, 4)));
     }
 }
 
-export function paintBackground(context: SceneContext): GrayImage {
+export function paintBackground(context: SceneContext, isThicket: boolean): GrayImage {
     const { random, pixelsPerInch, isInfrared } = context;
     const image = paintLandscape(context);
-    if (random.drawBoolean(0.35)) {
-        paintBrush(image, context, random.drawUniform(1, 3));
+    if (isThicket || random.drawBoolean(0.35)) {
+        paintBrush(image, context, random.drawLogUniform(1, isThicket ? 9 : 5));
     }
     if (random.drawBoolean(0.06)) {
         paintFence(image, context);
     }
     // A long lens throws the background out of focus. A trail camera does not.
     const blurRadius = Math.round(pixelsPerInch * random.drawLogUniform(0.2, 1.3));
-    return random.drawBoolean(isInfrared ? 0.08 : 0.4) ? applyBoxBlur(applyBoxBlur(image, blurRadius), blurRadius) : image;
+    return random.drawBoolean(isInfrared || isThicket ? 0.08 : 0.35) ? applyBoxBlur(applyBoxBlur(image, blurRadius), blurRadius) : image;
 }
 
-/** Paints a trail camera's strip of date and temperature, with strokes in place of glyphs. */
-export function paintInfoBar(image: GrayImage, random: Random): void {
-    const height = Math.round(Math.min(random.drawUniform(5, 16), image.height / 8));
+/** Paints a trail camera's strip of date and temperature. */
+export function paintInfoBar(image: GrayImage, random: Random, maxHeight: number): void {
+    const height = Math.round(Math.min(random.drawLogUniform(5, 40), maxHeight));
     const top = random.drawBoolean(0.8) ? image.height - height : 0;
-    const luminance = random.drawBoolean(0.75) ? 1 : 0;
-    image.data.fill(1 - luminance, top * image.width, (top + height) * image.width);
-    for (let x = random.drawUniform(0, image.width / 2); x < image.width; x += height * random.drawLogUniform(0.15, 0.7)) {
-        const angle = random.drawBoolean() ? 0 : random.drawNormal(0, 0.8);
-        paintStroke(image, { x, y: top + height * 0.75, angle, length: height * 0.55, radius: height / 16, luminance });
+    const luminance = random.drawBoolean(0.7) ? 1 : 0;
+    if (random.drawBoolean(0.8)) {
+        image.data.fill(1 - luminance, top * image.width, (top + height) * image.width);
+    }
+    const radius = height * random.drawUniform(0.03, 0.08);
+    for (let x = random.drawUniform(0, image.width / 2); x < image.width; x += height * (random.drawBoolean(0.8) ? 0.55 : 1.2)) {
+        paintGlyph(image, random, { x, y: top + height * 0.8, angle: 0, length: height * 0.6, radius, luminance });
     }
 }

@@ -62,6 +62,45 @@ export function paintBlade(image: GrayImage, random: Random, blade: Stroke): voi
     }
 }
 
+/** Paints a leaf that is pointed at both ends. */
+export function paintLeaf(image: GrayImage, random: Random, leaf: Stroke): void {
+    const tapers = [2, 1.25, 0.8, 0.6, 0.4, 0];
+    const turn = random.drawNormal(0, 0.1);
+    let segment = { ...leaf, length: leaf.length / tapers.length, radius: leaf.radius * 0.4 };
+    for (const taper of tapers) {
+        paintStroke(image, segment);
+        segment = continueStroke(segment, turn, taper);
+    }
+}
+
+/** Paints a weed with leaves along the upper part of its stem. */
+export function paintPlant(image: GrayImage, random: Random, stem: Stroke): void {
+    const nodeCount = random.drawInteger(4, 9);
+    const leafLength = stem.length * random.drawUniform(0.1, 0.45);
+    const radius = leafLength * random.drawUniform(0.05, 0.2);
+    let segment = { ...stem, length: stem.length / nodeCount };
+    for (let node = 0; node < nodeCount; node++) {
+        paintStroke(image, segment);
+        segment = continueStroke(segment, random.drawNormal(0, 0.14), 0.92);
+        for (let count = node === 0 ? 0 : random.drawInteger(1, 3); count > 0; count--) {
+            const angle = segment.angle + random.drawSign() * random.drawUniform(0.4, 1.9);
+            const length = leafLength * random.drawUniform(0.6, 1.2);
+            const luminance = stem.luminance * random.drawUniform(0.7, 1.2);
+            paintLeaf(image, random, { ...segment, angle, length, radius, luminance });
+        }
+    }
+}
+
+/** Paints a straight or looping mark that resembles a printed character. */
+export function paintGlyph(image: GrayImage, random: Random, glyph: Stroke): void {
+    const isLoop = random.drawBoolean(0.65);
+    let segment = { ...glyph, length: glyph.length / 3 };
+    for (let index = 0; index < (isLoop ? 9 : 3); index++) {
+        paintStroke(image, segment);
+        segment = continueStroke(segment, isLoop && index > 0 ? random.drawUniform(0.3, 1.5) : 0, 1);
+    }
+}
+
 /** Paints a crooked limb that forks `depth` more times. */
 export function paintTree(image: GrayImage, random: Random, limb: Stroke, depth: number): void {
     const segmentCount = 5;

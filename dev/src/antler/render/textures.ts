@@ -1,9 +1,9 @@
 import { createGrayImage, resizeImage, type GrayImage, type Size } from '@leeside/core/antler';
 
 import { Random } from '../random';
-import { paintBlade, paintStroke, paintTree, type Stroke } from './strokes';
+import { paintBlade, paintPlant, paintStroke, paintTree, type Stroke } from './strokes';
 
-const TEXTURE_KINDS = ['noise', 'leaves', 'grass', 'woods'] as const;
+const TEXTURE_KINDS = ['noise', 'leaves', 'weeds', 'grass', 'woods'] as const;
 export type TextureKind = (typeof TEXTURE_KINDS)[number];
 
 const TEXTURE_SIDE = 384;
@@ -43,6 +43,8 @@ function createFractalNoise(random: Random): GrayImage {
 function createTexture(random: Random, kind: TextureKind): GrayImage {
     const image = createFractalNoise(random);
     const illumination = image.data.slice();
+    const baseGain = random.drawUniform(0.2, 1);
+    image.data = image.data.map((value) => value * baseGain);
     const clumping = random.drawUniform(0.1, 1);
     function drawStroke(angleDeviation: number, length: number, radius: number): Stroke {
         const x = random.drawUniform(0, TEXTURE_SIDE);
@@ -62,6 +64,12 @@ function createTexture(random: Random, kind: TextureKind): GrayImage {
         const disorder = random.drawLogUniform(0.12, 1.2);
         for (let count = random.drawUniform(15000, 90000) / length; count > 0; count--) {
             paintBlade(image, random, drawStroke(disorder, length, 0.5 + length / 80));
+        }
+    } else if (kind === 'weeds') {
+        const length = random.drawLogUniform(30, 110);
+        const disorder = random.drawLogUniform(0.3, 2);
+        for (let count = random.drawUniform(4000, 18000) / length; count > 0; count--) {
+            paintPlant(image, random, drawStroke(disorder, length, 0.6));
         }
     } else if (kind === 'woods') {
         const disorder = random.drawLogUniform(0.08, 1.2);

@@ -7,6 +7,8 @@ export interface Anatomy {
     muzzleGirth: number;
     earLength: number;
     earWidth: number;
+    /** In degrees above level. */
+    earLift: number;
     neckLength: number;
     neckGirth: number;
     bodyGirth: number;
@@ -32,8 +34,9 @@ export function drawDeerAnatomy(random: Random, maturity: number, isInfrared: bo
         scale: random.drawNormal(0.94 + 0.07 * maturity, 0.022),
         muzzleLength: random.drawNormal(0.98, 0.055),
         muzzleGirth: random.drawNormal(1.04, 0.06),
-        earLength: random.drawNormal(1.06 - 0.06 * maturity, 0.045),
-        earWidth: random.drawNormal(1, 0.09),
+        earLength: random.drawNormal(1.1 - 0.1 * maturity, 0.09 - 0.05 * maturity),
+        earWidth: random.drawNormal(1, 0.11),
+        earLift: 50 - 15 * maturity,
         neckLength: random.drawNormal(1, 0.1),
         neckGirth: random.drawNormal(0.92 + 0.35 * maturity, 0.12),
         bodyGirth: random.drawNormal(0.92 + 0.15 * maturity, 0.06),
@@ -49,8 +52,9 @@ export function drawOtherAnatomy(random: Random, isInfrared: boolean): Anatomy {
         scale: 1,
         muzzleLength: random.drawUniform(0.25, 1.2),
         muzzleGirth: random.drawUniform(1, 1.7),
-        earLength: random.drawUniform(0.3, 0.9),
+        earLength: random.drawUniform(0.3, 1.4),
         earWidth: random.drawUniform(0.6, 1.5),
+        earLift: random.drawUniform(0, 70),
         neckLength: random.drawUniform(0.35, 0.9),
         neckGirth: random.drawUniform(1, 1.7),
         bodyGirth: random.drawUniform(0.6, 1.3),

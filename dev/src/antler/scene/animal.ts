@@ -37,7 +37,7 @@ const POSTURES = {
 /** Builds a posed animal with the top of its skull at the origin, for a camera on +z. */
 export function buildAnimal(random: Random, kind: AnimalKind, view: View, isInfrared: boolean): Animal {
     const rack = kind === 'buck' ? buildRack(random) : null;
-    const maturity = rack ? clamp((rack.measurements.right.beamLength - 8) / 15, 0, 1) : random.drawUniform(0, 0.9);
+    const maturity = rack ? clamp((rack.measurements.right.beamLength - 8) / 15, 0, 1) : random.drawUniform() ** 2;
     const anatomy = kind === 'other' ? drawOtherAnatomy(random, isInfrared) : drawDeerAnatomy(random, maturity, isInfrared);
 
     const { neckPitch, headPitch } = POSTURES[random.drawWeighted(POSTURE_WEIGHTS)];

@@ -29,8 +29,8 @@ function stretchMuzzle(x: number, anatomy: Anatomy): number {
 }
 
 function buildSkull(random: Random, anatomy: Anatomy): Tube {
-    const foreheadAlbedo = random.drawUniform(0.55, 1.05);
-    const bridgeAlbedo = random.drawUniform(0.5, 1.05);
+    const foreheadAlbedo = random.drawUniform(0.45, 1.1);
+    const bridgeAlbedo = random.drawUniform(0.35, 1.05);
     const cheekAlbedo = random.drawUniform(0.9, 1.25);
     const bandAlbedo = interpolate(1, anatomy.whiteAlbedo, random.drawUniform(0.2, 1));
     const rings = SKULL_SECTIONS.map(([x, y, halfHeight, halfWidth]) => {
@@ -56,11 +56,12 @@ function buildSkull(random: Random, anatomy: Anatomy): Tube {
 }
 
 function buildEars(random: Random, anatomy: Anatomy): Tube[] {
-    const sweep = random.drawBoolean(0.6) ? random.drawNormal(12, 12) : random.drawUniform(20, 75);
-    const lift = random.drawNormal(36, 13);
-    const hollowAlbedo = random.drawUniform(0.35, 1.3);
-    const fringeAlbedo = interpolate(1, anatomy.whiteAlbedo, random.drawUniform());
-    const rimAlbedo = random.drawUniform(0.45, 1.2);
+    const sweep = random.drawBoolean(0.65) ? random.drawNormal(10, 14) : random.drawUniform(20, 75);
+    const lift = random.drawNormal(anatomy.earLift, 13);
+    const hollowAlbedo = random.drawUniform(0.2, 1.3);
+    const fringeAlbedo = interpolate(0.8, anatomy.whiteAlbedo, random.drawUniform());
+    const rimAlbedo = random.drawLogUniform(0.3, anatomy.whiteAlbedo);
+    const backAlbedo = random.drawUniform(0.65, 1.1);
     return [-1, 1].map((sideSign) => {
         const rotate = createRotation({
             yaw: sideSign * (90 + random.drawNormal(sweep, 11)),
@@ -74,26 +75,26 @@ function buildEars(random: Random, anatomy: Anatomy): Tube[] {
         );
         function getAlbedo(index: number, elevation: number): number {
             if (index < 2 || elevation < -0.1) {
-                return 0.95;
+                return index < 2 ? 1 : backAlbedo;
             }
             if (elevation < 0.1 || index === EAR_HALF_WIDTHS.length - 1) {
                 return rimAlbedo;
             }
-            return elevation > 0.9 ? hollowAlbedo : fringeAlbedo;
+            return elevation > 0.75 ? hollowAlbedo : fringeAlbedo;
         }
-        return { part: 'head', rings, widthAxis: rotate(Z_AXIS), segmentCount: 10, getAlbedo };
+        return { part: 'head', rings, widthAxis: rotate(Z_AXIS), segmentCount: 2 * random.drawInteger(5, 8), getAlbedo };
     });
 }
 
 /** Builds a head whose origin lies on top of the skull, between the burrs. */
 export function buildHead(random: Random, anatomy: Anatomy): Tube[] {
     const eyeRingAlbedo = random.drawUniform(anatomy.eyeAlbedo > 1 ? 0.5 : 0.9, anatomy.whiteAlbedo);
-    const eyeRadius = random.drawUniform(0.52, 0.66);
+    const eyeRadius = random.drawUniform(0.55, 0.78);
     const eyes = [-1, 1].flatMap((sideSign) => [
         createSphere('head', createVector(EYE_X, -1.95, sideSign * 1.6), 1.05, eyeRingAlbedo),
         createSphere('head', createVector(EYE_X + 0.15, -1.85, sideSign * 2.2), eyeRadius, anatomy.eyeAlbedo),
     ]);
     const noseCenter = createVector(stretchMuzzle(8.9, anatomy), -4.1, 0);
-    const nose = createSphere('head', noseCenter, random.drawUniform(0.78, 0.98) * anatomy.muzzleGirth, anatomy.noseAlbedo);
+    const nose = createSphere('head', noseCenter, random.drawUniform(0.78, 1.05) * anatomy.muzzleGirth, anatomy.noseAlbedo);
     return [buildSkull(random, anatomy), ...buildEars(random, anatomy), ...eyes, nose];
 }

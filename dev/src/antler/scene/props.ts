@@ -1,6 +1,6 @@
 import type { Random } from '../random';
-import { createRing, createSphere, tracePath, type Ring, type Tube } from './tube';
-import { addScaled, createVector, normalizeVector, Z_AXIS, type Vector } from './vector';
+import { createRing, createSphere, tracePath, transformTubes, type Ring, type Tube } from './tube';
+import { addScaled, createRotation, createVector, normalizeVector, Z_AXIS, type Vector } from './vector';
 
 function createProp(rings: Ring[], albedo: number, segmentCount: number): Tube {
     return { part: 'prop', rings, widthAxis: Z_AXIS, segmentCount, getAlbedo: () => albedo };
@@ -25,6 +25,20 @@ export function buildBareBranch(random: Random, start: Vector): Tube[] {
         return buildLimb(center, random.drawUniform(5, 22), halfWidth * 0.8);
     });
     return [stem, ...twigs];
+}
+
+/** Scatters an animal's own parts around `center`: the right pieces in the wrong arrangement. */
+export function scrambleTubes(random: Random, tubes: Tube[], center: Vector): Tube[] {
+    const keptFraction = random.drawUniform(0.3, 1);
+    const scatter = random.drawUniform(3, 10);
+    return tubes
+        .filter(({ part }) => random.drawBoolean(part === 'body' ? keptFraction / 3 : keptFraction))
+        .flatMap((tube) => {
+            const rotate = createRotation({ yaw: random.drawNormal(0, 30), pitch: random.drawNormal(0, 80) });
+            const position = addScaled(center, drawDirection(random, scatter));
+            const offset = addScaled(position, rotate(tube.rings[0].center), -1);
+            return transformTubes([{ ...tube, part: 'prop' }], rotate, offset);
+        });
 }
 
 /** A pole, a log or a part of a feeder. */

@@ -1,0 +1,3 @@
+export * from './analyze-photo';
+export * from './photo-source';
+export type { ProgressListener } from './progress';
