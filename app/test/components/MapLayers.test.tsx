@@ -42,6 +42,7 @@ import {
     longPressMap,
     pressMarker,
 } from '../support/maplibre-actions';
+import { pressButton } from '../support/render-app';
 
 function getConditions(timeMs = NOW_MS, forecast = buildForecast()) {
     return getHourConditions(floorToHour(timeMs), findWeatherHour(forecast, timeMs));
@@ -171,7 +172,7 @@ describe('suggested sites', () => {
 
         pressMarker(`Suggested site: ${name}`);
         expect(screen.getByText(reason)).toBeOnTheScreen();
-        fireEvent.press(screen.getByRole('button', { name: 'Place a stand here' }));
+        await pressButton('Place a stand here');
 
         const initialValues = { ...location, name, goodWinds };
         expect(navigationActions).toMatchObject([
@@ -216,7 +217,7 @@ describe('the cell explanation', () => {
         const { navigationActions } = await renderScoutedMapTab();
 
         longPressMap(PROPERTY_CENTER);
-        fireEvent.press(screen.getByRole('button', { name: 'Place a stand here' }));
+        await pressButton('Place a stand here');
 
         expect(navigationActions).toMatchObject([
             { payload: { name: 'StandEditor', params: { initialValues: PROPERTY_CENTER } } },

@@ -20,6 +20,7 @@ import {
 import { mockedLocationService, PROPERTY_VIEWPORT, renderMapTab } from '../support/map-fixtures';
 import { setCameraStop } from '../support/maplibre';
 import { listDrawnGeometries, loadMap, pressMarker } from '../support/maplibre-actions';
+import { pressButton } from '../support/render-app';
 
 /** North in the current hour, and east from the next hour on. */
 const VEERING_FORECASTS = {
@@ -134,7 +135,7 @@ describe('stands', () => {
     it('opens the Stand editor for the owner', async () => {
         const { navigationActions } = await renderMapTab();
 
-        fireEvent.press(screen.getByRole('button', { name: 'Add a stand' }));
+        await pressButton('Add a stand');
 
         expect(navigationActions).toMatchObject([
             { payload: { name: 'StandEditor', params: { propertyId: PROPERTY_ID } } },

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
+import { useLimitGate } from '../../hooks/useLimitGate';
 import { useStands } from '../../hooks/useStands';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
@@ -42,6 +43,7 @@ import { useScoreImage } from './useScoreImage';
 export function MapTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
+    const checkLimit = useLimitGate();
     const stands = useStands(property.id);
     const features = useFeatures(property.id);
     const analysis = useTerrainAnalysis(property.id);
@@ -81,7 +83,10 @@ export function MapTab({ property }: { property: Property }) {
 
     function openStandEditor(initialValues?: Partial<StandFields>) {
         setModal(null);
-        navigation.navigate('StandEditor', { propertyId: property.id, initialValues });
+        const propertyId = property.id;
+        void checkLimit('stands', { propertyId }).then((isAllowed) => {
+            if (isAllowed) navigation.navigate('StandEditor', { propertyId, initialValues });
+        });
     }
 
     return (

@@ -1,5 +1,6 @@
 import { MODEL_LABELS, type ModelId } from '@leeside/core/terrain';
 import { View } from 'react-native';
+import { useRunsLeftLabel } from '../../../hooks/useRunsLeftLabel';
 import { useStyles } from '../../../theme';
 import { Icon, Touchable, Typography } from '../../Common';
 import { createStyles } from '../style';
@@ -20,6 +21,7 @@ export function LayerSummary({
     onRunScouting,
 }: LayerSummaryProps) {
     const styles = useStyles(createStyles);
+    const runsLeftLabel = useRunsLeftLabel();
     return (
         <View style={styles.row}>
             <Touchable onPress={onOpenLayers} style={styles.layerSummary}>
@@ -31,13 +33,21 @@ export function LayerSummary({
             {onRunScouting && (
                 <Touchable
                     aria-label="Run scouting"
+                    accessibilityHint={runsLeftLabel}
                     onPress={onRunScouting}
                     style={styles.rerunButton}
                 >
                     <Icon name="radar" size={18} />
-                    <Typography variant="caption" color="heading" maxFontSizeMultiplier={1.2}>
-                        Run scouting
-                    </Typography>
+                    <View>
+                        <Typography variant="caption" color="heading" maxFontSizeMultiplier={1.2}>
+                            Run scouting
+                        </Typography>
+                        {runsLeftLabel !== undefined && (
+                            <Typography variant="caption" maxFontSizeMultiplier={1.2}>
+                                {runsLeftLabel}
+                            </Typography>
+                        )}
+                    </View>
                 </Touchable>
             )}
         </View>

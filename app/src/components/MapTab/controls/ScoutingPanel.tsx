@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useLimitGate } from '../../../hooks/useLimitGate';
+import { useRunsLeftLabel } from '../../../hooks/useRunsLeftLabel';
 import { useScouting } from '../../../hooks/useScouting';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { getErrorMessage } from '../../../services/errors';
@@ -16,13 +18,17 @@ interface ScoutingPanelProps extends Omit<LayerSummaryProps, 'onRunScouting'> {
 export function ScoutingPanel({ propertyId, hasAnalysis, ...summaryProps }: ScoutingPanelProps) {
     const { latestRun, doneRun, isActive, isOutdated, startRun } = useScouting(propertyId);
     const { connection } = useSyncStatus();
+    const checkLimit = useLimitGate();
+    const runsLeftLabel = useRunsLeftLabel();
     const [startError, setStartError] = useState<string | null>(null);
     const errorMessage = startError ?? latestRun?.failureReason;
     const isDownloading = doneRun !== undefined && !hasAnalysis;
 
     function handleStart() {
         setStartError(null);
-        startRun().catch((error: unknown) => setStartError(getErrorMessage(error)));
+        checkLimit('runs')
+            .then((isAllowed) => (isAllowed ? startRun() : undefined))
+            .catch((error: unknown) => setStartError(getErrorMessage(error)));
     }
 
     if (isActive || isDownloading) {
@@ -65,6 +71,11 @@ export function ScoutingPanel({ propertyId, hasAnalysis, ...summaryProps }: Scou
                 <LayerSummary {...summaryProps} onRunScouting={handleStart} />
             ) : (
                 <Button title="Run scouting" icon="radar" onPress={handleStart} />
+            )}
+            {!hasAnalysis && runsLeftLabel !== undefined && (
+                <Typography variant="caption" align="center">
+                    {runsLeftLabel} this month
+                </Typography>
             )}
         </>
     );
