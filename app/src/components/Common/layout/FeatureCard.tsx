@@ -5,15 +5,19 @@ import { Typography } from '../content/Typography';
 import { Touchable } from '../controls/Touchable';
 import { createStyles } from './style';
 
-/** The picture's share of the window height, which keeps a whole card visible on any phone. */
-const PICTURE_FRACTION = 0.35;
+/** Keeps a whole card visible on any phone. */
+const DEFAULT_PICTURE_FRACTION = 0.35;
 
 interface FeatureCardProps extends PropsWithChildren {
     /** Fills the frame above the body. */
     picture: ReactNode;
+    /** The picture's share of the window height. */
+    pictureFraction?: number;
     /** The line above the title. */
     caption: string;
     title: string;
+    /** Displayed beside the caption and the title. */
+    trailing?: ReactNode;
     onPress: () => void;
     /** Follows the body, outside its button, so it can hold a control. */
     footer?: ReactNode;
@@ -22,14 +26,16 @@ interface FeatureCardProps extends PropsWithChildren {
 /** A large picture over a title. The picture and the body are one button. */
 export function FeatureCard({
     picture,
+    pictureFraction = DEFAULT_PICTURE_FRACTION,
     caption,
     title,
+    trailing,
     onPress,
     footer,
     children,
 }: FeatureCardProps) {
     const styles = useStyles(createStyles);
-    const pictureHeight = Math.round(useWindowDimensions().height * PICTURE_FRACTION);
+    const pictureHeight = Math.round(useWindowDimensions().height * pictureFraction);
     return (
         <View style={styles.featureCard}>
             <Touchable onPress={() => onPress()}>
@@ -37,13 +43,16 @@ export function FeatureCard({
                     {picture}
                 </View>
                 <View style={styles.featureCardBody}>
-                    <View>
-                        <Typography variant="chip" color="caption">
-                            {caption}
-                        </Typography>
-                        <Typography variant="number" numberOfLines={2}>
-                            {title}
-                        </Typography>
+                    <View style={styles.featureCardHeading}>
+                        <View style={styles.fill}>
+                            <Typography variant="chip" color="caption">
+                                {caption}
+                            </Typography>
+                            <Typography variant="number" numberOfLines={2}>
+                                {title}
+                            </Typography>
+                        </View>
+                        {trailing}
                     </View>
                     {children}
                 </View>

@@ -56,6 +56,7 @@ export function createStyles(palette: Palette) {
         featureCard: { ...surface, overflow: 'hidden' },
         featureCardPicture: { backgroundColor: palette.divider },
         featureCardBody: { gap: SPACING.md, padding: SPACING.xl, paddingTop: SPACING.lg },
+        featureCardHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
         chartPanel: {
             padding: SPACING.lg,
             borderRadius: RADIUS.card,
