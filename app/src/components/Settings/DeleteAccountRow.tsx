@@ -1,19 +1,13 @@
-import type { Membership, Property } from '@leeside/core/model';
+import type { Snapshot } from '@leeside/core/model';
 import { formatCount } from '@leeside/core/units';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsPro } from '../../hooks/useIsPro';
-import { useProperties } from '../../hooks/useProperties';
 import { useSession } from '../../hooks/useSession';
+import { useUserData } from '../../hooks/useUserData';
 import { useStyles } from '../../theme';
 import { MenuRow, Notice, useConfirm } from '../Common';
 import { createStyles } from './style';
 
-function describeDeletion(
-    properties: Property[],
-    memberships: Membership[],
-    isPro: boolean
-): string {
+function describeDeletion({ user, properties, memberships }: Snapshot): string {
     const sharedPropertyLines = properties
         .filter(({ role }) => role === 'owner')
         .flatMap(({ id, name }) => {
@@ -28,7 +22,7 @@ function describeDeletion(
         'Your properties, stands, sits, bucks and photos will be deleted for good.',
         sharedPropertyLines.length > 0 &&
             ['Those you invited will also lose:', ...sharedPropertyLines].join('\n'),
-        isPro && 'This does not cancel Pro. Cancel it in your phone’s store first.',
+        user.isPro && 'This does not cancel Pro. Cancel it in your phone’s store first.',
     ]
         .filter(Boolean)
         .join('\n\n');
@@ -38,20 +32,20 @@ export function DeleteAccountRow() {
     const styles = useStyles(createStyles);
     const confirm = useConfirm();
     const { deleteAccount } = useSession();
-    const properties = useProperties();
-    const memberships = useAppSelector((state) => state.records.view?.memberships);
-    const isPro = useIsPro();
+    const { callApi } = useUserData();
     const { runAction, isRunning, errorMessage } = useAsyncAction();
 
     async function confirmDeletion(): Promise<void> {
+        // The cache could omit a member who joined since the last sync.
+        const { body: snapshot } = await callApi<Snapshot>({ method: 'GET', path: '/sync' });
         const isConfirmed = await confirm({
             title: 'Delete your account?',
-            message: describeDeletion(properties, memberships ?? [], isPro),
+            message: describeDeletion(snapshot),
             confirmLabel: 'Delete everything',
             cancelLabel: 'Keep my account',
             destructive: true,
         });
-        if (isConfirmed) runAction(deleteAccount);
+        if (isConfirmed) await deleteAccount();
     }
 
     return (
@@ -61,7 +55,7 @@ export function DeleteAccountRow() {
                 icon="trash-can-outline"
                 title="Delete account"
                 loading={isRunning}
-                onPress={() => void confirmDeletion()}
+                onPress={() => runAction(confirmDeletion)}
             />
             {errorMessage ? (
                 <Notice tone="error" message={errorMessage} style={styles.menuFootnote} />
