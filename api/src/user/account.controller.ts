@@ -3,6 +3,7 @@ import { ApiOkResponse } from '@nestjs/swagger';
 import { DataSource } from 'typeorm';
 import { type AuthenticatedUser, CurrentUser } from '../auth/decorators';
 import { runTransaction } from '../database/transaction';
+import { PhotoFileService } from '../photo-file/photo-file.service';
 import { UserDto } from './interfaces/user.dto';
 import { UserService } from './user.service';
 
@@ -10,7 +11,8 @@ import { UserService } from './user.service';
 export class AccountController {
     constructor(
         private readonly dataSource: DataSource,
-        private readonly userService: UserService
+        private readonly userService: UserService,
+        private readonly photoFileService: PhotoFileService
     ) {}
 
     @Get()
@@ -21,9 +23,10 @@ export class AccountController {
 
     @Delete()
     @HttpCode(HttpStatus.NO_CONTENT)
-    deleteAccount(@CurrentUser() user: AuthenticatedUser): Promise<void> {
-        return runTransaction(this.dataSource, (manager) =>
+    async deleteAccount(@CurrentUser() user: AuthenticatedUser): Promise<void> {
+        await runTransaction(this.dataSource, (manager) =>
             this.userService.deleteUser(manager, user.id)
         );
+        await this.photoFileService.deleteDueFiles();
     }
 }
