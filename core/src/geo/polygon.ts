@@ -17,16 +17,19 @@ export function createPolygon(vertices: Position[]): Polygon {
     return { type: 'Polygon', coordinates: [[...vertices, vertices[0]]] };
 }
 
-/** Builds a north-aligned square of `acres` around `center`. */
-export function createSquare(center: LatLon, acres: number): Polygon {
-    const halfSideM = Math.sqrt(acres * SQUARE_METERS_PER_ACRE) / 2;
-    const { west, south, east, north } = expandBounds(getBounds([toPosition(center)]), halfSideM);
+export function createRectangle({ west, south, east, north }: Bounds): Polygon {
     return createPolygon([
         [west, south],
         [east, south],
         [east, north],
         [west, north],
     ]);
+}
+
+/** Builds a north-aligned square of `acres` around `center`. */
+export function createSquare(center: LatLon, acres: number): Polygon {
+    const halfSideM = Math.sqrt(acres * SQUARE_METERS_PER_ACRE) / 2;
+    return createRectangle(expandBounds(getBounds([toPosition(center)]), halfSideM));
 }
 
 /** Returns the vertices of a line, or of a polygon without its closing position. */
@@ -49,6 +52,16 @@ export function getBounds(positions: Position[]): Bounds {
 
 export function getBoundsCenter({ west, south, east, north }: Bounds): LatLon {
     return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+/** Bounds that only touch count as intersecting. */
+export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+    return (
+        first.west <= second.east &&
+        first.east >= second.west &&
+        first.south <= second.north &&
+        first.north >= second.south
+    );
 }
 
 export function expandBounds(bounds: Bounds, marginM: number): Bounds {
