@@ -3,6 +3,7 @@ import { CreateWriteHistory1799300001000 } from './1799300001000-create-write-hi
 import { CreateProperties1799300002000 } from './1799300002000-create-properties';
 import { CreateWeatherCache1799400001000 } from './1799400001000-create-weather-cache';
 import { CreateScoutingRuns1799400002000 } from './1799400002000-create-scouting-runs';
+import { CreateVault1799500000000 } from './1799500000000-create-vault';
 
 export const MIGRATIONS = [
     CreateAccounts1799300000000,
@@ -10,4 +11,5 @@ export const MIGRATIONS = [
     CreateProperties1799300002000,
     CreateWeatherCache1799400001000,
     CreateScoutingRuns1799400002000,
+    CreateVault1799500000000,
 ];

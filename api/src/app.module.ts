@@ -1,5 +1,7 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { BuckYearModule } from './buck-year/buck-year.module';
+import { BuckModule } from './buck/buck.module';
 import { DatabaseModule } from './database/database.module';
 import type { ReceiptVerifier } from './entitlement/receipt-verifier';
 import { ReceiptModule } from './entitlement/receipt.module';
@@ -9,6 +11,7 @@ import { HuntModule } from './hunt/hunt.module';
 import { LoggingModule } from './logging/logging.module';
 import { MapModule } from './map/map.module';
 import { MembershipModule } from './membership/membership.module';
+import { PhotoModule } from './photo/photo.module';
 import { PropertyModule } from './property/property.module';
 import { RecoveryModule } from './recovery/recovery.module';
 import { RetentionModule } from './retention/retention.module';
@@ -47,6 +50,9 @@ export class AppModule {
                 StandModule,
                 HuntModule,
                 FeatureModule,
+                BuckModule,
+                BuckYearModule,
+                PhotoModule,
                 SyncModule,
                 RetentionModule,
             ],

@@ -10,6 +10,7 @@ import {
     removeMember,
 } from './support/records';
 import { startTestApi, type TestApi } from './support/test-api';
+import { createVaultRecords } from './support/vault';
 
 type Method = 'get' | 'post' | 'put' | 'delete';
 
@@ -51,6 +52,7 @@ async function createFixture() {
             hunts: (await createHunt(author, stand.id)).id,
             features: (await createFeature(author, property.id)).id,
             runs: (await owner.http.post(`/properties/${property.id}/runs`)).body.id,
+            ...(await createVaultRecords(owner)),
         },
     };
     return { fixture, callers: { owner, member, removedMember, stranger, signedOut: api } };

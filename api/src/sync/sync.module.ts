@@ -1,7 +1,10 @@
 import { Module } from '@nestjs/common';
+import { BuckYearModule } from '../buck-year/buck-year.module';
+import { BuckModule } from '../buck/buck.module';
 import { FeatureModule } from '../feature/feature.module';
 import { HuntModule } from '../hunt/hunt.module';
 import { MembershipModule } from '../membership/membership.module';
+import { PhotoModule } from '../photo/photo.module';
 import { PropertyModule } from '../property/property.module';
 import { RunModule } from '../run/run.module';
 import { StandModule } from '../stand/stand.module';
@@ -18,6 +21,9 @@ import { SyncService } from './sync.service';
         HuntModule,
         FeatureModule,
         RunModule,
+        BuckModule,
+        BuckYearModule,
+        PhotoModule,
     ],
     controllers: [SyncController],
     providers: [SyncService],

@@ -1,9 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Snapshot } from '@leeside/core/model';
 import { DataSource } from 'typeorm';
+import { BuckYearService } from '../buck-year/buck-year.service';
+import { BuckService } from '../buck/buck.service';
 import { FeatureService } from '../feature/feature.service';
 import { HuntService } from '../hunt/hunt.service';
 import { MembershipService } from '../membership/membership.service';
+import { PhotoService } from '../photo/photo.service';
 import { PropertyService } from '../property/property.service';
 import { RunService } from '../run/run.service';
 import { StandService } from '../stand/stand.service';
@@ -19,7 +22,10 @@ export class SyncService {
         private readonly standService: StandService,
         private readonly huntService: HuntService,
         private readonly featureService: FeatureService,
-        private readonly runService: RunService
+        private readonly runService: RunService,
+        private readonly buckService: BuckService,
+        private readonly buckYearService: BuckYearService,
+        private readonly photoService: PhotoService
     ) {}
 
     /** REPEATABLE READ makes every query see the same instant, so no record lacks its parent. */
@@ -38,9 +44,9 @@ export class SyncService {
                 features: await this.featureService.listByProperties(manager, propertyIds),
                 claims: [],
                 runs: await this.runService.listLatestRuns(manager, propertyIds),
-                bucks: [],
-                buckYears: [],
-                photos: [],
+                bucks: await this.buckService.listBucks(userId, manager),
+                buckYears: await this.buckYearService.listBuckYears(userId, undefined, manager),
+                photos: await this.photoService.listPhotos(userId, manager),
             };
         });
     }

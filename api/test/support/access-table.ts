@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Property } from '@leeside/core/model';
 import { HUNT_FIELDS, PROPERTY_FIELDS, STAND_FIELDS, TRAIL_FIELDS } from './records';
 import { TEST_PASSWORD, type TestUser } from './test-api';
+import { BUCK_FIELDS } from './vault';
 
 export const ROLES = ['owner', 'member', 'removedMember', 'stranger', 'signedOut'] as const;
 
@@ -122,4 +123,31 @@ export const ACCESS_TABLE: Record<string, AccessCase> = {
     'GET /features/:id': { statuses: forMembers(200) },
     'PUT /features/:id': { statuses: forOwner(200), createInput: createEdit },
     'DELETE /features/:id': { statuses: forOwner(204) },
+
+    'GET /bucks': { statuses: forSignedIn(200) },
+    'POST /bucks': { statuses: forSignedIn(201), createInput: () => BUCK_FIELDS },
+    'GET /bucks/:id': { statuses: forOwner(200) },
+    'PUT /bucks/:id': { statuses: forOwner(200), createInput: createEdit },
+    'DELETE /bucks/:id': { statuses: forOwner(204) },
+
+    'GET /buck-years': {
+        statuses: forOwner(200),
+        createInput: ({ ids }) => ({ buckId: ids.bucks }),
+    },
+    'POST /buck-years': {
+        statuses: forOwner(201),
+        createInput: ({ ids }) => ({ buckId: ids.bucks, year: 2024 }),
+    },
+    'GET /buck-years/:id': { statuses: forOwner(200) },
+    'PUT /buck-years/:id': { statuses: forOwner(200), createInput: createEdit },
+    'DELETE /buck-years/:id': { statuses: forOwner(204) },
+
+    'GET /photos': { statuses: forSignedIn(200) },
+    // These requests carry no file. The photo tests cover an upload to another user's year.
+    'POST /photos': { statuses: forSignedIn(400) },
+    'GET /photos/:id': { statuses: forOwner(200) },
+    'GET /photos/:id/full': { statuses: forOwner(200) },
+    'GET /photos/:id/thumbnail': { statuses: forOwner(200) },
+    'PUT /photos/:id': { statuses: forOwner(200), createInput: createEdit },
+    'DELETE /photos/:id': { statuses: forOwner(204) },
 };

@@ -7,6 +7,7 @@ import {
     TRAIL_FIELDS,
 } from './records';
 import type { TestUser } from './test-api';
+import { BUCK_FIELDS } from './vault';
 
 export interface CollectionCase {
     path: string;
@@ -68,4 +69,5 @@ export const COLLECTIONS: CollectionCase[] = [
             return { ...TRAIL_FIELDS, propertyId: property.id };
         },
     },
+    { path: '/bucks', textField: 'name', createFields: async () => BUCK_FIELDS },
 ];

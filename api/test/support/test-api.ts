@@ -5,6 +5,7 @@ import supertest from 'supertest';
 import { DataSource } from 'typeorm';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/src/database';
 import { type StandIns, startStandIns } from '../../../dev/src/stand-ins';
+import { createTemporaryDirectory } from '../../../dev/src/temporary-directory';
 import type { AppOptions } from '../../src/app.module';
 import { createApp } from '../../src/create-app';
 
@@ -25,6 +26,7 @@ export interface TestApi {
     app: NestExpressApplication;
     url: string;
     databaseUrl: string;
+    photoDirectory: string;
     dataSource: DataSource;
     /** Serves each outside service that `environment` does not name. */
     standIns: StandIns;
@@ -43,13 +45,16 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
     const sharedDatabaseUrl = options.environment?.DATABASE_URL;
     const databaseUrl = sharedDatabaseUrl ?? (await createTemporaryDatabase());
     const standIns = await startStandIns();
+    const photoDirectory = await createTemporaryDirectory('photos');
     const releaseResources = async () => {
         await standIns.close();
+        await photoDirectory.close();
         if (sharedDatabaseUrl === undefined) await dropDatabase(databaseUrl);
     };
     const environment = {
         ...standIns.environment,
         DATABASE_URL: databaseUrl,
+        PHOTO_DIR: photoDirectory.path,
         JWT_SECRET,
         LOG_LEVEL: 'error',
         ...options.environment,
@@ -67,6 +72,7 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
         app,
         url,
         databaseUrl,
+        photoDirectory: environment.PHOTO_DIR,
         dataSource: app.get(DataSource),
         standIns,
         http,

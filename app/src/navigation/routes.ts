@@ -49,6 +49,7 @@ export type RootStackParamList = {
     BuckEditor: { buckId?: string } | undefined;
     /** The timeline opens on `year`, or without one, on the newest year. */
     BuckDetail: { buckId: string; year?: number };
+    PhotoViewer: { buckId: string; photoId: string };
     TapeSheet: { buckId: string; year: number; buckYearId?: string };
     AntlerScore: { buckId?: string } | undefined;
     Join: undefined;

@@ -7,6 +7,7 @@ import { explainDatabaseError } from '../stack/preflight';
 import { Supervisor } from '../stack/supervisor';
 import { serveWebExport } from '../stack/web-export';
 import { startStandIns } from '../stand-ins';
+import { createTemporaryDirectory } from '../temporary-directory';
 
 const supervisor = new Supervisor();
 
@@ -15,6 +16,7 @@ void supervisor.runUntilStopped(async () => {
         throw explainDatabaseError(error, getDatabaseUrl());
     });
     supervisor.resources.add({ close: () => dropDatabase(databaseUrl) });
+    const photoDirectory = supervisor.resources.add(await createTemporaryDirectory('photos'));
     const webExport = await serveWebExport(supervisor);
     const standIns = supervisor.resources.add(await startStandIns({ repeatsOneTile: true }));
     const apiUrl = await startApiProcess(supervisor, {
@@ -23,6 +25,7 @@ void supervisor.runUntilStopped(async () => {
         environment: {
             ...standIns.environment,
             DATABASE_URL: databaseUrl,
+            PHOTO_DIR: photoDirectory.path,
             JWT_SECRET: createJwtSecret(),
             CORS_ORIGINS: webExport.url,
             LOG_LEVEL: 'error',

@@ -25,6 +25,7 @@ export async function startProduct(
         environment: {
             ...serviceEnvironment,
             DATABASE_URL: databaseUrl,
+            PHOTO_DIR: path.join(DATA_DIRECTORY, `photos-${getDatabaseName(databaseUrl)}`),
             JWT_SECRET: loadJwtSecret(),
             STORE_STAND_IN_FILE: path.join(
                 DATA_DIRECTORY,
