@@ -2,13 +2,12 @@ import { hasPermission } from '@leeside/core/access';
 import type { Property } from '@leeside/core/model';
 import { createRutSeason, findRutSeason, resolveRutTiming } from '@leeside/core/rut';
 import { getLocalDate } from '@leeside/core/time';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
-import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { Button, Card, Screen, Typography } from '../Common';
+import { Card, Screen, Typography } from '../Common';
+import { AddStandButton } from '../Stands/AddStandButton';
 import { CorridorList } from './CorridorList';
 import { OutlookSection } from './OutlookSection';
 import { RutCard } from './RutCard';
@@ -17,7 +16,6 @@ import { WindCoverageCard } from './WindCoverageCard';
 
 export function AssessmentTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
-    const navigation = useNavigation<RootNavigation>();
     const stands = useStands(property.id);
     const today = getLocalDate(useNow(), property.timeZone);
     const timing = useMemo(() => resolveRutTiming(property), [property]);
@@ -27,9 +25,8 @@ export function AssessmentTab({ property }: { property: Property }) {
         return isPeakOver ? [season, createRutSeason(timing, season.year + 1)] : [season];
     }, [timing, today]);
 
-    const addStand = hasPermission(property.role, 'manage')
-        ? () => navigation.navigate('StandEditor', { propertyId: property.id })
-        : undefined;
+    const canAddStands = hasPermission(property.role, 'manage');
+    const addStandButton = canAddStands && <AddStandButton propertyId={property.id} />;
 
     return (
         <Screen>
@@ -49,15 +46,17 @@ export function AssessmentTab({ property }: { property: Property }) {
                     <Typography variant="sectionTitle" style={styles.sectionTitle}>
                         Wind coverage
                     </Typography>
-                    <WindCoverageCard stands={stands} onAddStand={addStand} />
+                    <WindCoverageCard stands={stands} gapAction={addStandButton} />
                 </>
             ) : (
                 <Card title="No stands to score">
                     <Typography color="caption">
-                        {addStand ? 'Add a stand to see' : 'Once the owner adds a stand, you see'}{' '}
+                        {canAddStands
+                            ? 'Add a stand to see'
+                            : 'Once the owner adds a stand, you see'}{' '}
                         the best weeks of the season and the winds that have no stand.
                     </Typography>
-                    {addStand && <Button icon="plus" title="Add a stand" onPress={addStand} />}
+                    {addStandButton}
                 </Card>
             )}
 

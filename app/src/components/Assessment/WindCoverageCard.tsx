@@ -1,20 +1,20 @@
 import type { Stand } from '@leeside/core/model';
 import { computeWindCoverage } from '@leeside/core/outlook';
 import { formatWindList } from '@leeside/core/score';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { Card, InlineAction, Typography } from '../Common';
+import { Card, Typography } from '../Common';
 import { createStyles } from './style';
 import { WindRose } from './WindRose';
 
 interface WindCoverageCardProps {
     stands: readonly Stand[];
-    /** Omitted for a user who cannot add stands. */
-    onAddStand?: () => void;
+    /** Displayed when some wind has no stand. */
+    gapAction: ReactNode;
 }
 
-export function WindCoverageCard({ stands, onAddStand }: WindCoverageCardProps) {
+export function WindCoverageCard({ stands, gapAction }: WindCoverageCardProps) {
     const styles = useStyles(createStyles);
     const coverage = useMemo(() => computeWindCoverage(stands), [stands]);
     const gaps = coverage.filter(({ standCount }) => standCount === 0).map(({ point }) => point);
@@ -36,11 +36,7 @@ export function WindCoverageCard({ stands, onAddStand }: WindCoverageCardProps) 
                     </Typography>
                 </View>
             </View>
-            {hasGaps && onAddStand && (
-                <View style={styles.cardFooter}>
-                    <InlineAction icon="plus" title="Add a stand" onPress={onAddStand} />
-                </View>
-            )}
+            {hasGaps && gapAction}
         </Card>
     );
 }
