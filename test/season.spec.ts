@@ -13,10 +13,7 @@ test('a corridor opens on the map', async ({ page, user, property }) => {
 
     await page.getByRole('button', { name: /^Corridor 2, / }).click();
 
-    await expect(page.getByRole('tab', { name: 'Map', includeHidden: true })).toHaveAttribute(
-        'aria-selected',
-        'true'
-    );
+    await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
 
 test('a rut region chosen offline moves the rut', async ({ page, context, user, location }) => {

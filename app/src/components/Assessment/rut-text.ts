@@ -74,5 +74,5 @@ export function describeRutBasis(timing: RutTiming): string {
     if (timing.origin === 'calendar' && timing.basis) {
         return `Based on ${timing.basis.credit}.${DERIVATION_NOTES[timing.basis.derivation]}`;
     }
-    return 'These dates are approximate: no local study backs them.';
+    return 'These dates are approximate.';
 }

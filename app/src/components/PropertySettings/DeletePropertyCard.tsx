@@ -21,15 +21,16 @@ export function DeletePropertyCard({ property, onDeleted }: DeletePropertyCardPr
     const confirm = useConfirm();
     const { deleteProperty } = useServerActions();
     const { runAction, isRunning, errorMessage } = useAsyncAction();
-    const stands = formatCount(useStands(property.id).length, 'stand');
-    const sits = formatCount(useHunts(property.id).length, 'logged sit');
+    const standCount = useStands(property.id).length;
+    const sitCount = useHunts(property.id).length;
     const memberCount = useMemberships(property.id).filter(({ role }) => role === 'member').length;
 
     async function confirmAndDelete() {
+        const contents = [standCount > 0 && formatCount(standCount, 'stand'), sitCount > 0 && formatCount(sitCount, 'logged sit'), 'trails, zones and scouting runs'].filter(Boolean);
         const people = memberCount > 0 ? `, for you and ${formatCount(memberCount, 'member')}` : '';
         const isConfirmed = await confirm({
             title: `Delete ${property.name}?`,
-            message: `This removes its ${stands}, ${sits}, trails, zones and scouting runs${people}. It can’t be undone.`,
+            message: `This removes its ${contents.join(', ')}${people}. It can’t be undone.`,
             confirmLabel: 'Delete',
             destructive: true,
         });

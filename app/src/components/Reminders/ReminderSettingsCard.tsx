@@ -37,7 +37,7 @@ export function ReminderSettingsCard() {
             <SwitchRow
                 icon="alarm"
                 title="Before a sit"
-                subtitle="For each sit you claim or set on a stand"
+                subtitle="Sits you choose or claim"
                 value={areSitRemindersEnabled}
                 onChange={(value) => setEnabled('areSitRemindersEnabled', value)}
             />
@@ -55,7 +55,7 @@ export function ReminderSettingsCard() {
             <SwitchRow
                 icon="weather-sunset-up"
                 title="Very good mornings"
-                subtitle={`The evening before one scores ${MIN_MORNING_ALERT_SCORE} or more`}
+                subtitle={`The evening before a ${MIN_MORNING_ALERT_SCORE}+ sit`}
                 value={areMorningAlertsEnabled}
                 onChange={(value) => setEnabled('areMorningAlertsEnabled', value)}
             />
