@@ -13,6 +13,9 @@ import type {
 /** A pack takes map zooms, and the map draws a 256-point tile one level below the tile's own zoom. */
 const MAP_ZOOM_OFFSET = -1;
 
+/** The header with which each download was last started. */
+const authorizationByPackId = new Map<string, string>();
+
 /** MapLibre retries failed requests itself, and progress is read through `status`. */
 const ignoreEvent = () => undefined;
 
@@ -45,7 +48,7 @@ export const tilePackStore: TilePackStore = {
     async createPack(region, styleRequest) {
         const { bounds, minZoom, maxZoom } = region.pyramid;
         authorizeStyleRequest(styleRequest);
-        await OfflineManager.createPack(
+        const { id } = await OfflineManager.createPack(
             {
                 // A pack reuses any stored style with its URL, so the URL follows the tile server.
                 mapStyle: `${styleRequest.url}&tiles=${encodeURIComponent(region.urlTemplate)}`,
@@ -57,14 +60,18 @@ export const tilePackStore: TilePackStore = {
             ignoreEvent,
             ignoreEvent
         );
+        authorizationByPackId.set(id, styleRequest.authorization);
     },
 
-    async resumePack({ id, state, byteCount }, styleRequest) {
+    async resumePack({ id, state }, styleRequest) {
         authorizeStyleRequest(styleRequest);
         const pack = await OfflineManager.getPack(id);
-        // MapLibre never retries a 4xx, so a pack whose style was refused has to be restarted.
-        if (state === 'active' && byteCount === 0) await pack.pause();
+        // MapLibre never retries a 401, so a new token needs a restart. Nothing else restarts a
+        // download, because pausing drops up to 63 tiles that are not yet written.
+        const hasNewToken = authorizationByPackId.get(id) !== styleRequest.authorization;
+        if (state === 'active' && hasNewToken) await pack.pause();
         await pack.resume();
+        authorizationByPackId.set(id, styleRequest.authorization);
     },
 
     async deletePack({ id }) {
@@ -74,6 +81,7 @@ export const tilePackStore: TilePackStore = {
 
     async clearSessionData() {
         TransformRequestManager.clearHeaders();
+        authorizationByPackId.clear();
         // The tiles of a deleted pack stay in the ambient cache, with those that were only viewed.
         await OfflineManager.clearAmbientCache();
     },

@@ -115,9 +115,18 @@ it('resumes an interrupted pack after a restart', async () => {
     expect(offlinePacks).toMatchObject([{ state: 'active', percentage: 40 }]);
 });
 
-it('restarts an active pack that has stored nothing', async () => {
+it('does not interrupt a running download', async () => {
     const { maps } = await setUpDevice();
 
+    await maps.refreshMaps();
+
+    expect(offlinePacks[0].pause).not.toHaveBeenCalled();
+});
+
+it('restarts a running download when the token is renewed', async () => {
+    const { device, maps } = await setUpDevice();
+
+    device.userData.renewSession({ token: 'renewed-token', user: buildUser() });
     await maps.refreshMaps();
 
     expect(offlinePacks[0].pause).toHaveBeenCalledTimes(1);

@@ -5,6 +5,7 @@ import {
     getDistanceM,
     getPathLengthM,
     getVertices,
+    intersectsBounds,
     toLatLon,
 } from '@leeside/core/geo';
 import type { LatLon, LineString, Polygon, Position } from '@leeside/core/model';
@@ -64,11 +65,8 @@ export function getRemoteDistanceM(
     geometry: LineString | Polygon,
     boundary: Polygon
 ): number | undefined {
-    const { west, south, east, north } = getBounds(getVertices(geometry));
-    const grid = createGridSpec(boundary);
-    if (west < grid.east && east > grid.west && south < grid.north && north > grid.south) {
-        return undefined;
-    }
+    const bounds = getBounds(getVertices(geometry));
+    if (intersectsBounds(bounds, createGridSpec(boundary))) return undefined;
     const location = getBadgeLocation(geometry);
     return Math.min(
         ...getVertices(boundary).map((vertex) => getDistanceM(location, toLatLon(vertex)))

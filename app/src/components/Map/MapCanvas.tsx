@@ -12,12 +12,15 @@ const FIT_MARGIN = 24;
 interface MapCanvasProps extends Omit<MapViewProps, 'fitPadding' | 'backgroundColor'> {
     /** How far controls cover each edge, in points. The camera and attribution keep clear of it. */
     padding?: Partial<MapPadding>;
+    /** Replaces the camera's margin above `padding.bottom`, where buttons float there. */
+    bottomMargin?: number;
     style?: StyleProp<ViewStyle>;
 }
 
 /** A north-up map that fills its parent. Its children are layers and markers only. */
 export function MapCanvas({
     padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
+    bottomMargin = FIT_MARGIN,
     style,
     children,
     ...viewProps
@@ -28,7 +31,7 @@ export function MapCanvas({
     const fitPadding = {
         top: top + FIT_MARGIN,
         right: right + FIT_MARGIN,
-        bottom: bottom + FIT_MARGIN,
+        bottom: bottom + bottomMargin,
         left: left + FIT_MARGIN,
     };
 

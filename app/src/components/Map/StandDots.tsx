@@ -19,7 +19,7 @@ const LAYERS: LayerStyle[] = [
 ];
 
 interface StandDotsProps {
-    stands: readonly Stand[];
+    stands: readonly Pick<Stand, 'id' | 'lat' | 'lon'>[];
     onPress?: (standId: string) => void;
 }
 

@@ -1,7 +1,7 @@
 import type { Property, StandFields } from '@leeside/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
@@ -33,7 +33,13 @@ import { StandLayer } from './layers/StandLayer';
 import { type MapModal, MapModals } from './modals/MapModals';
 import { traceStandScents } from './stand-scent';
 import { selectDetailedStands, selectPinnedStands } from './stand-selection';
-import { CONTROL_MARGIN, createStyles, TOP_CONTROLS_HEIGHT, TYPICAL_CARD_HEIGHT } from './style';
+import {
+    CAMERA_BUTTONS_HEIGHT,
+    CONTROL_MARGIN,
+    createStyles,
+    TOP_CONTROLS_HEIGHT,
+    TYPICAL_CARD_HEIGHT,
+} from './style';
 import { useLayerSettings } from './useLayerSettings';
 import { useMapHour } from './useMapHour';
 import { useMapSelection } from './useMapSelection';
@@ -89,12 +95,18 @@ export function MapTab({ property }: { property: Property }) {
         });
     }
 
+    function handleCardLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+        // A covered screen can report no size, and the camera may be fitted before it reports again.
+        if (layout.height > 0) setCardHeight(layout.height);
+    }
+
     return (
         <View style={styles.fill}>
             <MapCanvas
                 ref={mapRef}
                 initialBounds={camera.bounds}
                 padding={{ top: TOP_CONTROLS_HEIGHT, bottom: cardBottom + cardHeight }}
+                bottomMargin={CAMERA_BUTTONS_HEIGHT}
                 onPress={clearSelection}
                 onLongPress={(location) => setModal({ kind: 'cell', location })}
                 onViewportChange={camera.setViewport}
@@ -106,6 +118,7 @@ export function MapTab({ property }: { property: Property }) {
                 {viewport && (
                     <FeatureMarkers
                         features={features}
+                        selectedId={selection?.feature?.id}
                         pinnedStands={pinnedStands}
                         viewport={viewport}
                         onPress={selectFeature}
@@ -140,7 +153,7 @@ export function MapTab({ property }: { property: Property }) {
                     <WindReadout weather={hour.weather} onPress={openScent} />
                     <SquareButton icon="layers" label="Layers" onPress={openLayers} />
                     <SquareButton
-                        icon="vector-polygon"
+                        icon="draw"
                         label="Trails and zones"
                         onPress={() => navigation.navigate('Features', { propertyId: property.id })}
                     />
@@ -172,10 +185,7 @@ export function MapTab({ property }: { property: Property }) {
                         onUnavailable={showProperty}
                     />
                 </View>
-                <Card
-                    onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
-                    style={styles.card}
-                >
+                <Card onLayout={handleCardLayout} style={styles.card}>
                     {selection ? (
                         <SelectionPanel
                             property={property}

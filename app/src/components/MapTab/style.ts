@@ -4,6 +4,7 @@ import { MAP_COLORS } from '../../theme/map-colors';
 
 export const CONTROL_MARGIN = SPACING.md;
 export const TOP_CONTROLS_HEIGHT = CONTROL_MARGIN + SIZE.squareButton + SIZE.touchTarget;
+export const CAMERA_BUTTONS_HEIGHT = SIZE.squareButton + 2 * SPACING.sm;
 /** Frames the first camera position, before the bottom card has been measured. */
 export const TYPICAL_CARD_HEIGHT = 136;
 export const SLIDER_THUMB_SIZE = 24;
