@@ -1,12 +1,12 @@
 import { findCellIndex, getBoundsCenter, getVertices, toPosition } from '@leeside/core/geo';
-import type { LatLon, Property } from '@leeside/core/model';
+import type { LatLon, Polygon as GeoPolygon, Property } from '@leeside/core/model';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import Svg, { Circle, G, Polygon } from 'react-native-svg';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import { useStyles } from '../../theme';
 import { MAP_COLORS } from '../../theme/map-colors';
-import { frameBoundary, frameFocus, projectPosition, type Size } from './frame';
+import { type Frame, frameBoundary, frameFocus, projectPosition, type Size } from './frame';
 import { Relief } from './Relief';
 import { createStyles } from './style';
 import { UnscoutedGround } from './UnscoutedGround';
@@ -15,6 +15,14 @@ interface TerrainPictureProps {
     property: Pick<Property, 'id' | 'boundary'>;
     /** A point to mark and zoom in on. */
     focus?: LatLon;
+    /** Where scent drifts from `focus`. */
+    scent?: GeoPolygon;
+}
+
+function projectPolygon(frame: Frame, polygon: GeoPolygon): string {
+    return getVertices(polygon)
+        .map((position) => projectPosition(frame, position).join(','))
+        .join(' ');
 }
 
 function FocusMark({ center: [cx, cy] }: { center: [number, number] }) {
@@ -26,7 +34,8 @@ function FocusMark({ center: [cx, cy] }: { center: [number, number] }) {
     );
 }
 
-function Drawing({ property: { id, boundary }, focus, width, height }: TerrainPictureProps & Size) {
+function Drawing({ property, focus, scent, width, height }: TerrainPictureProps & Size) {
+    const { id, boundary } = property;
     // Deferred, so that the screen appears before the relief is computed.
     const analysis = useDeferredValue(useTerrainAnalysis(id) ?? null, null);
     const { lat, lon } = focus ?? {};
@@ -40,9 +49,7 @@ function Drawing({ property: { id, boundary }, focus, width, height }: TerrainPi
     // After a boundary edit, the last run can cover other ground altogether.
     const hasRelief =
         analysis !== null && findCellIndex(analysis.spec, focus ?? getBoundsCenter(frame)) !== null;
-    const boundaryPoints = getVertices(boundary)
-        .map((position) => projectPosition(frame, position).join(','))
-        .join(' ');
+    const boundaryPoints = projectPolygon(frame, boundary);
 
     return (
         <Svg width={width} height={height}>
@@ -55,6 +62,16 @@ function Drawing({ property: { id, boundary }, focus, width, height }: TerrainPi
                 <Polygon points={boundaryPoints} stroke={MAP_COLORS.lightCasing} strokeWidth={5} />
                 <Polygon points={boundaryPoints} stroke={MAP_COLORS.boundary} strokeWidth={3} />
             </G>
+            {scent && (
+                <Polygon
+                    points={projectPolygon(frame, scent)}
+                    fill={MAP_COLORS.scentPlumeFill}
+                    fillOpacity={0.5}
+                    stroke={MAP_COLORS.scentPlume}
+                    strokeWidth={2}
+                    strokeDasharray="4 3"
+                />
+            )}
             {focus && <FocusMark center={projectPosition(frame, toPosition(focus))} />}
         </Svg>
     );
