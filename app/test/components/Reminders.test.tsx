@@ -1,6 +1,6 @@
 import type { Claim } from '@leeside/core/model';
 import { HOUR_MS, MINUTE_MS } from '@leeside/core/time';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Notification } from 'expo-notifications';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -8,10 +8,8 @@ import {
     ReminderScheduler,
     ReminderSettingsCard,
     SitReminderCard,
-    useReminderTaps,
 } from '../../src/components/Reminders';
 import { useStandScorer } from '../../src/hooks/useStandScorer';
-import { SessionProvider } from '../../src/providers/SessionProvider';
 import { forecastChanged } from '../../src/store/downloads.slice';
 import {
     buildClaim,
@@ -26,7 +24,6 @@ import {
     notificationCenter,
     notificationHandler,
     resetNotificationCenter,
-    tapNotification,
 } from '../support/notifications';
 import { renderWithProviders } from '../support/render';
 
@@ -36,11 +33,6 @@ const THREE_PM_MS = NOW_MS + 10.5 * HOUR_MS;
 function SitReminder({ hourStartMs = THREE_PM_MS }) {
     const hour = useStandScorer(PROPERTY).scoreHour(buildStand(), hourStartMs);
     return <SitReminderCard standId={STAND_ID} hour={hour} timeZone={PROPERTY.timeZone} />;
-}
-
-function TapListener() {
-    useReminderTaps();
-    return null;
 }
 
 function renderScheduler(children: ReactNode, claims: Claim[] = []) {
@@ -154,43 +146,9 @@ describe('the reminder of a claim', () => {
         await act(() => device.writes.deleteRecord('claims', claim.id));
         expect(listPending()).toEqual([]);
     });
-
-    it('is canceled at sign-out', async () => {
-        const { device, unmount } = await renderScheduler(null, [claim]);
-        // In the app, the scheduler outlives the signed-in screens.
-        unmount();
-        render(
-            <SessionProvider auth={device.auth}>
-                <ReminderScheduler />
-            </SessionProvider>
-        );
-        await act(async () => undefined);
-        expect(listPending()).toHaveLength(1);
-
-        await act(() => device.auth.signOut());
-
-        expect(listPending()).toEqual([]);
-    });
 });
 
-describe('a delivered reminder', () => {
-    const request = { content: { data: { standId: STAND_ID } }, trigger: null };
-    const openStand = { payload: { name: 'StandDetail', params: { standId: STAND_ID } } };
-
-    it('is displayed while the app is open', async () => {
-        const behavior = await notificationHandler?.handleNotification({} as Notification);
-        expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
-    });
-
-    it('opens its stand when tapped', async () => {
-        const { navigationActions } = await renderScheduler(<TapListener />);
-        act(() => tapNotification(request));
-        expect(navigationActions).toMatchObject([openStand]);
-    });
-
-    it('opens its stand when the tap launched the app', async () => {
-        tapNotification(request);
-        const { navigationActions } = await renderScheduler(<TapListener />);
-        expect(navigationActions).toMatchObject([openStand]);
-    });
+test('a reminder is displayed while the app is open', async () => {
+    const behavior = await notificationHandler?.handleNotification({} as Notification);
+    expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
 });

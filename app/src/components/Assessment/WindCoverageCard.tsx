@@ -27,7 +27,9 @@ export function WindCoverageCard({ stands, gapAction }: WindCoverageCardProps) {
                 </View>
                 <View accessible style={styles.windSummary}>
                     <Typography variant="cardTitle">
-                        {hasGaps ? `No stand for\n${formatWindList(gaps)}` : 'Every wind is covered'}
+                        {hasGaps
+                            ? `No stand for\n${formatWindList(gaps)}`
+                            : 'Every wind is covered'}
                     </Typography>
                     <Typography color="caption">
                         {hasGaps

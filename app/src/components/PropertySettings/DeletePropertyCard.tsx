@@ -26,7 +26,11 @@ export function DeletePropertyCard({ property, onDeleted }: DeletePropertyCardPr
     const memberCount = useMemberships(property.id).filter(({ role }) => role === 'member').length;
 
     async function confirmAndDelete() {
-        const contents = [standCount > 0 && formatCount(standCount, 'stand'), sitCount > 0 && formatCount(sitCount, 'logged sit'), 'trails, zones and scouting runs'].filter(Boolean);
+        const contents = [
+            standCount > 0 && formatCount(standCount, 'stand'),
+            sitCount > 0 && formatCount(sitCount, 'logged sit'),
+            'trails, zones and scouting runs',
+        ].filter(Boolean);
         const people = memberCount > 0 ? `, for you and ${formatCount(memberCount, 'member')}` : '';
         const isConfirmed = await confirm({
             title: `Delete ${property.name}?`,

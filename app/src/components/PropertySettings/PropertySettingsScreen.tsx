@@ -26,6 +26,7 @@ import {
 import { StateField } from '../PropertyEditor/StateField';
 import { DeletePropertyCard } from './DeletePropertyCard';
 import { LegalLightCard } from './LegalLightCard';
+import { MapFileCard } from './MapFileCard';
 import { RutTimingCard } from './RutTimingCard';
 import { toFormValues, toPropertyFields } from './settings-form-values';
 import { createStyles } from './style';
@@ -102,6 +103,7 @@ function PropertySettings({ property }: { property: Property }) {
             </Card>
             <RutTimingCard control={control} timeZone={property.timeZone} />
             <LegalLightCard control={control} />
+            <MapFileCard propertyId={property.id} />
             <DeletePropertyCard property={property} onDeleted={leaveDeletedProperty} />
         </Screen>
     );

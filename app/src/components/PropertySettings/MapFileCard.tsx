@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { Card, MenuRow } from '../Common';
+import { createStyles } from './style';
+
+export function MapFileCard({ propertyId }: { propertyId: string }) {
+    const styles = useStyles(createStyles);
+    const navigation = useNavigation<RootNavigation>();
+    return (
+        <Card style={styles.menu}>
+            <MenuRow
+                icon="file-import-outline"
+                title="Import a map"
+                subtitle="Add stands, trails and zones from a file"
+                onPress={() => navigation.navigate('MapImport', { propertyId })}
+            />
+            <MenuRow
+                icon="export-variant"
+                title="Export"
+                subtitle="The map as GPX, KML or GeoJSON, and sits as CSV"
+                onPress={() => navigation.navigate('MapExport', { propertyId })}
+            />
+        </Card>
+    );
+}
