@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { AuthService } from '../services/auth.service';
 import { createAxiosTransport } from '../services/http-transport.service';
 import { systemClock, type DataPlatform } from '../services/platform';
-import { fileStore } from '../storage/file-store';
+import { fileStore, photoFileStore } from '../storage/file-store';
 import { secretStore } from '../storage/secret-store';
 import { SessionProvider } from './SessionProvider';
 
@@ -13,6 +13,7 @@ function createDevicePlatform(apiUrl: string): DataPlatform {
         apiUrl,
         transport: createAxiosTransport(apiUrl),
         storage: { keyValues: AsyncStorage, files: fileStore },
+        photoFiles: photoFileStore,
         secrets: secretStore,
         clock: systemClock,
         createId: randomUUID,

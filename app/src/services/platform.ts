@@ -1,4 +1,4 @@
-import type { DeviceStorage, SecretStore } from '../storage/device-storage';
+import type { DeviceStorage, FileStore, SecretStore } from '../storage/device-storage';
 import type { Transport } from './http.service';
 
 export interface Clock {
@@ -20,6 +20,8 @@ export interface DataPlatform {
     apiUrl: string;
     transport: Transport;
     storage: DeviceStorage;
+    /** Apart from `storage.files`, which is listed on every write and so must stay short. */
+    photoFiles: FileStore;
     secrets: SecretStore;
     clock: Clock;
     /** Returns a random UUID. */

@@ -4,6 +4,7 @@ import { createAppStore } from '../store/store';
 import { connectionChanged } from '../store/sync.slice';
 import { UnreachableError } from './errors';
 import { sendRequest, type HttpRequest } from './http.service';
+import { PhotoCache } from './photo/photo-cache.service';
 import type { DataPlatform } from './platform';
 import { AnalysisCache } from './run-analysis.service';
 import { TerrainCache } from './run.service';
@@ -25,6 +26,7 @@ export class UserData {
     readonly serverActions: ServerActions;
     readonly values: StoredValues;
     readonly analyses: AnalysisCache;
+    readonly photos: PhotoCache;
     private readonly storage: DeviceStorage;
     private readonly snapshotCache: SnapshotCache;
     private readonly forecastCache: ForecastCache;
@@ -44,6 +46,11 @@ export class UserData {
         this.forecastCache = new ForecastCache(this.createContext('cache.forecasts'));
         this.terrainCache = new TerrainCache(this.createContext('cache.terrain'));
         this.analyses = new AnalysisCache(this.store, this.terrainCache);
+        const photoStorage = { ...platform.storage, files: platform.photoFiles };
+        this.photos = new PhotoCache(
+            { ...queueContext, storage: scopeStorage(photoStorage, session.user.id) },
+            this.writeQueue
+        );
         this.engine = new SyncEngine({
             store: this.store,
             clock: platform.clock,
@@ -96,12 +103,14 @@ export class UserData {
     }
 
     /** Deletes what the server can supply again, and keeps the queue and the stored values. */
-    clearCache(): Promise<void> {
-        return clearStorage(scopeStorage(this.storage, 'cache'));
+    async clearCache(): Promise<void> {
+        await clearStorage(scopeStorage(this.storage, 'cache'));
+        await this.photos.images.clearImages();
     }
 
-    clearAllData(): Promise<void> {
-        return clearStorage(this.storage);
+    async clearAllData(): Promise<void> {
+        await clearStorage(this.storage);
+        await this.photos.images.clearImages();
     }
 
     /** Runs beside the sync loop, so that a slow download never delays a write. */
@@ -109,6 +118,7 @@ export class UserData {
         await Promise.allSettled([
             this.forecastCache.refreshForecasts(),
             this.terrainCache.refreshTerrain(),
+            this.photos.refreshPhotos(),
         ]);
     }
 

@@ -13,6 +13,8 @@ export interface FileStore {
     readFile(fileName: string): Promise<Uint8Array | undefined>;
     /** Returns the file in the form that this platform's `FormData.append` takes. */
     readFormPart(fileName: string, mimeType: string): Promise<Blob | undefined>;
+    /** Returns a URI that an image view can load, until the file is replaced or deleted. */
+    getFileUri(fileName: string): Promise<string | undefined>;
     writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
     deleteFile(fileName: string): Promise<void>;
     listFiles(): Promise<StoredFile[]>;
@@ -44,6 +46,7 @@ export function scopeStorage({ keyValues, files }: DeviceStorage, scope: string)
         files: {
             readFile: (fileName) => files.readFile(prefix + fileName),
             readFormPart: (fileName, mimeType) => files.readFormPart(prefix + fileName, mimeType),
+            getFileUri: (fileName) => files.getFileUri(prefix + fileName),
             writeFile: (fileName, bytes) => files.writeFile(prefix + fileName, bytes),
             deleteFile: (fileName) => files.deleteFile(prefix + fileName),
             listFiles: async () =>

@@ -19,6 +19,8 @@ export class MemoryStorage implements DeviceStorage {
             const bytes = this.fileContents.get(fileName);
             return bytes && new Blob([bytes.slice()], { type: mimeType });
         },
+        getFileUri: async (fileName) =>
+            this.fileContents.has(fileName) ? `file:///${fileName}` : undefined,
         writeFile: async (fileName, bytes) => this.writeEntry(this.fileContents, fileName, bytes),
         deleteFile: async (fileName) => void this.fileContents.delete(fileName),
         listFiles: async () =>

@@ -123,6 +123,7 @@ export class TestDevice {
             apiUrl: API_URL,
             transport: (request) => this.transport(request),
             storage: this.storage,
+            photoFiles: this.storage.files,
             secrets: this.secretStorage.keyValues,
             clock: this.clock,
             createId: randomUUID,

@@ -2,6 +2,7 @@ import { getAcres, getCentroid } from '@leeside/core/geo';
 import { DEFAULT_LIGHT_OFFSET_MINUTES } from '@leeside/core/model';
 import type * as Model from '@leeside/core/model';
 import { estimateTimeZone } from '@leeside/core/region';
+import { getPhotoPath } from '@leeside/core/vault';
 
 type WithRequired<Fields, Key extends keyof Fields> = Partial<Fields> & Pick<Fields, Key>;
 
@@ -133,7 +134,7 @@ export const COLLECTIONS: { [Name in CollectionName]: Collection<Name> } = {
         path: '/photos',
         uploadType: 'image/jpeg',
         parent: { collection: 'buckYears', field: 'buckYearId' },
-        predictRecord: (fields, { id }) => ({ ...fields, id, version: 1, path: `/photos/${id}` }),
+        predictRecord: (fields, { id }) => ({ ...fields, id, version: 1, path: getPhotoPath(id) }),
     },
 };
 

@@ -54,6 +54,11 @@ export class WriteQueue {
         });
     }
 
+    /** Returns the file of a queued create, if it has one. */
+    readUpload(recordId: string): Promise<Uint8Array | undefined> {
+        return this.uploadFiles.readFile(recordId);
+    }
+
     /** Sends the sendable writes one at a time. Rejects at the first that must be sent again. */
     async sendPendingWrites(): Promise<void> {
         let write = listSendableWrites(await this.loadQueue()).at(0);
