@@ -47,11 +47,12 @@ export function formatEighths(inches: number): string {
     return whole === 0 ? `${numerator}/8` : `${whole} ${numerator}/8`;
 }
 
-/** Formats in the user's unit, without the unit's label. */
+/** Formats in the user's unit, precisely enough that an edited sheet keeps its other measures. */
 export function formatMeasure(inches: number, units: UnitSystem): string {
-    return units === 'metric'
-        ? String(Number((inches * CENTIMETERS_PER_INCH).toFixed(1)))
-        : formatEighths(inches);
+    const value = Number((units === 'metric' ? inches * CENTIMETERS_PER_INCH : inches).toFixed(4));
+    return units === 'imperial' && Number.isInteger(value * 8)
+        ? formatEighths(value)
+        : String(value);
 }
 
 export function validateMeasureText(

@@ -20,6 +20,11 @@ export interface TimelineYear<Year extends BuckYear = BuckYear, YearPhoto extend
     scores: YearScore[];
 }
 
+export interface ScoredYear {
+    year: number;
+    score: YearScore;
+}
+
 function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
     const groups = new Map<Key, Item[]>();
     for (const item of items) {
@@ -71,4 +76,11 @@ export function buildTimelines<Year extends BuckYear, YearPhoto extends Photo>(
             .sort((first, second) => second.year - first.year);
     const recordsByBuckId = groupBy(buckYears, (record) => record.buckId);
     return new Map([...recordsByBuckId].map(([id, records]) => [id, buildTimeline(records)]));
+}
+
+/** Returns the most trusted score of each year that has one, in the order of `timeline`. */
+export function listScoredYears(timeline: TimelineYear[]): ScoredYear[] {
+    return timeline.flatMap(({ year, scores }) =>
+        scores.length > 0 ? { year, score: scores[0] } : []
+    );
 }

@@ -18,3 +18,12 @@ const selectTimelines = createSelector(
 export function useTimeline(buckId: string): LocalYear[] {
     return useAppSelector((state) => selectTimelines(state).get(buckId) ?? [], isDeepEqual);
 }
+
+/** Finds a record of the buck that the server lacks. A refused one comes before a pending one. */
+export function findUnsentRecord(buck: LocalRecord<'bucks'>, timeline: LocalYear[]) {
+    const records = [buck, ...timeline.flatMap((year) => [...year.records, ...year.photos])];
+    return (
+        records.find(({ syncState }) => syncState === 'refused') ??
+        records.find(({ syncState }) => syncState === 'pending')
+    );
+}

@@ -1,0 +1,95 @@
+import type { ScoredYear } from '@leeside/core/vault';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useStyles } from '../../theme';
+import { ChartPanel, Touchable, Typography, type TypographyProps } from '../Common';
+import { formatScore } from '../Vault';
+import { createGrowthScale } from './growth-scale';
+import { GrowthPlot } from './GrowthPlot';
+import { MARKER_SIZE, ScoreMarker } from './ScoreMarker';
+import { createStyles } from './style';
+
+const MIN_COLUMN_WIDTH = 60;
+const LEGEND_LABELS = { estimate: 'Estimate and range', taped: 'Taped' };
+
+interface GrowthChartProps {
+    /** Oldest first. */
+    scoredYears: ScoredYear[];
+    selectedYear: number;
+    onSelect: (year: number) => void;
+}
+
+/** Chart labels have fixed positions. The year's card repeats them in text that scales. */
+function ChartLabel(props: TypographyProps) {
+    return (
+        <Typography
+            variant="caption"
+            color="onControl"
+            allowFontScaling={false}
+            numberOfLines={1}
+            {...props}
+        />
+    );
+}
+
+export function GrowthChart({ scoredYears, selectedYear, onSelect }: GrowthChartProps) {
+    const styles = useStyles(createStyles);
+    const scrollRef = useRef<ScrollView>(null);
+    const [viewportWidth, setViewportWidth] = useState(0);
+    const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / scoredYears.length);
+    const scale = createGrowthScale(scoredYears);
+    const kinds = [...new Set(scoredYears.map(({ score }) => score.kind))];
+
+    return (
+        <ChartPanel>
+            <View style={styles.chart}>
+                <View aria-hidden style={styles.axis}>
+                    {scale.ticks.map((tick) => (
+                        <ChartLabel key={tick} style={[styles.tick, { top: scale.getY(tick) }]}>
+                            {tick}″
+                        </ChartLabel>
+                    ))}
+                </View>
+                <ScrollView
+                    ref={scrollRef}
+                    horizontal
+                    alwaysBounceHorizontal={false}
+                    onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+                    onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+                    style={styles.fill}
+                >
+                    <View aria-hidden style={styles.plot}>
+                        <GrowthPlot
+                            scoredYears={scoredYears}
+                            scale={scale}
+                            columnWidth={columnWidth}
+                        />
+                    </View>
+                    {scoredYears.map(({ year, score }) => (
+                        <Touchable
+                            key={year}
+                            aria-label={`${year}: ${score.kind}, ${formatScore(score)} inches`}
+                            onPress={() => onSelect(year)}
+                            style={[styles.chartColumn, { width: columnWidth }]}
+                        >
+                            {year === selectedYear && <View style={styles.columnHighlight} />}
+                            <ChartLabel variant="chip">{formatScore(score)}</ChartLabel>
+                            <ChartLabel>{year}</ChartLabel>
+                        </Touchable>
+                    ))}
+                </ScrollView>
+            </View>
+            <View aria-hidden style={styles.legend}>
+                {kinds.map((kind) => (
+                    <View key={kind} style={styles.legendItem}>
+                        <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
+                            <ScoreMarker kind={kind} x={MARKER_SIZE / 2} y={MARKER_SIZE / 2} />
+                        </Svg>
+                        <ChartLabel>{LEGEND_LABELS[kind]}</ChartLabel>
+                    </View>
+                ))}
+            </View>
+        </ChartPanel>
+    );
+}

@@ -1,0 +1,70 @@
+import type { Buck } from '@leeside/core/model';
+import { formatCount } from '@leeside/core/units';
+import { FormProvider } from 'react-hook-form';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { Button, Card, Notice, Screen, SquareButton, Typography } from '../Common';
+import { BuckIdentityFields, PickedPhotoGroups, PickerNotice, usePhotoPicker } from '../Vault';
+import { useBuckForm } from './useBuckForm';
+
+export function BuckForm({ buck }: { buck?: Buck }) {
+    const { form, photos, setPhotos, savedPhotoCount, submitForm, deleteBuck } = useBuckForm(buck);
+    const { pickPhotos, isPreparing, problem } = usePhotoPicker();
+    const { runAction, errorMessage } = useAsyncAction();
+
+    async function addPhotos() {
+        const pickedPhotos = await pickPhotos();
+        setPhotos((earlierPhotos) => [...earlierPhotos, ...pickedPhotos]);
+    }
+
+    return (
+        <Screen
+            showBack
+            title={buck ? 'Edit buck' : 'Add buck'}
+            actions={
+                buck && (
+                    <SquareButton
+                        variant="card"
+                        icon="trash-can-outline"
+                        label="Delete buck"
+                        onPress={() => runAction(() => deleteBuck(buck))}
+                    />
+                )
+            }
+            footer={
+                <>
+                    {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+                    <Button
+                        title="Save buck"
+                        disabled={isPreparing}
+                        loading={form.formState.isSubmitting}
+                        onPress={() => runAction(submitForm)}
+                    />
+                </>
+            }
+        >
+            <Card>
+                <FormProvider {...form}>
+                    <BuckIdentityFields />
+                </FormProvider>
+            </Card>
+            <Card title={savedPhotoCount > 0 ? 'More photos' : 'Photos'}>
+                {photos.length === 0 && (
+                    <Typography color="caption">
+                        {savedPhotoCount > 0
+                            ? `He has ${formatCount(savedPhotoCount, 'photo')}. To move or delete one, open it from his timeline.`
+                            : 'Each photo is filed under the year it was taken. You can change the year before you save.'}
+                    </Typography>
+                )}
+                <PickedPhotoGroups photos={photos} onChange={setPhotos} />
+                <PickerNotice problem={problem} />
+                <Button
+                    variant="secondary"
+                    icon="image-plus"
+                    title="Choose photos"
+                    loading={isPreparing}
+                    onPress={() => void addPhotos()}
+                />
+            </Card>
+        </Screen>
+    );
+}

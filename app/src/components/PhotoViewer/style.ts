@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { DARK_PALETTE, SPACING } from '../../theme';
+
+/** The viewer is dark in both themes. */
+export function createStyles() {
+    return StyleSheet.create({
+        page: { flex: 1, backgroundColor: DARK_PALETTE.page },
+        photo: { backgroundColor: DARK_PALETTE.page },
+        footer: {
+            position: 'absolute',
+            bottom: 0,
+            width: '100%',
+            gap: SPACING.sm,
+            paddingHorizontal: SPACING.xl,
+            paddingVertical: SPACING.md,
+            backgroundColor: DARK_PALETTE.page,
+        },
+        pagingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+        caption: { flex: 1, alignItems: 'center' },
+    });
+}
