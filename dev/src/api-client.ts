@@ -1,4 +1,4 @@
-import type { AuthResponse, ErrorBody, ScoutingRun } from '@leeside/core/model';
+import type { AuthResponse, ErrorBody, Photo, ScoutingRun } from '@leeside/core/model';
 import axios, { type Method } from 'axios';
 import { waitUntil } from './wait-until';
 
@@ -50,6 +50,13 @@ export class ApiClient {
 
     post<T>(path: string, body: object = {}): Promise<T> {
         return this.sendRequest('POST', path, body);
+    }
+
+    uploadPhoto(buckYearId: string, jpeg: Uint8Array): Promise<Photo> {
+        const form = new FormData();
+        form.append('buckYearId', buckYearId);
+        form.append('file', new Blob([new Uint8Array(jpeg)]), 'photo.jpg');
+        return this.post('/photos', form);
     }
 
     registerAccount(registration: Credentials & { displayName: string }): Promise<Account> {

@@ -1,5 +1,6 @@
 import type { Property, Snapshot } from '@leeside/core/model';
 import { type Account, ApiClient, ApiError } from '../api-client';
+import { createSampleBucks } from './sample-bucks';
 import { SAMPLE_LOGIN, SAMPLE_PROPERTY, SAMPLE_STANDS } from './sample-farm';
 
 async function openSampleAccount(apiUrl: string): Promise<Account> {
@@ -20,11 +21,12 @@ async function createSampleFarm(api: ApiClient): Promise<Property> {
     return property;
 }
 
-/** Creates the test login, its farm and a finished run where missing. Earlier edits are kept. */
+/** Creates the test login, its farm, a finished run and its bucks where missing. Edits are kept. */
 export async function seedSampleData(apiUrl: string, signal?: AbortSignal): Promise<void> {
     const { api } = await openSampleAccount(apiUrl);
-    const { properties, runs } = await api.get<Snapshot>('/sync');
+    const { properties, runs, bucks } = await api.get<Snapshot>('/sync');
     const farm = properties.find(({ role }) => role === 'owner') ?? (await createSampleFarm(api));
     const hasRun = runs.some((run) => run.propertyId === farm.id && run.status === 'done');
     if (!hasRun) await api.completeRun(farm.id, signal);
+    if (bucks.length === 0) await createSampleBucks(api);
 }
