@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../components/Common';
 import { PropertiesScreen } from '../components/Properties/PropertiesScreen';
 import { useReminderTaps } from '../components/Reminders';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
+import { VaultScreen } from '../components/Vault/VaultScreen';
 import { BottomTabBar } from './BottomTabBar';
 import type { MainTabParamList } from './routes';
 import { TabScene } from './TabScene';
@@ -36,6 +37,11 @@ export function MainTabs() {
                 name="Properties"
                 component={PropertiesScreen}
                 options={createIconOptions('map', 'map-outline')}
+            />
+            <Tabs.Screen
+                name="Vault"
+                component={VaultScreen}
+                options={createIconOptions('image-multiple', 'image-multiple-outline')}
             />
             <Tabs.Screen
                 name="Settings"

@@ -2,11 +2,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { BuckDetailScreen } from '../components/BuckDetail/BuckDetailScreen';
+import { BuckEditorScreen } from '../components/BuckEditor/BuckEditorScreen';
 import { FeatureEditorScreen } from '../components/FeatureEditor/FeatureEditorScreen';
 import { FeaturesScreen } from '../components/Features/FeaturesScreen';
 import { JoinScreen } from '../components/Join/JoinScreen';
 import { OfflineMapsScreen } from '../components/OfflineMaps/OfflineMapsScreen';
 import { PaywallScreen } from '../components/Paywall/PaywallScreen';
+import { PhotoViewerScreen } from '../components/PhotoViewer/PhotoViewerScreen';
 import { PropertySettingsScreen } from '../components/PropertySettings/PropertySettingsScreen';
 import { ReminderScheduler } from '../components/Reminders';
 import { PropertyEditorScreen } from '../components/PropertyEditor/PropertyEditorScreen';
@@ -18,6 +21,7 @@ import { SitEditorScreen } from '../components/Sit/SitEditorScreen';
 import { StandDetailScreen } from '../components/StandDetail/StandDetailScreen';
 import { StandEditorScreen } from '../components/StandEditor/StandEditorScreen';
 import { ChangesScreen } from '../components/Sync';
+import { TapeSheetScreen } from '../components/TapeSheet/TapeSheetScreen';
 import { useSession } from '../hooks/useSession';
 import { createNavigationTheme, usePalette } from '../theme';
 import { MainTabs } from './MainTabs';
@@ -57,6 +61,10 @@ export function RootNavigator() {
                         <Stack.Screen name="StandEditor" component={StandEditorScreen} />
                         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
                         <Stack.Screen name="SitEditor" component={SitEditorScreen} />
+                        <Stack.Screen name="BuckEditor" component={BuckEditorScreen} />
+                        <Stack.Screen name="BuckDetail" component={BuckDetailScreen} />
+                        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+                        <Stack.Screen name="TapeSheet" component={TapeSheetScreen} />
                         <Stack.Screen name="Join" component={JoinScreen} />
                         <Stack.Screen name="Changes" component={ChangesScreen} />
                         <Stack.Screen name="Paywall" component={PaywallScreen} />
