@@ -27,7 +27,8 @@ export function convertRgbToGray(size: Size, rgb: Uint8Array): GrayImage {
     const image = createGrayImage(size);
     const { data } = image;
     for (let index = 0, offset = 0; index < data.length; index++, offset += 3) {
-        data[index] = (0.299 * rgb[offset] + 0.587 * rgb[offset + 1] + 0.114 * rgb[offset + 2]) / 255;
+        data[index] =
+            (0.299 * rgb[offset] + 0.587 * rgb[offset + 1] + 0.114 * rgb[offset + 2]) / 255;
     }
     return image;
 }
@@ -61,7 +62,11 @@ export function resampleRegion(image: GrayImage, region: Region, size: Size): Gr
 }
 
 export function resizeImage(image: GrayImage, size: Size): GrayImage {
-    return resampleRegion(image, { left: 0, top: 0, width: image.width, height: image.height }, size);
+    return resampleRegion(
+        image,
+        { left: 0, top: 0, width: image.width, height: image.height },
+        size
+    );
 }
 
 /** Resamples `region` to a square of `side` pixels that is black beyond the image. */
@@ -115,7 +120,10 @@ export function applyBoxBlur(image: GrayImage, radiusX: number, radiusY = radius
 export function normalizeContrast(image: GrayImage): GrayImage {
     const means = applyBoxBlur(image, CONTRAST_RADIUS).data;
     const details = image.data.map((value, index) => value - means[index]);
-    const deviations = applyBoxBlur({ ...image, data: details.map(Math.abs) }, CONTRAST_RADIUS).data;
+    const deviations = applyBoxBlur(
+        { ...image, data: details.map(Math.abs) },
+        CONTRAST_RADIUS
+    ).data;
     return {
         ...image,
         data: details.map((value, index) => value / (deviations[index] + CONTRAST_FLOOR)),

@@ -30,11 +30,16 @@ const GRID_LIMIT = 8;
 const GRID_STEP = 0.05;
 
 /** Conditions one error on a likelihood by moment matching, and the others by regression on it. */
-function conditionBelief({ means, covariance }: Belief, index: number, getLikelihood: (error: number) => number): Belief {
+function conditionBelief(
+    { means, covariance }: Belief,
+    index: number,
+    getLikelihood: (error: number) => number
+): Belief {
     const deviation = Math.sqrt(covariance[index][index]);
     let [mass, firstMoment, secondMoment] = [0, 0, 0];
     for (let zScore = -GRID_LIMIT; zScore <= GRID_LIMIT; zScore += GRID_STEP) {
-        const density = Math.exp(-(zScore ** 2) / 2) * getLikelihood(means[index] + zScore * deviation);
+        const density =
+            Math.exp(-(zScore ** 2) / 2) * getLikelihood(means[index] + zScore * deviation);
         mass += density;
         firstMoment += density * zScore;
         secondMoment += density * zScore ** 2;
@@ -44,7 +49,9 @@ function conditionBelief({ means, covariance }: Belief, index: number, getLikeli
     const gains = covariance[index].map((value) => value / deviation);
     return {
         means: means.map((mean, row) => mean + gains[row] * shift),
-        covariance: covariance.map((values, row) => values.map((value, column) => value - gains[row] * gains[column] * varianceReduction)),
+        covariance: covariance.map((values, row) =>
+            values.map((value, column) => value - gains[row] * gains[column] * varianceReduction)
+        ),
     };
 }
 
@@ -52,7 +59,10 @@ function computeAnswerLikelihood(trait: RackTrait, answer: number, value: number
     const limits = [-Infinity, ...ANSWER_THRESHOLDS[trait], Infinity];
     const scale = JUDGMENT_ERROR_SCALES[trait];
     // Proportional to the difference of two logistic distributions, without the cancellation.
-    return computeSigmoid((value - limits[answer]) / scale) * computeSigmoid((limits[answer + 1] - value) / scale);
+    return (
+        computeSigmoid((value - limits[answer]) / scale) *
+        computeSigmoid((limits[answer + 1] - value) / scale)
+    );
 }
 
 export function getMeanMargin({ lowMargin, highMargin }: RackReading): number {
@@ -69,7 +79,9 @@ export function refineReading(reading: RackReading, answers: TraitAnswers): Rack
     for (const [traitIndex, trait] of RACK_TRAITS.entries()) {
         const answer = answers[trait];
         if (answer !== undefined) {
-            belief = conditionBelief(belief, traitIndex + 1, (error) => computeAnswerLikelihood(trait, answer, reading.traits[trait] + error));
+            belief = conditionBelief(belief, traitIndex + 1, (error) =>
+                computeAnswerLikelihood(trait, answer, reading.traits[trait] + error)
+            );
         }
     }
     const marginRatio = Math.sqrt(belief.covariance[0][0] / errorCovariance[0][0]);

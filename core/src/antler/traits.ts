@@ -9,5 +9,9 @@ export type RackTraits = Record<RackTrait, number>;
 export function measureRackTraits({ insideSpread, left, right }: RackMeasurements): RackTraits {
     const tines = [left, right].flatMap(listScorableTines);
     // The tip of each beam counts as a point.
-    return { pointsPerSide: 1 + tines.length / 2, insideSpread, longestTine: Math.max(0, ...tines) };
+    return {
+        pointsPerSide: 1 + tines.length / 2,
+        insideSpread,
+        longestTine: Math.max(0, ...tines),
+    };
 }

@@ -74,9 +74,12 @@ export function renderFinderSample(random: Random, textures: TextureBank): Sampl
 
 /** Lays out a photo around a frame. Some edges come close to the frame or cut through it. */
 function drawReaderLayout(random: Random): Pick<PhotoSpec, 'size' | 'frame'> {
-    const side = random.drawBoolean(0.22) ? random.drawUniform(22, 90) : random.drawUniform(90, 104);
+    const side = random.drawBoolean(0.22)
+        ? random.drawUniform(22, 90)
+        : random.drawUniform(90, 104);
     const [left, top, right, bottom] = [0.07, 0.13, 0.07, 0.05].map(
-        (probability) => side * (random.drawBoolean(probability) ? random.drawUniform(0.18, 0.7) : 0.72)
+        (probability) =>
+            side * (random.drawBoolean(probability) ? random.drawUniform(0.18, 0.7) : 0.72)
     );
     return {
         size: { width: Math.ceil(left + right), height: Math.ceil(top + bottom) },
@@ -118,7 +121,10 @@ export function renderReaderSample(random: Random, textures: TextureBank): Sampl
         subject,
         degradation: random.drawWeighted({ none: 88, blur: 7, darkness: 5 }),
     });
-    const region = getFrameRegion({ ...frame, side: (frame.side * READER_SIDE) / READER_FRAME_SIDE });
+    const region = getFrameRegion({
+        ...frame,
+        side: (frame.side * READER_SIDE) / READER_FRAME_SIDE,
+    });
     return {
         labels: [
             ...listSubjectLabels(isHeadOutside || isLoose ? 'empty' : subject),
@@ -129,7 +135,9 @@ export function renderReaderSample(random: Random, textures: TextureBank): Sampl
         ],
         images: [
             cropSquare(photo.image, region, READER_SIDE),
-            ...[photo.rackMask, photo.headMask].map((mask) => cropSquare(mask, region, READER_MASK_SIDE)),
+            ...[photo.rackMask, photo.headMask].map((mask) =>
+                cropSquare(mask, region, READER_MASK_SIDE)
+            ),
         ],
     };
 }

@@ -5,7 +5,9 @@ import { analyzePhoto, createImageSource } from '@leeside/core/antler/model';
 
 import { decodeImage } from './image-file';
 
-export async function scorePhotoFile(filePath: string): Promise<AntlerEstimate | { error: string }> {
+export async function scorePhotoFile(
+    filePath: string
+): Promise<AntlerEstimate | { error: string }> {
     const bytes = await readFile(filePath).catch(() => null);
     if (!bytes) {
         return { error: 'The file does not exist or cannot be read.' };

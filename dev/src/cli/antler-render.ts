@@ -13,11 +13,17 @@ const RENDERERS = { finder: renderFinderSample, reader: renderReaderSample };
 
 function main(): void {
     const { values } = parseArgs({
-        options: { network: { type: 'string' }, seed: { type: 'string' }, count: { type: 'string' } },
+        options: {
+            network: { type: 'string' },
+            seed: { type: 'string' },
+            count: { type: 'string' },
+        },
     });
     const { network } = values;
     const [firstSeed, count] = [Number(values.seed), Number(values.count)];
-    const hasValidNumbers = [firstSeed, count].every((value) => Number.isInteger(value) && value >= 0);
+    const hasValidNumbers = [firstSeed, count].every(
+        (value) => Number.isInteger(value) && value >= 0
+    );
     if ((network !== 'finder' && network !== 'reader') || !hasValidNumbers) {
         throw new Error(USAGE);
     }
@@ -27,7 +33,13 @@ function main(): void {
     const textures = new TextureBank(firstSeed);
     for (let seed = firstSeed; seed < firstSeed + count; seed++) {
         const { labels, images } = RENDERERS[network](new Random(seed), textures);
-        writeSync(file, Buffer.concat([new Uint8Array(Float32Array.from(labels).buffer), ...images.map(quantizeImage)]));
+        writeSync(
+            file,
+            Buffer.concat([
+                new Uint8Array(Float32Array.from(labels).buffer),
+                ...images.map(quantizeImage),
+            ])
+        );
     }
     closeSync(file);
     console.log(`Wrote ${count} samples to ${outputPath}`);

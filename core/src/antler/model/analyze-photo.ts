@@ -22,17 +22,30 @@ const MIN_RELATIVE_PROBABILITY = 0.25;
 const SUFFICIENT_CONFIDENCE = 0.7;
 const FINDER_PROGRESS = 0.4;
 
-async function listLikelyFrames(photo: PhotoSource, onProgress: ProgressListener): Promise<Frame[]> {
+async function listLikelyFrames(
+    photo: PhotoSource,
+    onProgress: ProgressListener
+): Promise<Frame[]> {
     const candidates = await findHeads(photo, onProgress);
     const minProbability = candidates[0].probability * MIN_RELATIVE_PROBABILITY;
-    return candidates.filter(({ probability }) => probability >= minProbability).map(({ frame }) => frame);
+    return candidates
+        .filter(({ probability }) => probability >= minProbability)
+        .map(({ frame }) => frame);
 }
 
 /** Returns the most readable of `frames`, as the reader corrects it. */
-async function chooseFrame(photo: PhotoSource, frames: Frame[], onProgress: ProgressListener): Promise<Frame> {
+async function chooseFrame(
+    photo: PhotoSource,
+    frames: Frame[],
+    onProgress: ProgressListener
+): Promise<Frame> {
     let best = { confidence: 0, frame: frames[0] };
     for (const [index, frame] of frames.entries()) {
-        const onPassProgress = scaleProgress(onProgress, index / frames.length, (index + 1) / frames.length);
+        const onPassProgress = scaleProgress(
+            onProgress,
+            index / frames.length,
+            (index + 1) / frames.length
+        );
         const pass = await runReader(photo, frame, false, onPassProgress);
         const { confidence } = averagePasses([pass]);
         if (confidence > best.confidence) {
@@ -46,13 +59,21 @@ async function chooseFrame(photo: PhotoSource, frames: Frame[], onProgress: Prog
 }
 
 /** Finds the most readable buck in the photo, and averages a plain and a mirrored reading. */
-export async function analyzePhoto(photo: PhotoSource, options: AnalysisOptions = {}): Promise<PhotoAnalysis> {
+export async function analyzePhoto(
+    photo: PhotoSource,
+    options: AnalysisOptions = {}
+): Promise<PhotoAnalysis> {
     const frames = options.frame
         ? [clampFrame(options.frame, photo)]
         : await listLikelyFrames(photo, scaleProgress(options.onProgress, 0, FINDER_PROGRESS));
     const onProgress = scaleProgress(options.onProgress, options.frame ? 0 : FINDER_PROGRESS, 1);
     const frame = await chooseFrame(photo, frames, scaleProgress(onProgress, 0, 0.4));
     const plain = await runReader(photo, frame, false, scaleProgress(onProgress, 0.4, 0.7));
-    const mirrored = await runReader(photo, plain.correctedFrame, true, scaleProgress(onProgress, 0.7, 1));
+    const mirrored = await runReader(
+        photo,
+        plain.correctedFrame,
+        true,
+        scaleProgress(onProgress, 0.7, 1)
+    );
     return { frame: plain.correctedFrame, reading: averagePasses([plain, mirrored]) };
 }

@@ -101,7 +101,11 @@ export function* applyLayer(layer: Layer, input: Tensor): Generator<number, Tens
     const height = Math.floor((input.height + 2 * padding - kernelSize) / stride) + 1;
     const data = new Float32Array(width * height * channelCount);
     const patchLength = kernelSize * kernelSize * input.channelCount;
-    const patch = { values: new Float32Array(patchLength), weightOffsets: new Int32Array(patchLength), count: 0 };
+    const patch = {
+        values: new Float32Array(patchLength),
+        weightOffsets: new Int32Array(patchLength),
+        count: 0,
+    };
 
     function computeRow(y: number): void {
         const start = y * width * channelCount;

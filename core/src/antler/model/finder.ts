@@ -42,8 +42,15 @@ function listCandidates(output: Tensor, level: Size, photo: Size): Candidate[] {
 function averageFrames(candidates: Candidate[]): Frame {
     const totalWeight = candidates.reduce((sum, { probability }) => sum + probability ** 2, 0);
     const averageField = (field: keyof Frame) =>
-        candidates.reduce((sum, { frame, probability }) => sum + frame[field] * probability ** 2, 0) / totalWeight;
-    return { centerX: averageField('centerX'), centerY: averageField('centerY'), side: averageField('side') };
+        candidates.reduce(
+            (sum, { frame, probability }) => sum + frame[field] * probability ** 2,
+            0
+        ) / totalWeight;
+    return {
+        centerX: averageField('centerX'),
+        centerY: averageField('centerY'),
+        side: averageField('side'),
+    };
 }
 
 /** Non-maximum suppression that averages the frames it suppresses. */
@@ -52,15 +59,22 @@ function mergeCandidates(candidates: Candidate[]): Candidate[] {
     let remaining = [...candidates].sort((first, second) => second.probability - first.probability);
     while (remaining.length > 0 && merged.length < MAX_CANDIDATE_COUNT) {
         const [best] = remaining;
-        const isDuplicate = ({ frame }: Candidate) => computeFrameOverlap(frame, best.frame) > MERGE_OVERLAP;
-        merged.push({ frame: averageFrames(remaining.filter(isDuplicate)), probability: best.probability });
+        const isDuplicate = ({ frame }: Candidate) =>
+            computeFrameOverlap(frame, best.frame) > MERGE_OVERLAP;
+        merged.push({
+            frame: averageFrames(remaining.filter(isDuplicate)),
+            probability: best.probability,
+        });
         remaining = remaining.filter((candidate) => !isDuplicate(candidate));
     }
     return merged;
 }
 
 /** Returns the frames most likely to hold a buck's head, best first. There is always one. */
-export async function findHeads(photo: PhotoSource, onProgress: ProgressListener): Promise<Candidate[]> {
+export async function findHeads(
+    photo: PhotoSource,
+    onProgress: ProgressListener
+): Promise<Candidate[]> {
     const { width, height } = photo;
     const photoSide = Math.sqrt(width * height);
     const overviewSize = scaleSize(photo, Math.min(LEVEL_SIDES[0] / photoSide, 1));
@@ -71,7 +85,10 @@ export async function findHeads(photo: PhotoSource, onProgress: ProgressListener
     for (const side of LEVEL_SIDES) {
         const level = resizeImage(overview, scaleSize(photo, side / photoSide));
         const nextProgress = progress + side ** 2 / totalArea;
-        const output = await FINDER_NETWORK.predict(level, scaleProgress(onProgress, progress, nextProgress));
+        const output = await FINDER_NETWORK.predict(
+            level,
+            scaleProgress(onProgress, progress, nextProgress)
+        );
         candidates.push(...listCandidates(output, level, photo));
         progress = nextProgress;
     }

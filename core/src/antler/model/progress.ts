@@ -5,6 +5,10 @@
 export type ProgressListener = (fraction: number) => Promise<void> | void;
 
 /** Maps the progress of one stage to its span of the whole. */
-export function scaleProgress(listener: ProgressListener | undefined, start: number, end: number): ProgressListener {
+export function scaleProgress(
+    listener: ProgressListener | undefined,
+    start: number,
+    end: number
+): ProgressListener {
     return (fraction) => listener?.(start + (end - start) * fraction);
 }

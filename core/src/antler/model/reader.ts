@@ -41,7 +41,10 @@ async function readCrop(photo: PhotoSource, frame: Frame): Promise<GrayImage> {
         { left: Math.floor(left), top: Math.floor(top), width: outerSide, height: outerSide },
         { left: 0, top: 0, width: photo.width, height: photo.height }
     );
-    const image = await photo.readRegion(visible, scaleSize(visible, Math.min(MAX_READ_SIDE / frame.side, 1)));
+    const image = await photo.readRegion(
+        visible,
+        scaleSize(visible, Math.min(MAX_READ_SIDE / frame.side, 1))
+    );
     const scaleX = image.width / visible.width;
     const scaleY = image.height / visible.height;
     const region = {
@@ -53,9 +56,17 @@ async function readCrop(photo: PhotoSource, frame: Frame): Promise<GrayImage> {
     return cropSquare(image, region, INPUT_SIDE);
 }
 
-export async function runReader(photo: PhotoSource, frame: Frame, isMirrored: boolean, onProgress: ProgressListener): Promise<ReaderPass> {
+export async function runReader(
+    photo: PhotoSource,
+    frame: Frame,
+    isMirrored: boolean,
+    onProgress: ProgressListener
+): Promise<ReaderPass> {
     const crop = await readCrop(photo, frame);
-    const { data } = await READER_NETWORK.predict(isMirrored ? mirrorImage(crop) : crop, onProgress);
+    const { data } = await READER_NETWORK.predict(
+        isMirrored ? mirrorImage(crop) : crop,
+        onProgress
+    );
     const correctedFrame = {
         centerX: frame.centerX + frame.side * data[OUTPUT_INDEXES.offsetX] * (isMirrored ? -1 : 1),
         centerY: frame.centerY + frame.side * data[OUTPUT_INDEXES.offsetY],

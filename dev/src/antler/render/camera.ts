@@ -20,7 +20,8 @@ const NEAR_DISTANCE = 12;
 
 /** Returns pixel coordinates in x and y, and keeps z as the depth. */
 export function projectPoint(camera: Camera, { x, y, z }: Vector): Vector {
-    const scale = (camera.pixelsPerInch * camera.distance) / Math.max(camera.distance - z, NEAR_DISTANCE);
+    const scale =
+        (camera.pixelsPerInch * camera.distance) / Math.max(camera.distance - z, NEAR_DISTANCE);
     return createVector(camera.originX + x * scale * camera.aspect, camera.originY - y * scale, z);
 }
 

@@ -11,7 +11,13 @@ import { fitCamera, type Camera } from './camera';
 import { drawLighting } from './lighting';
 import { rasterizeTubes, type Layer } from './rasterizer';
 import { rateReadability } from './readability';
-import { drawObjectCount, paintBackground, paintBrush, paintInfoBar, type SceneContext } from './scenery';
+import {
+    drawObjectCount,
+    paintBackground,
+    paintBrush,
+    paintInfoBar,
+    type SceneContext,
+} from './scenery';
 import { drawSensor, exposeImage, type Degradation } from './sensor';
 import type { TextureBank } from './textures';
 
@@ -48,23 +54,45 @@ function buildProps(context: SceneContext, camera: Camera, subject: Subject): Tu
             (camera.originY - random.drawUniform(0.1, 1.1) * size.height) / pixelsPerInch,
             -random.drawUniform(18, 36)
         );
-    const hasBranches = subject === 'branches' || random.drawBoolean(subject === 'buck' ? 0.12 : 0.25);
-    const branchCount = hasBranches ? 1 + drawObjectCount(context, subject === 'branches' ? 2 : 0.7) : 0;
+    const hasBranches =
+        subject === 'branches' || random.drawBoolean(subject === 'buck' ? 0.12 : 0.25);
+    const branchCount = hasBranches
+        ? 1 + drawObjectCount(context, subject === 'branches' ? 2 : 0.7)
+        : 0;
     const cylinderCount = random.drawBoolean(0.22) ? 1 + drawObjectCount(context, 1.5) : 0;
     return [
-        ...Array.from({ length: branchCount }, () => buildBareBranch(random, drawPosition())).flat(),
+        ...Array.from({ length: branchCount }, () =>
+            buildBareBranch(random, drawPosition())
+        ).flat(),
         ...Array.from({ length: cylinderCount }, () => buildCylinder(random, drawPosition())),
         ...(!isInfrared && random.drawBoolean(0.1) ? buildHunter(random) : []),
     ];
 }
 
 /** Blends the layer over the background, with fur, mottling and patches of shade. */
-function compositeLayer(context: SceneContext, layer: Layer, background: GrayImage, hasPattern: boolean): GrayImage {
+function compositeLayer(
+    context: SceneContext,
+    layer: Layer,
+    background: GrayImage,
+    hasPattern: boolean
+): GrayImage {
     const { random, textures, size, pixelsPerInch, isInfrared } = context;
     const furKind = random.drawWeighted({ noise: 2, leaves: 1, grass: 1 });
-    const fur = textures.drawPatch(random, furKind, size, pixelsPerInch * random.drawLogUniform(0.08, hasPattern ? 0.6 : 0.3));
-    const mottling = textures.drawPatch(random, 'noise', size, pixelsPerInch * random.drawLogUniform(0.3, 1.6));
-    const furGain = hasPattern ? random.drawUniform(0.15, 0.6) : random.drawUniform(0.01, isInfrared ? 0.07 : 0.14);
+    const fur = textures.drawPatch(
+        random,
+        furKind,
+        size,
+        pixelsPerInch * random.drawLogUniform(0.08, hasPattern ? 0.6 : 0.3)
+    );
+    const mottling = textures.drawPatch(
+        random,
+        'noise',
+        size,
+        pixelsPerInch * random.drawLogUniform(0.3, 1.6)
+    );
+    const furGain = hasPattern
+        ? random.drawUniform(0.15, 0.6)
+        : random.drawUniform(0.01, isInfrared ? 0.07 : 0.14);
     const shadeGain = random.drawUniform(0.03, isInfrared ? 0.16 : 0.42);
     const shadeHardness = random.drawLogUniform(0.5, 2.5);
     const scene = createGrayImage(size);
@@ -84,7 +112,10 @@ export function renderPhoto(random: Random, textures: TextureBank, spec: PhotoSp
     const hasAnimal = subject !== 'branches' && subject !== 'empty';
     // A scene with no animal is framed on an undrawn buck, so that its scale is no clue.
     const animal = buildAnimal(random, hasAnimal ? subject : 'buck', view, isInfrared);
-    const cameraTilt = createRotation({ roll: random.drawNormal(5, 9), pitch: random.drawNormal(0, 4) });
+    const cameraTilt = createRotation({
+        roll: random.drawNormal(5, 9),
+        pitch: random.drawNormal(0, 4),
+    });
     const tubes = transformTubes(animal.tubes, cameraTilt);
     const aspect = random.drawBoolean(0.1) ? random.drawUniform(0.68, 1.1) : 1;
     const camera = fitCamera(tubes, frame, random.drawLogUniform(75, 700), aspect);
@@ -96,7 +127,12 @@ export function renderPhoto(random: Random, textures: TextureBank, spec: PhotoSp
     const visibleTubes = [...(hasAnimal ? tubes : decoys), ...buildProps(context, camera, subject)];
     const layer = rasterizeTubes(visibleTubes, camera, drawLighting(random, isInfrared), size);
     const background = paintBackground(context, subject === 'empty' && random.drawBoolean(0.8));
-    const scene = compositeLayer(context, layer, background, random.drawBoolean(PATTERN_PROBABILITIES[subject]));
+    const scene = compositeLayer(
+        context,
+        layer,
+        background,
+        random.drawBoolean(PATTERN_PROBABILITIES[subject])
+    );
     if (random.drawBoolean(0.25)) {
         paintBrush(scene, context, 1);
     }
@@ -113,7 +149,9 @@ export function renderPhoto(random: Random, textures: TextureBank, spec: PhotoSp
         rackMask,
         headMask,
         measurements: isBuck ? animal.measurements : null,
-        readability: isBuck ? rateReadability({ tubes, camera, sensor, scene, background, rackMask }) : 0,
+        readability: isBuck
+            ? rateReadability({ tubes, camera, sensor, scene, background, rackMask })
+            : 0,
         pixelsPerInch,
         viewAngle: animal.viewAngle,
     };

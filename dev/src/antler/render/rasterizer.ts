@@ -1,7 +1,14 @@
 import { createGrayImage, type GrayImage, type Size } from '@leeside/core/antler';
 
 import type { Part, Tube } from '../scene/tube';
-import { addScaled, computeCross, computeDot, measureDistance, normalizeVector, ORIGIN } from '../scene/vector';
+import {
+    addScaled,
+    computeCross,
+    computeDot,
+    measureDistance,
+    normalizeVector,
+    ORIGIN,
+} from '../scene/vector';
 import { projectPoint, type Camera } from './camera';
 import type { Lighting, Shader } from './lighting';
 
@@ -34,7 +41,10 @@ const PART_CODES: Record<Part, number> = { rack: 1, head: 2, body: 3, prop: 4 };
 
 function buildVertexRings(tube: Tube, camera: Camera, shade: Shader): Vertex[][] {
     const { rings, segmentCount, part } = tube;
-    const angles = Array.from({ length: segmentCount }, (_, index) => (2 * Math.PI * index) / segmentCount);
+    const angles = Array.from(
+        { length: segmentCount },
+        (_, index) => (2 * Math.PI * index) / segmentCount
+    );
     const sines = angles.map(Math.sin);
     const cosines = angles.map(Math.cos);
     let widthAxis = tube.widthAxis;
@@ -45,12 +55,27 @@ function buildVertexRings(tube: Tube, camera: Camera, shade: Shader): Vertex[][]
         // Parallel transport keeps the surface from twisting.
         widthAxis = normalizeVector(addScaled(widthAxis, tangent, -computeDot(widthAxis, tangent)));
         const heightAxis = computeCross(widthAxis, tangent);
-        const taper = (previous.halfWidth - next.halfWidth) / measureDistance(previous.center, next.center);
-        const axialNormal = addScaled(ORIGIN, tangent, taper * ((halfWidth + halfHeight) / 2 + 0.01));
+        const taper =
+            (previous.halfWidth - next.halfWidth) / measureDistance(previous.center, next.center);
+        const axialNormal = addScaled(
+            ORIGIN,
+            tangent,
+            taper * ((halfWidth + halfHeight) / 2 + 0.01)
+        );
         return sines.map((sine, index) => {
             const cosine = cosines[index];
-            const point = addScaled(addScaled(center, widthAxis, cosine * halfWidth), heightAxis, sine * halfHeight);
-            const normal = normalizeVector(addScaled(addScaled(axialNormal, widthAxis, cosine * halfHeight), heightAxis, sine * halfWidth));
+            const point = addScaled(
+                addScaled(center, widthAxis, cosine * halfWidth),
+                heightAxis,
+                sine * halfHeight
+            );
+            const normal = normalizeVector(
+                addScaled(
+                    addScaled(axialNormal, widthAxis, cosine * halfHeight),
+                    heightAxis,
+                    sine * halfWidth
+                )
+            );
             const { x, y, z } = projectPoint(camera, point);
             return {
                 x: x * SAMPLES_PER_SIDE - 0.5,
@@ -62,7 +87,13 @@ function buildVertexRings(tube: Tube, camera: Camera, shade: Shader): Vertex[][]
     });
 }
 
-function fillTriangle(buffer: SampleBuffer, a: Vertex, b: Vertex, c: Vertex, partCode: number): void {
+function fillTriangle(
+    buffer: SampleBuffer,
+    a: Vertex,
+    b: Vertex,
+    c: Vertex,
+    partCode: number
+): void {
     const area = (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
     const isFrontFacing = area > 0;
     if (!isFrontFacing) {
@@ -81,11 +112,15 @@ function fillTriangle(buffer: SampleBuffer, a: Vertex, b: Vertex, c: Vertex, par
         const end = (y * width + right) | 0;
         for (let index = (y * width + left) | 0; index <= end; index++) {
             if (weightB >= 0 && weightC >= 0 && weightB + weightC <= 1) {
-                const depth = a.depth + weightB * (b.depth - a.depth) + weightC * (c.depth - a.depth);
+                const depth =
+                    a.depth + weightB * (b.depth - a.depth) + weightC * (c.depth - a.depth);
                 if (partCodes[index] === 0 || depth > depths[index]) {
                     depths[index] = depth;
                     partCodes[index] = partCode;
-                    luminances[index] = a.luminance + weightB * (b.luminance - a.luminance) + weightC * (c.luminance - a.luminance);
+                    luminances[index] =
+                        a.luminance +
+                        weightB * (b.luminance - a.luminance) +
+                        weightC * (c.luminance - a.luminance);
                 }
             }
             weightB += stepB;
@@ -98,8 +133,14 @@ function fillTriangle(buffer: SampleBuffer, a: Vertex, b: Vertex, c: Vertex, par
 function castShadows(buffer: SampleBuffer, lighting: Lighting, samplesPerInch: number): void {
     const { width, depths, luminances, partCodes } = buffer;
     const { shadowOffset, shadowGain } = lighting;
-    const offset = Math.ceil(shadowOffset.y * samplesPerInch) * width - Math.round(shadowOffset.x * samplesPerInch);
-    for (let index = Math.max(offset, 0) | 0, caster = 0; index < depths.length; index++, caster++) {
+    const offset =
+        Math.ceil(shadowOffset.y * samplesPerInch) * width -
+        Math.round(shadowOffset.x * samplesPerInch);
+    for (
+        let index = Math.max(offset, 0) | 0, caster = 0;
+        index < depths.length;
+        index++, caster++
+    ) {
         if (partCodes[caster] !== 0 && depths[caster] > depths[index] + SHADOW_DEPTH_BIAS) {
             luminances[index] *= shadowGain;
         }
@@ -107,7 +148,9 @@ function castShadows(buffer: SampleBuffer, lighting: Lighting, samplesPerInch: n
 }
 
 function resolveSamples({ width, height, partCodes, luminances }: SampleBuffer, size: Size): Layer {
-    const [luminance, coverage, rackMask, headMask] = Array.from({ length: 4 }, () => createGrayImage(size));
+    const [luminance, coverage, rackMask, headMask] = Array.from({ length: 4 }, () =>
+        createGrayImage(size)
+    );
     const weight = 1 / SAMPLES_PER_SIDE ** 2;
     for (let y = 0; y < height; y++) {
         const rowOffset = Math.floor(y / SAMPLES_PER_SIDE) * size.width;
@@ -126,7 +169,12 @@ function resolveSamples({ width, height, partCodes, luminances }: SampleBuffer, 
 }
 
 /** Draws Gouraud-shaded tubes through a supersampled depth buffer. */
-export function rasterizeTubes(tubes: Tube[], camera: Camera, lighting: Lighting, size: Size): Layer {
+export function rasterizeTubes(
+    tubes: Tube[],
+    camera: Camera,
+    lighting: Lighting,
+    size: Size
+): Layer {
     const width = size.width * SAMPLES_PER_SIDE;
     const height = size.height * SAMPLES_PER_SIDE;
     const buffer = {

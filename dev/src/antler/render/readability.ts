@@ -22,8 +22,13 @@ function computeRamp(value: number, start: number, end: number): number {
 }
 
 function measureFractionInside(tubes: Tube[], camera: Camera, { width, height }: Size): number {
-    const points = tubes.flatMap(({ rings }) => rings.map(({ center }) => projectPoint(camera, center)));
-    return points.filter(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height).length / points.length;
+    const points = tubes.flatMap(({ rings }) =>
+        rings.map(({ center }) => projectPoint(camera, center))
+    );
+    return (
+        points.filter(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height).length /
+        points.length
+    );
 }
 
 /** The rack's contrast with what is behind it, over sensor noise and background clutter. */
@@ -49,7 +54,11 @@ function measureContrastToNoise({ scene, background, rackMask, sensor }: RackApp
 export function rateReadability(appearance: RackAppearance): number {
     const { tubes, camera, sensor, scene } = appearance;
     const [rackFraction, headFraction] = ['rack', 'head'].map((name) =>
-        measureFractionInside(tubes.filter(({ part }) => part === name), camera, scene)
+        measureFractionInside(
+            tubes.filter(({ part }) => part === name),
+            camera,
+            scene
+        )
     );
     const blurWidth = 1 + 0.8 * (sensor.blurRadiusX + sensor.blurRadiusY);
     const detailsPerInch = camera.pixelsPerInch / blurWidth;

@@ -2,7 +2,15 @@ import { applyBoxBlur, createGrayImage, type GrayImage, type Size } from '@leesi
 
 import { clamp } from '../../ground/field';
 import type { Random } from '../random';
-import { paintBlade, paintGlyph, paintLeaf, paintPlant, paintStroke, paintTree, type Stroke } from './strokes';
+import {
+    paintBlade,
+    paintGlyph,
+    paintLeaf,
+    paintPlant,
+    paintStroke,
+    paintTree,
+    type Stroke,
+} from './strokes';
 import type { TextureBank, TextureKind } from './textures';
 
 export interface SceneContext {
@@ -20,22 +28,39 @@ const DENSITY_SIDE = 45;
 const MAX_DENSITY_AREA = 8;
 
 /** Draws how many objects of the given mean density fall in the photo. */
-export function drawObjectCount({ random, size, pixelsPerInch }: SceneContext, density: number): number {
+export function drawObjectCount(
+    { random, size, pixelsPerInch }: SceneContext,
+    density: number
+): number {
     const area = (size.width * size.height) / (pixelsPerInch * DENSITY_SIDE) ** 2;
     return Math.round(density * Math.min(area, MAX_DENSITY_AREA) * random.drawUniform(0.3, 1.7));
 }
 
-function drawSurface(context: SceneContext, weights: Record<TextureKind, number>, mean: number, contrast: number): Float32Array {
+function drawSurface(
+    context: SceneContext,
+    weights: Record<TextureKind, number>,
+    mean: number,
+    contrast: number
+): Float32Array {
     const { random, textures, size, pixelsPerInch } = context;
     const scale = Math.max(0.6, Math.sqrt(pixelsPerInch) * random.drawLogUniform(0.3, 1.5));
-    const patch = textures.drawPatch(random, random.drawWeighted(weights), size, scale * random.drawUniform(1, 1.4), scale);
+    const patch = textures.drawPatch(
+        random,
+        random.drawWeighted(weights),
+        size,
+        scale * random.drawUniform(1, 1.4),
+        scale
+    );
     // Real scenes are skewed: sunlit leaves in deep shade, or dark twigs against the sky.
     const skew = random.drawUniform(0, 2) * (0.55 - mean);
     const hasSkyGaps = !context.isInfrared && random.drawBoolean(0.08);
     const skyThreshold = hasSkyGaps ? random.drawUniform(0, 1.5) : Infinity;
     for (let index = 0; index < patch.length; index++) {
         const value = patch[index];
-        patch[index] = Math.min(mean + contrast * (value + skew * Math.abs(value)) + Math.max(value - skyThreshold, 0), 1.1);
+        patch[index] = Math.min(
+            mean + contrast * (value + skew * Math.abs(value)) + Math.max(value - skyThreshold, 0),
+            1.1
+        );
     }
     return patch;
 }
@@ -43,10 +68,22 @@ function drawSurface(context: SceneContext, weights: Record<TextureKind, number>
 /** Paints woods or sky above a ragged horizon and ground below it, under uneven light. */
 function paintLandscape(context: SceneContext): GrayImage {
     const { random, textures, size, isInfrared } = context;
-    const distantMean = isInfrared ? random.drawLogUniform(0.02, 0.3) : random.drawLogUniform(0.12, 0.9);
+    const distantMean = isInfrared
+        ? random.drawLogUniform(0.02, 0.3)
+        : random.drawLogUniform(0.12, 0.9);
     const groundMean = isInfrared ? random.drawUniform(0.08, 0.55) : random.drawUniform(0.2, 0.78);
-    const distant = drawSurface(context, DISTANT_TEXTURE_WEIGHTS, distantMean, isInfrared ? distantMean * random.drawUniform(0, 0.45) : random.drawUniform(0, 0.22));
-    const ground = drawSurface(context, GROUND_TEXTURE_WEIGHTS, groundMean, isInfrared ? groundMean * random.drawUniform(0.08, 0.35) : random.drawUniform(0.02, 0.16));
+    const distant = drawSurface(
+        context,
+        DISTANT_TEXTURE_WEIGHTS,
+        distantMean,
+        isInfrared ? distantMean * random.drawUniform(0, 0.45) : random.drawUniform(0, 0.22)
+    );
+    const ground = drawSurface(
+        context,
+        GROUND_TEXTURE_WEIGHTS,
+        groundMean,
+        isInfrared ? groundMean * random.drawUniform(0.08, 0.35) : random.drawUniform(0.02, 0.16)
+    );
     const variation = textures.drawPatch(random, 'noise', size, random.drawLogUniform(2, 8));
     const horizon = size.height * random.drawUniform(-0.2, 1.3);
     const blendHeight = size.height * random.drawLogUniform(isInfrared ? 0.15 : 0.02, 0.7);
@@ -58,14 +95,21 @@ function paintLandscape(context: SceneContext): GrayImage {
         for (let x = 0; x < size.width; x++, index++) {
             const offset = y - horizon + slope * x + raggedness * variation[index];
             const groundFraction = clamp(0.5 + offset / blendHeight, 0, 1);
-            image.data[index] = (distant[index] + (ground[index] - distant[index]) * groundFraction) * (1 + unevenness * variation[index]);
+            image.data[index] =
+                (distant[index] + (ground[index] - distant[index]) * groundFraction) *
+                (1 + unevenness * variation[index]);
         }
     }
     return image;
 }
 
 /** `length` and `radius` are in inches. */
-function drawStroke(context: SceneContext, angleDeviation: number, length: number, radius: number): Stroke {
+function drawStroke(
+    context: SceneContext,
+    angleDeviation: number,
+    length: number,
+    radius: number
+): Stroke {
     const { random, size, pixelsPerInch, isInfrared } = context;
     const scale = pixelsPerInch * random.drawLogUniform(0.5, 1.8);
     return {
@@ -84,7 +128,13 @@ function paintFence(image: GrayImage, context: SceneContext): void {
     const spacing = Math.max(4, pixelsPerInch * random.drawUniform(3, 10));
     const top = random.drawUniform(0, 0.6) * image.height;
     for (let y = top; y < image.height; y += spacing) {
-        paintStroke(image, { ...wire, x: 0, y, angle: wire.angle + Math.PI / 2, length: image.width });
+        paintStroke(image, {
+            ...wire,
+            x: 0,
+            y,
+            angle: wire.angle + Math.PI / 2,
+            length: image.width,
+        });
     }
     for (let x = 0; x < image.width; x += spacing) {
         paintStroke(image, { ...wire, x, y: image.height, length: image.height - top });
@@ -122,7 +172,9 @@ export function paintBackground(context: SceneContext, isThicket: boolean): Gray
     }
     // A long lens throws the background out of focus. A trail camera does not.
     const blurRadius = Math.round(pixelsPerInch * random.drawLogUniform(0.2, 1.3));
-    return random.drawBoolean(isInfrared || isThicket ? 0.08 : 0.35) ? applyBoxBlur(applyBoxBlur(image, blurRadius), blurRadius) : image;
+    return random.drawBoolean(isInfrared || isThicket ? 0.08 : 0.35)
+        ? applyBoxBlur(applyBoxBlur(image, blurRadius), blurRadius)
+        : image;
 }
 
 /** Paints a trail camera's strip of date and temperature. */
@@ -134,7 +186,18 @@ export function paintInfoBar(image: GrayImage, random: Random, maxHeight: number
         image.data.fill(1 - luminance, top * image.width, (top + height) * image.width);
     }
     const radius = height * random.drawUniform(0.03, 0.08);
-    for (let x = random.drawUniform(0, image.width / 2); x < image.width; x += height * (random.drawBoolean(0.8) ? 0.55 : 1.2)) {
-        paintGlyph(image, random, { x, y: top + height * 0.8, angle: 0, length: height * 0.6, radius, luminance });
+    for (
+        let x = random.drawUniform(0, image.width / 2);
+        x < image.width;
+        x += height * (random.drawBoolean(0.8) ? 0.55 : 1.2)
+    ) {
+        paintGlyph(image, random, {
+            x,
+            y: top + height * 0.8,
+            angle: 0,
+            length: height * 0.6,
+            radius,
+            luminance,
+        });
     }
 }

@@ -16,11 +16,20 @@ export interface Sensor {
     noiseDeviation: number;
 }
 
-export function drawSensor(random: Random, degradation: Degradation, pixelsPerInch: number, isInfrared: boolean): Sensor {
-    const blurRadius = degradation === 'blur' ? Math.ceil(pixelsPerInch * random.drawLogUniform(0.25, 2.5)) : 0;
+export function drawSensor(
+    random: Random,
+    degradation: Degradation,
+    pixelsPerInch: number,
+    isInfrared: boolean
+): Sensor {
+    const blurRadius =
+        degradation === 'blur' ? Math.ceil(pixelsPerInch * random.drawLogUniform(0.25, 2.5)) : 0;
     const blurKind = random.drawWeighted({ defocus: 5, horizontal: 4, vertical: 1 });
     const blackLevel = random.drawUniform(0, isInfrared ? 0.22 : 0.08);
-    const exposure = degradation === 'darkness' ? random.drawLogUniform(0.025, 0.35) : random.drawUniform(0.85, 1.2);
+    const exposure =
+        degradation === 'darkness'
+            ? random.drawLogUniform(0.025, 0.35)
+            : random.drawUniform(0.85, 1.2);
     return {
         blurRadiusX: blurKind === 'vertical' ? Math.floor(blurRadius / 3) : blurRadius,
         blurRadiusY: blurKind === 'horizontal' ? Math.floor(blurRadius / 3) : blurRadius,
@@ -33,12 +42,17 @@ export function drawSensor(random: Random, degradation: Degradation, pixelsPerIn
 
 export function exposeImage(scene: GrayImage, sensor: Sensor, random: Random): GrayImage {
     const { blurRadiusX, blurRadiusY, sharpening, gain, blackLevel, noiseDeviation } = sensor;
-    const focused = blurRadiusX + blurRadiusY > 0 ? applyBoxBlur(scene, blurRadiusX, blurRadiusY) : scene;
+    const focused =
+        blurRadiusX + blurRadiusY > 0 ? applyBoxBlur(scene, blurRadiusX, blurRadiusY) : scene;
     const output = applyBoxBlur(focused, 1);
     const noiseLimit = noiseDeviation * Math.sqrt(3);
     for (let index = 0; index < output.data.length; index++) {
         const value = focused.data[index] + sharpening * (focused.data[index] - output.data[index]);
-        output.data[index] = clamp(blackLevel + gain * Math.max(value, 0) + random.drawUniform(-noiseLimit, noiseLimit), 0, 1);
+        output.data[index] = clamp(
+            blackLevel + gain * Math.max(value, 0) + random.drawUniform(-noiseLimit, noiseLimit),
+            0,
+            1
+        );
     }
     return output;
 }

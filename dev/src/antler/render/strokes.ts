@@ -33,7 +33,8 @@ export function paintStroke({ width, height, data }: GrayImage, stroke: Stroke):
             const opacity = reach - Math.sqrt(across * across + beyond * beyond);
             if (opacity > 0) {
                 const index = row * width + column;
-                data[index] += (luminance - data[index]) * (opacity < maxOpacity ? opacity : maxOpacity);
+                data[index] +=
+                    (luminance - data[index]) * (opacity < maxOpacity ? opacity : maxOpacity);
             }
         }
     }
@@ -97,7 +98,11 @@ export function paintGlyph(image: GrayImage, random: Random, glyph: Stroke): voi
     let segment = { ...glyph, length: glyph.length / 3 };
     for (let index = 0; index < (isLoop ? 9 : 3); index++) {
         paintStroke(image, segment);
-        segment = continueStroke(segment, isLoop && index > 0 ? random.drawUniform(0.3, 1.5) : 0, 1);
+        segment = continueStroke(
+            segment,
+            isLoop && index > 0 ? random.drawUniform(0.3, 1.5) : 0,
+            1
+        );
     }
 }
 

@@ -49,9 +49,17 @@ function createTexture(random: Random, kind: TextureKind): GrayImage {
     function drawStroke(angleDeviation: number, length: number, radius: number): Stroke {
         const x = random.drawUniform(0, TEXTURE_SIDE);
         const y = random.drawUniform(0, TEXTURE_SIDE + length / 2);
-        const light = illumination[Math.min(Math.floor(y), TEXTURE_SIDE - 1) * TEXTURE_SIDE + Math.floor(x)];
+        const light =
+            illumination[Math.min(Math.floor(y), TEXTURE_SIDE - 1) * TEXTURE_SIDE + Math.floor(x)];
         const size = random.drawLogUniform(0.4, 1.8);
-        return { x, y, angle: random.drawNormal(0, angleDeviation), length: length * size, radius: radius * size, luminance: random.drawNormal(light * clumping, 1.2) };
+        return {
+            x,
+            y,
+            angle: random.drawNormal(0, angleDeviation),
+            length: length * size,
+            radius: radius * size,
+            luminance: random.drawNormal(light * clumping, 1.2),
+        };
     }
     if (kind === 'leaves') {
         const radius = random.drawLogUniform(0.8, 4);
@@ -88,7 +96,9 @@ function createTexture(random: Random, kind: TextureKind): GrayImage {
 function listCoordinates(random: Random, count: number, scale: number): Float32Array {
     const limit = TEXTURE_SIDE - 1.01;
     const start = random.drawUniform(0, 2 * limit);
-    return new Float32Array(count).map((_, index) => Math.abs(((start + index / scale) % (2 * limit)) - limit));
+    return new Float32Array(count).map((_, index) =>
+        Math.abs(((start + index / scale) % (2 * limit)) - limit)
+    );
 }
 
 /** Procedural textures, each painted on first use and then shared between renders. */
@@ -98,7 +108,13 @@ export class TextureBank {
     constructor(private readonly seed: number) {}
 
     /** Returns a random patch, magnified by the scales, with a deviation of about 1. */
-    drawPatch(random: Random, kind: TextureKind, { width, height }: Size, scaleX: number, scaleY = scaleX): Float32Array {
+    drawPatch(
+        random: Random,
+        kind: TextureKind,
+        { width, height }: Size,
+        scaleX: number,
+        scaleY = scaleX
+    ): Float32Array {
         const { data } = this.getTexture(kind, random.drawInteger(0, VARIANT_COUNT - 1));
         const columns = listCoordinates(random, width, scaleX);
         const rows = listCoordinates(random, height, scaleY);
@@ -122,7 +138,8 @@ export class TextureBank {
     private getTexture(kind: TextureKind, variant: number): GrayImage {
         const key = TEXTURE_KINDS.indexOf(kind) * VARIANT_COUNT + variant;
         // Negative seeds keep the textures independent of the scenes, whose seeds are positive.
-        const texture = this.textures.get(key) ?? createTexture(new Random(-1 - this.seed - key), kind);
+        const texture =
+            this.textures.get(key) ?? createTexture(new Random(-1 - this.seed - key), kind);
         this.textures.set(key, texture);
         return texture;
     }

@@ -35,17 +35,34 @@ const POSTURES = {
 };
 
 /** Builds a posed animal with the top of its skull at the origin, for a camera on +z. */
-export function buildAnimal(random: Random, kind: AnimalKind, view: View, isInfrared: boolean): Animal {
+export function buildAnimal(
+    random: Random,
+    kind: AnimalKind,
+    view: View,
+    isInfrared: boolean
+): Animal {
     const rack = kind === 'buck' ? buildRack(random) : null;
-    const maturity = rack ? clamp((rack.measurements.right.beamLength - 8) / 15, 0, 1) : random.drawUniform() ** 2;
-    const anatomy = kind === 'other' ? drawOtherAnatomy(random, isInfrared) : drawDeerAnatomy(random, maturity, isInfrared);
+    const maturity = rack
+        ? clamp((rack.measurements.right.beamLength - 8) / 15, 0, 1)
+        : random.drawUniform() ** 2;
+    const anatomy =
+        kind === 'other'
+            ? drawOtherAnatomy(random, isInfrared)
+            : drawDeerAnatomy(random, maturity, isInfrared);
 
     const { neckPitch, headPitch } = POSTURES[random.drawWeighted(POSTURE_WEIGHTS)];
     const viewAngle = random.drawUniform(...VIEW_ANGLES[view]);
     const headYaw = 90 + random.drawSign() * viewAngle;
     const bodyTurn = random.drawNormal(0, neckPitch > 30 ? 50 : 22);
-    const rotateHead = createRotation({ yaw: headYaw, pitch: random.drawNormal(headPitch, 11), roll: random.drawNormal(0, 6) });
-    const rotateNeck = createRotation({ yaw: headYaw + bodyTurn * 0.7, pitch: random.drawNormal(neckPitch, 12) });
+    const rotateHead = createRotation({
+        yaw: headYaw,
+        pitch: random.drawNormal(headPitch, 11),
+        roll: random.drawNormal(0, 6),
+    });
+    const rotateNeck = createRotation({
+        yaw: headYaw + bodyTurn * 0.7,
+        pitch: random.drawNormal(neckPitch, 12),
+    });
     const neckTop = rotateHead(createVector(-0.8, -2.8, 0));
     const neckBase = addScaled(neckTop, rotateNeck(X_AXIS), -NECK_LENGTH * anatomy.neckLength);
     const neckAxis = createRotation({ yaw: headYaw + bodyTurn * 0.2 })(Z_AXIS);
@@ -54,7 +71,12 @@ export function buildAnimal(random: Random, kind: AnimalKind, view: View, isInfr
             ...transformTubes(rack?.tubes ?? [], rotateHead),
             ...transformTubes(buildHead(random, anatomy), rotateHead, ORIGIN, anatomy.scale),
             buildNeck(anatomy, neckBase, neckTop, neckAxis),
-            ...transformTubes(buildBody(random, anatomy), createRotation({ yaw: headYaw + bodyTurn }), neckBase, anatomy.scale),
+            ...transformTubes(
+                buildBody(random, anatomy),
+                createRotation({ yaw: headYaw + bodyTurn }),
+                neckBase,
+                anatomy.scale
+            ),
         ],
         measurements: rack?.measurements ?? null,
         viewAngle,

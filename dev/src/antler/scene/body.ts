@@ -1,7 +1,14 @@
 import type { Random } from '../random';
 import type { Anatomy } from './anatomy';
 import { createRing, tracePath, type Ring, type Tube } from './tube';
-import { addScaled, createRotation, createVector, interpolateVectors, Z_AXIS, type Vector } from './vector';
+import {
+    addScaled,
+    createRotation,
+    createVector,
+    interpolateVectors,
+    Z_AXIS,
+    type Vector,
+} from './vector';
 
 /** Each section holds x, y, half height and half width, in inches from the base of the neck. */
 const TORSO_SECTIONS = [
@@ -58,7 +65,9 @@ export function buildBody(random: Random, anatomy: Anatomy): Tube[] {
     const { bodyGirth, whiteAlbedo } = anatomy;
     const backShade = random.drawUniform(0, 0.25);
     const torso = createBodyTube(
-        TORSO_SECTIONS.map(([x, y, halfHeight, halfWidth]) => createRing(createVector(x, y, 0), halfHeight * bodyGirth, halfWidth * bodyGirth)),
+        TORSO_SECTIONS.map(([x, y, halfHeight, halfWidth]) =>
+            createRing(createVector(x, y, 0), halfHeight * bodyGirth, halfWidth * bodyGirth)
+        ),
         (_, elevation) => (elevation < -0.9 ? whiteAlbedo : 1 - backShade * elevation),
         12
     );
@@ -67,9 +76,13 @@ export function buildBody(random: Random, anatomy: Anatomy): Tube[] {
         buildLeg(random, anatomy, HIND_LEG_SECTIONS, createVector(-30, -2.5, z)),
     ]);
     const tailRise = random.drawBoolean(0.2) ? 2 : -3;
-    const tailPath = tracePath(createVector(-35, 2.5, 0), 11, 4, (fraction) => createVector(fraction - 1.2, tailRise * fraction, 0));
+    const tailPath = tracePath(createVector(-35, 2.5, 0), 11, 4, (fraction) =>
+        createVector(fraction - 1.2, tailRise * fraction, 0)
+    );
     const tail = createBodyTube(
-        tailPath.map((point, index) => createRing(point, TAIL_RADII[index] * 0.6, TAIL_RADII[index])),
+        tailPath.map((point, index) =>
+            createRing(point, TAIL_RADII[index] * 0.6, TAIL_RADII[index])
+        ),
         (_, elevation) => (elevation < -0.5 ? 0.8 : whiteAlbedo),
         6
     );
@@ -81,7 +94,11 @@ export function buildNeck(anatomy: Anatomy, base: Vector, top: Vector, widthAxis
     const control = addScaled(interpolateVectors(base, top, 0.55), createVector(0, -2, 0));
     const rings = NECK_RADII.map((radius, index) => {
         const fraction = index / (NECK_RADII.length - 1);
-        const center = interpolateVectors(interpolateVectors(base, control, fraction), interpolateVectors(control, top, fraction), fraction);
+        const center = interpolateVectors(
+            interpolateVectors(base, control, fraction),
+            interpolateVectors(control, top, fraction),
+            fraction
+        );
         const girth = 1 + (anatomy.neckGirth - 1) * (index === 0 || fraction === 1 ? 0.4 : 1);
         return createRing(center, radius * girth * 1.08, radius * girth * 0.88);
     });

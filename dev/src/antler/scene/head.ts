@@ -35,7 +35,11 @@ function buildSkull(random: Random, anatomy: Anatomy): Tube {
     const bandAlbedo = interpolate(1, anatomy.whiteAlbedo, random.drawUniform(0.2, 1));
     const rings = SKULL_SECTIONS.map(([x, y, halfHeight, halfWidth]) => {
         const girth = interpolate(1, anatomy.muzzleGirth, clamp((x - EYE_X) / 4, 0, 1));
-        return createRing(createVector(stretchMuzzle(x, anatomy), y, 0), halfHeight * girth * random.drawNormal(1, 0.025), halfWidth * girth);
+        return createRing(
+            createVector(stretchMuzzle(x, anatomy), y, 0),
+            halfHeight * girth * random.drawNormal(1, 0.025),
+            halfWidth * girth
+        );
     });
     function getAlbedo(index: number, elevation: number): number {
         if (index === MUZZLE_BAND_INDEX + 1 && elevation < -0.2 && elevation > -0.6) {
@@ -71,7 +75,11 @@ function buildEars(random: Random, anatomy: Anatomy): Tube[] {
         const base = createVector(-1.4, -1.7, sideSign * 1.8);
         const step = (EAR_LENGTH * anatomy.earLength) / (EAR_HALF_WIDTHS.length - 1);
         const rings = EAR_HALF_WIDTHS.map((halfWidth, index) =>
-            createRing(addScaled(base, rotate(X_AXIS), index * step), Math.min(halfWidth * 0.8, 0.9), halfWidth * anatomy.earWidth)
+            createRing(
+                addScaled(base, rotate(X_AXIS), index * step),
+                Math.min(halfWidth * 0.8, 0.9),
+                halfWidth * anatomy.earWidth
+            )
         );
         function getAlbedo(index: number, elevation: number): number {
             if (index < 2 || elevation < -0.1) {
@@ -82,19 +90,38 @@ function buildEars(random: Random, anatomy: Anatomy): Tube[] {
             }
             return elevation > 0.75 ? hollowAlbedo : fringeAlbedo;
         }
-        return { part: 'head', rings, widthAxis: rotate(Z_AXIS), segmentCount: 2 * random.drawInteger(5, 8), getAlbedo };
+        return {
+            part: 'head',
+            rings,
+            widthAxis: rotate(Z_AXIS),
+            segmentCount: 2 * random.drawInteger(5, 8),
+            getAlbedo,
+        };
     });
 }
 
 /** Builds a head whose origin lies on top of the skull, between the burrs. */
 export function buildHead(random: Random, anatomy: Anatomy): Tube[] {
-    const eyeRingAlbedo = random.drawUniform(anatomy.eyeAlbedo > 1 ? 0.5 : 0.9, anatomy.whiteAlbedo);
+    const eyeRingAlbedo = random.drawUniform(
+        anatomy.eyeAlbedo > 1 ? 0.5 : 0.9,
+        anatomy.whiteAlbedo
+    );
     const eyeRadius = random.drawUniform(0.55, 0.78);
     const eyes = [-1, 1].flatMap((sideSign) => [
         createSphere('head', createVector(EYE_X, -1.95, sideSign * 1.6), 1.05, eyeRingAlbedo),
-        createSphere('head', createVector(EYE_X + 0.15, -1.85, sideSign * 2.2), eyeRadius, anatomy.eyeAlbedo),
+        createSphere(
+            'head',
+            createVector(EYE_X + 0.15, -1.85, sideSign * 2.2),
+            eyeRadius,
+            anatomy.eyeAlbedo
+        ),
     ]);
     const noseCenter = createVector(stretchMuzzle(8.9, anatomy), -4.1, 0);
-    const nose = createSphere('head', noseCenter, random.drawUniform(0.78, 1.05) * anatomy.muzzleGirth, anatomy.noseAlbedo);
+    const nose = createSphere(
+        'head',
+        noseCenter,
+        random.drawUniform(0.78, 1.05) * anatomy.muzzleGirth,
+        anatomy.noseAlbedo
+    );
     return [buildSkull(random, anatomy), ...buildEars(random, anatomy), ...eyes, nose];
 }

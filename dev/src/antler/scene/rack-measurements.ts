@@ -52,7 +52,9 @@ function varyAntler(random: Random, antler: AntlerMeasurements): AntlerMeasureme
     return {
         beamLength: antler.beamLength * random.drawNormal(1, 0.03),
         tineLengths: antler.tineLengths.map(
-            (length) => length * (random.drawBoolean(0.03) ? random.drawUniform(0, 0.5) : random.drawNormal(1, 0.09))
+            (length) =>
+                length *
+                (random.drawBoolean(0.03) ? random.drawUniform(0, 0.5) : random.drawNormal(1, 0.09))
         ),
         circumferences: [first, second, third, fourth],
     };

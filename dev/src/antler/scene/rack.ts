@@ -4,7 +4,15 @@ import { clamp, interpolate } from '../../ground/field';
 import type { Random } from '../random';
 import { drawRackMeasurements } from './rack-measurements';
 import { createRing, createSphere, tracePath, type Ring, type Tube } from './tube';
-import { addScaled, createRotation, createVector, interpolateVectors, Z_AXIS, type Rotation, type Vector } from './vector';
+import {
+    addScaled,
+    createRotation,
+    createVector,
+    interpolateVectors,
+    Z_AXIS,
+    type Rotation,
+    type Vector,
+} from './vector';
 
 export interface Rack {
     /** Measured on `tubes`, so the gross score is exact. */
@@ -65,21 +73,36 @@ function drawStyle(random: Random, beamLength: number): RackStyle {
 function getBeamRadius({ circumferences }: AntlerMeasurements, fraction: number): number {
     const position = clamp((fraction - 0.05) / 0.2, 0, 3);
     const index = Math.min(Math.floor(position), 2);
-    const circumference = interpolate(circumferences[index], circumferences[index + 1], position - index);
+    const circumference = interpolate(
+        circumferences[index],
+        circumferences[index + 1],
+        position - index
+    );
     const tipFraction = Math.max(fraction - 0.65, 0) / 0.35;
     return (circumference / (2 * Math.PI)) * (1 - 0.82 * tipFraction ** 2);
 }
 
-function traceBeam(antler: AntlerMeasurements, style: RackStyle, sideSign: number, flare: number): Ring[] {
+function traceBeam(
+    antler: AntlerMeasurements,
+    style: RackStyle,
+    sideSign: number,
+    flare: number
+): Ring[] {
     const { beamDirections, tilt } = style;
     const burr = createVector(0, -0.1, sideSign * PEDICLE_OFFSET);
     const points = tracePath(burr, antler.beamLength, BEAM_STEP_COUNT, (fraction) => {
         const position = fraction * (beamDirections.length - 1);
         const index = Math.floor(position);
-        const { x, y, z } = interpolateVectors(beamDirections[index], beamDirections[index + 1], position - index);
+        const { x, y, z } = interpolateVectors(
+            beamDirections[index],
+            beamDirections[index + 1],
+            position - index
+        );
         return tilt(createVector(x, y, z * sideSign * flare));
     });
-    return points.map((point, index) => createRing(point, getBeamRadius(antler, index / BEAM_STEP_COUNT)));
+    return points.map((point, index) =>
+        createRing(point, getBeamRadius(antler, index / BEAM_STEP_COUNT))
+    );
 }
 
 function measureHalfSpread(beam: Ring[]): number {
@@ -105,7 +128,12 @@ function traceTine(base: Ring, length: number, direction: Vector, bend: Vector):
     ).map((point, index) => createRing(point, radius * TINE_TAPER[index]));
 }
 
-function traceTypicalTines(random: Random, lengths: number[], beam: Ring[], style: RackStyle): Ring[][] {
+function traceTypicalTines(
+    random: Random,
+    lengths: number[],
+    beam: Ring[],
+    style: RackStyle
+): Ring[][] {
     const sideSign = Math.sign(beam[0].center.z);
     const firstFraction = style.firstTineFraction + (lengths.length === 2 ? 0.15 : 0);
     const spacing = (0.97 - firstFraction) / Math.max(lengths.length - 0.8, 1);
@@ -117,11 +145,18 @@ function traceTypicalTines(random: Random, lengths: number[], beam: Ring[], styl
         const fraction = isBrowTine ? 0.13 : firstFraction + spacing * (index - 1);
         const base = beam[Math.round(random.drawNormal(fraction, 0.015) * BEAM_STEP_COUNT)];
         const direction = createVector(
-            random.drawNormal(isBrowTine ? 0.1 : fraction * 0.6 - (lengths.length === 2 ? 0.75 : 0.42), 0.08),
+            random.drawNormal(
+                isBrowTine ? 0.1 : fraction * 0.6 - (lengths.length === 2 ? 0.75 : 0.42),
+                0.08
+            ),
             1,
             sideSign * random.drawNormal(isBrowTine ? -0.15 : style.tineLean, 0.08)
         );
-        const bend = createVector(random.drawNormal(0.22, 0.15), 0, -sideSign * style.tineCurl * (isBrowTine ? 0.3 : 1));
+        const bend = createVector(
+            random.drawNormal(0.22, 0.15),
+            0,
+            -sideSign * style.tineCurl * (isBrowTine ? 0.3 : 1)
+        );
         return [traceTine(base, length, style.tilt(direction), bend)];
     });
 }
@@ -133,15 +168,30 @@ function buildAntler(random: Random, antler: AntlerMeasurements, beam: Ring[], s
     while (antler.beamLength > 19 && random.drawBoolean(0.12)) {
         const length = random.drawLogUniform(1, 4.5);
         const isDropTine = random.drawBoolean(0.15);
-        const base = isDropTine ? beam[random.drawInteger(9, 14)] : tines[random.drawInteger(0, Math.min(1, tines.length - 1))][2];
-        const direction = createVector(random.drawNormal(-0.3, 0.6), isDropTine ? -2 : 0.5, random.drawNormal(0, 0.6));
+        const base = isDropTine
+            ? beam[random.drawInteger(9, 14)]
+            : tines[random.drawInteger(0, Math.min(1, tines.length - 1))][2];
+        const direction = createVector(
+            random.drawNormal(-0.3, 0.6),
+            isDropTine ? -2 : 0.5,
+            random.drawNormal(0, 0.6)
+        );
         tines.push(traceTine(base, length, direction, createVector(0, 0.3, 0)));
         tineLengths.push(length);
     }
     const tubes = [beam, ...tines].map((rings): Tube => {
         const baseAlbedo = 1 - style.tipGain * (rings === beam ? 1 : 0.5);
-        const albedos = rings.map((_, index) => interpolate(baseAlbedo, 1.1, index / rings.length) * random.drawNormal(1, 0.06));
-        return { part: 'rack', rings, widthAxis: Z_AXIS, segmentCount: 6, getAlbedo: (index) => albedos[index] };
+        const albedos = rings.map(
+            (_, index) =>
+                interpolate(baseAlbedo, 1.1, index / rings.length) * random.drawNormal(1, 0.06)
+        );
+        return {
+            part: 'rack',
+            rings,
+            widthAxis: Z_AXIS,
+            segmentCount: 6,
+            getAlbedo: (index) => albedos[index],
+        };
     });
     const burr = createSphere('head', beam[0].center, beam[0].halfWidth * 1.3, 1 - style.tipGain);
     return { measurements: { ...antler, tineLengths }, tubes: [...tubes, burr] };
@@ -154,7 +204,9 @@ export function buildRack(random: Random): Rack {
     const flare = findFlare(target, style);
     const leftStyle = {
         ...style,
-        beamDirections: style.beamDirections.map(({ x, y, z }) => createVector(random.drawNormal(x, 0.06), random.drawNormal(y, 0.06), z)),
+        beamDirections: style.beamDirections.map(({ x, y, z }) =>
+            createVector(random.drawNormal(x, 0.06), random.drawNormal(y, 0.06), z)
+        ),
     };
     const leftBeam = traceBeam(target.left, leftStyle, -1, flare);
     const rightBeam = traceBeam(target.right, style, 1, flare);

@@ -1,4 +1,12 @@
-import { addScaled, normalizeVector, ORIGIN, X_AXIS, Z_AXIS, type Rotation, type Vector } from './vector';
+import {
+    addScaled,
+    normalizeVector,
+    ORIGIN,
+    X_AXIS,
+    Z_AXIS,
+    type Rotation,
+    type Vector,
+} from './vector';
 
 export type Part = 'rack' | 'head' | 'body' | 'prop';
 
@@ -46,12 +54,21 @@ export function tracePath(
     return points;
 }
 
-export function transformTubes(tubes: Tube[], rotate: Rotation, offset = ORIGIN, scale = 1): Tube[] {
+export function transformTubes(
+    tubes: Tube[],
+    rotate: Rotation,
+    offset = ORIGIN,
+    scale = 1
+): Tube[] {
     return tubes.map((tube) => ({
         ...tube,
         widthAxis: rotate(tube.widthAxis),
         rings: tube.rings.map(({ center, halfHeight, halfWidth }) =>
-            createRing(addScaled(offset, rotate(center), scale), halfHeight * scale, halfWidth * scale)
+            createRing(
+                addScaled(offset, rotate(center), scale),
+                halfHeight * scale,
+                halfWidth * scale
+            )
         ),
     }));
 }

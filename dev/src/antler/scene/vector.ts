@@ -17,7 +17,11 @@ export const Y_AXIS = createVector(0, 1, 0);
 export const Z_AXIS = createVector(0, 0, 1);
 
 export function addScaled(start: Vector, step: Vector, factor = 1): Vector {
-    return createVector(start.x + step.x * factor, start.y + step.y * factor, start.z + step.z * factor);
+    return createVector(
+        start.x + step.x * factor,
+        start.y + step.y * factor,
+        start.z + step.z * factor
+    );
 }
 
 export function computeDot(first: Vector, second: Vector): number {
