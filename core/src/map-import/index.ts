@@ -1,0 +1,12 @@
+export { assertFileSize, MapFileError, MAX_FILE_BYTES, REFUSALS } from './errors';
+export { createElement, toDomDocument, type XmlElement } from './formats/xml';
+export { listBoundaryCandidates } from './items/outline';
+export { type OwnFields, toOwnProperties } from './own-fields';
+export * from './plan/choices';
+export * from './plan/destination';
+export * from './plan/placement';
+export * from './plan/plan-import';
+export * from './plan/winds';
+export * from './read-map-file';
+export { completeTask, type Task } from './task';
+export * from './types';
