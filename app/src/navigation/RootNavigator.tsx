@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { AntlerScoreScreen } from '../components/AntlerScore/AntlerScoreScreen';
 import { BuckDetailScreen } from '../components/BuckDetail/BuckDetailScreen';
 import { BuckEditorScreen } from '../components/BuckEditor/BuckEditorScreen';
 import { FeatureEditorScreen } from '../components/FeatureEditor/FeatureEditorScreen';
@@ -65,6 +66,7 @@ export function RootNavigator() {
                         <Stack.Screen name="BuckDetail" component={BuckDetailScreen} />
                         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
                         <Stack.Screen name="TapeSheet" component={TapeSheetScreen} />
+                        <Stack.Screen name="AntlerScore" component={AntlerScoreScreen} />
                         <Stack.Screen name="Join" component={JoinScreen} />
                         <Stack.Screen name="Changes" component={ChangesScreen} />
                         <Stack.Screen name="Paywall" component={PaywallScreen} />
