@@ -16,15 +16,13 @@ export function WeekFooter({ property }: { property: Property }) {
     const notices = useScoreNotices(property);
     const forecast = useForecast(property.id);
     const { doneRun } = useScouting(property.id);
+    const sources = new Set([...(forecast ? [forecast.source] : []), ...(doneRun?.sources ?? [])]);
     return (
         <View style={[styles.footer, overhang]}>
             <ScoreNotices notices={notices} />
-            <View>
-                {forecast && <Typography variant="caption">Forecast: {forecast.source}</Typography>}
-                {doneRun && (
-                    <Typography variant="caption">Ground: {doneRun.sources.join(', ')}</Typography>
-                )}
-            </View>
+            {sources.size > 0 && (
+                <Typography variant="caption">{`Data: ${[...sources].join(', ')}.`}</Typography>
+            )}
         </View>
     );
 }

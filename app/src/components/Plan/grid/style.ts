@@ -48,7 +48,14 @@ export function createStyles(palette: Palette) {
             borderRadius: RADIUS.field,
         },
         emptyCellFace: { borderWidth: 1, borderColor: palette.divider },
-        legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+        legend: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            rowGap: SPACING.sm,
+            padding: SPACING.md,
+            borderRadius: RADIUS.card,
+            backgroundColor: palette.card,
+        },
         legendItem: {
             flexDirection: 'row',
             alignItems: 'center',

@@ -1,7 +1,8 @@
 import type { Stand } from '@leeside/core/model';
 import { floorToHour, type LocalDate } from '@leeside/core/time';
 import { useMemo } from 'react';
-import type { Plan, PlanProperty } from '../usePlan';
+import type { PlanProperty } from '../../../hooks/usePlanProperties';
+import type { Plan } from '../usePlan';
 
 /** With more stands than fit on a screen, a column's best cell is hard to find by eye. */
 const MIN_STAND_COUNT_FOR_SUMMARY = 5;
