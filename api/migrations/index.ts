@@ -4,6 +4,7 @@ import { CreateProperties1799300002000 } from './1799300002000-create-properties
 import { CreateWeatherCache1799400001000 } from './1799400001000-create-weather-cache';
 import { CreateScoutingRuns1799400002000 } from './1799400002000-create-scouting-runs';
 import { CreateVault1799500000000 } from './1799500000000-create-vault';
+import { CreateClaims1799600000000 } from './1799600000000-create-claims';
 
 export const MIGRATIONS = [
     CreateAccounts1799300000000,
@@ -12,4 +13,5 @@ export const MIGRATIONS = [
     CreateWeatherCache1799400001000,
     CreateScoutingRuns1799400002000,
     CreateVault1799500000000,
+    CreateClaims1799600000000,
 ];

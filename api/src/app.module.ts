@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { BuckYearModule } from './buck-year/buck-year.module';
 import { BuckModule } from './buck/buck.module';
+import { ClaimModule } from './claim/claim.module';
 import { DatabaseModule } from './database/database.module';
 import type { ReceiptVerifier } from './entitlement/receipt-verifier';
 import { ReceiptModule } from './entitlement/receipt.module';
@@ -49,6 +50,7 @@ export class AppModule {
                 MembershipModule,
                 StandModule,
                 HuntModule,
+                ClaimModule,
                 FeatureModule,
                 BuckModule,
                 BuckYearModule,

@@ -1,5 +1,6 @@
 import type { Express } from 'express';
 import { ACCESS_TABLE, type AccessFixture, ROLES } from './support/access-table';
+import { createClaim } from './support/claims';
 import {
     createFeature,
     createHunt,
@@ -50,6 +51,7 @@ async function createFixture() {
             properties: property.id,
             stands: stand.id,
             hunts: (await createHunt(author, stand.id)).id,
+            claims: (await createClaim(author, stand.id)).id,
             features: (await createFeature(author, property.id)).id,
             runs: (await owner.http.post(`/properties/${property.id}/runs`)).body.id,
             ...(await createVaultRecords(owner)),
@@ -75,7 +77,7 @@ test.each(Object.entries(ACCESS_TABLE))('%s', async (route, { statuses, createIn
     // The owner is last, because that request may delete what the others need.
     for (const role of [...ROLES].reverse()) {
         const request = callers[role].http[method.toLowerCase() as Method](path);
-        const input = createInput?.(fixture);
+        const input = createInput?.(fixture, ROLES.indexOf(role));
         const response = await (method === 'GET'
             ? request.query(input ?? {})
             : request.send(input));
@@ -87,7 +89,7 @@ test.each(Object.entries(ACCESS_TABLE))('%s', async (route, { statuses, createIn
     );
 });
 
-describe.each(['hunts', 'features'])('the author of one of the %s', (collection) => {
+describe.each(['hunts', 'claims', 'features'])('the author of one of the %s', (collection) => {
     async function createAuthoredRecord() {
         const { fixture, callers } = await createFixture();
         const { author, property, ids } = fixture;

@@ -1,3 +1,4 @@
+import { CLAIM_COLLECTION } from './support/claims';
 import { COLLECTIONS } from './support/collections';
 import { grantPro } from './support/records';
 import {
@@ -57,7 +58,7 @@ async function listServerErrors(
     return failures;
 }
 
-describe.each(COLLECTIONS)('$path', ({ path, createFields }) => {
+describe.each([...COLLECTIONS, CLAIM_COLLECTION])('$path', ({ path, createFields }) => {
     test('no field value makes a POST fail with a server error', async () => {
         const fields = { ...(await createFields(user)), id: undefined };
 

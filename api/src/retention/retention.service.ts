@@ -8,6 +8,8 @@ const DELETE_STATEMENTS = [
     `DELETE FROM throttles WHERE expire < extract(epoch FROM now()) * 1000`,
     // A phone can hold an unconfirmed write for a whole season.
     `DELETE FROM idempotency_keys WHERE "createdAt" < now() - interval '200 days'`,
+    // A past claim stays so that the app can offer to log its sit.
+    `DELETE FROM claims WHERE "end" < now() - interval '7 days'`,
 ];
 
 /** Deletes expired rows. Every API process runs it, which is safe because it is idempotent. */

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccessModule } from '../access/access.module';
+import { ClaimEntity } from '../claim/interfaces/claim.entity';
 import { EntitlementModule } from '../entitlement/entitlement.module';
 import { HuntEntity } from '../hunt/interfaces/hunt.entity';
 import { WriteModule } from '../write/write.module';
@@ -10,7 +11,7 @@ import { StandService } from './stand.service';
 
 @Module({
     imports: [
-        TypeOrmModule.forFeature([StandEntity, HuntEntity]),
+        TypeOrmModule.forFeature([StandEntity, HuntEntity, ClaimEntity]),
         AccessModule,
         EntitlementModule,
         WriteModule,

@@ -2,6 +2,7 @@ import { BadRequestException, Injectable } from '@nestjs/common';
 import { validateStandLocation } from '@leeside/core/validation';
 import { Any, type EntityManager, IsNull } from 'typeorm';
 import { AccessService } from '../access/access.service';
+import { ClaimEntity } from '../claim/interfaces/claim.entity';
 import { EntitlementService } from '../entitlement/entitlement.service';
 import { HuntEntity } from '../hunt/interfaces/hunt.entity';
 import { PropertyEntity } from '../property/interfaces/property.entity';
@@ -88,6 +89,7 @@ export class StandService extends RecordService<StandEntity, StandInput, StandDt
         if (await scope.manager.existsBy(HuntEntity, { standId: stand.id })) {
             const changes = { archivedAt: new Date(), version: stand.version + 1 };
             await scope.manager.update(StandEntity, stand.id, changes);
+            await scope.manager.delete(ClaimEntity, { standId: stand.id });
         } else {
             await super.removeEntity(scope, stand);
         }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { BuckYearModule } from '../buck-year/buck-year.module';
 import { BuckModule } from '../buck/buck.module';
+import { ClaimModule } from '../claim/claim.module';
 import { FeatureModule } from '../feature/feature.module';
 import { HuntModule } from '../hunt/hunt.module';
 import { MembershipModule } from '../membership/membership.module';
@@ -19,6 +20,7 @@ import { SyncService } from './sync.service';
         MembershipModule,
         StandModule,
         HuntModule,
+        ClaimModule,
         FeatureModule,
         RunModule,
         BuckModule,

@@ -3,6 +3,7 @@ import type { Snapshot } from '@leeside/core/model';
 import { DataSource } from 'typeorm';
 import { BuckYearService } from '../buck-year/buck-year.service';
 import { BuckService } from '../buck/buck.service';
+import { ClaimService } from '../claim/claim.service';
 import { FeatureService } from '../feature/feature.service';
 import { HuntService } from '../hunt/hunt.service';
 import { MembershipService } from '../membership/membership.service';
@@ -21,6 +22,7 @@ export class SyncService {
         private readonly membershipService: MembershipService,
         private readonly standService: StandService,
         private readonly huntService: HuntService,
+        private readonly claimService: ClaimService,
         private readonly featureService: FeatureService,
         private readonly runService: RunService,
         private readonly buckService: BuckService,
@@ -42,7 +44,7 @@ export class SyncService {
                 stands,
                 hunts: await this.huntService.listByStands(manager, stands),
                 features: await this.featureService.listByProperties(manager, propertyIds),
-                claims: [],
+                claims: await this.claimService.listByProperties(manager, propertyIds),
                 runs: await this.runService.listLatestRuns(manager, propertyIds),
                 bucks: await this.buckService.listBucks(userId, manager),
                 buckYears: await this.buckYearService.listBuckYears(userId, undefined, manager),

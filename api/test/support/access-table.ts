@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Property } from '@leeside/core/model';
+import { buildClaimTimes } from './claims';
 import { HUNT_FIELDS, PROPERTY_FIELDS, STAND_FIELDS, TRAIL_FIELDS } from './records';
 import { TEST_PASSWORD, type TestUser } from './test-api';
 import { BUCK_FIELDS } from './vault';
 
 export const ROLES = ['owner', 'member', 'removedMember', 'stranger', 'signedOut'] as const;
 
-/** One property. Its hunt log and its feature were added by `author`, a further member. */
+/** One property. Its hunt log, claim and feature were added by `author`, a further member. */
 export interface AccessFixture {
     property: Property;
     author: TestUser;
@@ -18,7 +19,7 @@ interface AccessCase {
     /** The expected status for each of `ROLES`, in order. */
     statuses: [number, number, number, number, number];
     /** Builds the query of a GET, or the body of any other request. */
-    createInput?(fixture: AccessFixture): object;
+    createInput?(fixture: AccessFixture, roleIndex: number): object;
 }
 
 const forAnyone = (status: number): AccessCase['statuses'] => [
@@ -114,6 +115,18 @@ export const ACCESS_TABLE: Record<string, AccessCase> = {
     'GET /hunts/:id': { statuses: forMembers(200) },
     'PUT /hunts/:id': { statuses: forOwner(200), createInput: createEdit },
     'DELETE /hunts/:id': { statuses: forOwner(204) },
+
+    'GET /claims': { statuses: forMembers(200), createInput: createPropertyFilter },
+    'POST /claims': {
+        statuses: forMembers(201),
+        createInput: ({ ids }, roleIndex) => ({
+            standId: ids.stands,
+            ...buildClaimTimes(3 * (roleIndex + 1)),
+        }),
+    },
+    'GET /claims/:id': { statuses: forMembers(200) },
+    'PUT /claims/:id': { statuses: forOwner(200), createInput: createEdit },
+    'DELETE /claims/:id': { statuses: forOwner(204) },
 
     'GET /features': { statuses: forMembers(200), createInput: createPropertyFilter },
     'POST /features': {

@@ -3,6 +3,7 @@ import {
     type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { Icon, type IconName } from '../components/Common';
+import { PlanScreen } from '../components/Plan/PlanScreen';
 import { PropertiesScreen } from '../components/Properties/PropertiesScreen';
 import { useReminderTaps } from '../components/Reminders';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
@@ -37,6 +38,11 @@ export function MainTabs() {
                 name="Properties"
                 component={PropertiesScreen}
                 options={createIconOptions('map', 'map-outline')}
+            />
+            <Tabs.Screen
+                name="Plan"
+                component={PlanScreen}
+                options={createIconOptions('calendar-check', 'calendar-check-outline')}
             />
             <Tabs.Screen
                 name="Vault"

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './buck';
+export * from './claim';
 export * from './code';
 export * from './hunt';
 export * from './number';
