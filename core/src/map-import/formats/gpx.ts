@@ -1,7 +1,6 @@
 import { gpx } from '@tmcw/togeojson';
 import { mapSubtasks, type Task } from '../task';
-import { type Properties, type SourceFeature, toProperties } from './source-feature';
-import type { SourceShape } from './source-feature';
+import { type Properties, type SourceFeature, type SourceShape, toProperties } from './source-feature';
 import { createElement, findChildren, toDomDocument, type XmlElement } from './xml';
 
 const RECORD_NAMES = ['wpt', 'rte', 'trk'];

@@ -15,8 +15,7 @@ import {
     SCENT_CONE_LENGTH_M,
     toPosition,
 } from '../../geo';
-import { COMPASS_POINTS, type CompassPoint, type FeatureFields, type LatLon } from '../../model';
-import type { Polygon } from '../../model';
+import { COMPASS_POINTS, type CompassPoint, type FeatureFields, type LatLon, type Polygon } from '../../model';
 import { suggestWinds, type TerrainAnalysis } from '../../terrain';
 
 /** The winds behind a fall cold front, in compass order. */
@@ -34,13 +33,12 @@ export interface WindSuggestion {
 
 export type WindSuggester = (location: LatLon) => WindSuggestion;
 
-interface Zone {
-    polygon: Polygon;
-    bounds: Bounds;
-}
+type FeatureShape = Pick<FeatureFields, 'kind' | 'geometry'>;
 
 /** Returns the bearings in which `zone` lies within the reach of scent from `location`. */
-function listZoneBearings(location: LatLon, { polygon, bounds }: Zone): number[] {
+function listZoneBearings(location: LatLon, zone: Polygon, bounds: Bounds): number[] {
+    // Turf rejects a point outside `bbox` without walking the outline.
+    const polygon = { ...zone, bbox: [bounds.west, bounds.south, bounds.east, bounds.north] };
     const bearings = COMPASS_POINTS.map(getCompassBearing).filter((bearingDeg) => {
         for (let stepM = PROBE_STEP_M; stepM <= SCENT_CONE_LENGTH_M; stepM += PROBE_STEP_M) {
             if (containsPoint(polygon, getDestination(location, bearingDeg, stepM))) return true;
@@ -66,28 +64,35 @@ function selectClearWinds(zoneBearings: number[]): CompassPoint[] {
     return COMPASS_POINTS.filter((point) => clearWinds.some(({ wind }) => wind === point));
 }
 
-function suggestFromZones(location: LatLon, zones: Zone[]): CompassPoint[] {
+function suggestFromZones(location: LatLon, features: readonly FeatureShape[]): CompassPoint[] {
     const reach = expandBounds(getBounds([toPosition(location)]), SCENT_CONE_LENGTH_M);
-    const zoneBearings = zones
-        .filter(({ bounds }) => intersectsBounds(bounds, reach))
-        .flatMap((zone) => listZoneBearings(location, zone));
+    const zoneBearings = features.flatMap(({ kind, geometry }) => {
+        if (geometry.type !== 'Polygon' || kind === 'parking') return [];
+        const bounds = getBounds(getVertices(geometry));
+        return intersectsBounds(bounds, reach) ? listZoneBearings(location, geometry, bounds) : [];
+    });
     return zoneBearings.length > 0 ? selectClearWinds(zoneBearings) : [];
 }
 
-/** Suggests winds from a scouting run, or else from the bedding and food zones near the stand. */
-export function createWindSuggester(
-    analysis: TerrainAnalysis | undefined,
-    features: readonly Pick<FeatureFields, 'kind' | 'geometry'>[]
-): WindSuggester {
-    const zones = features.flatMap(({ kind, geometry }): Zone[] =>
-        geometry.type === 'Polygon' && kind !== 'parking'
-            ? [{ polygon: geometry, bounds: getBounds(getVertices(geometry)) }]
-            : []
-    );
-    return (location) => {
-        const terrainWinds = analysis ? suggestWinds(analysis, location) : [];
+/**
+ * Returns a function that suggests winds from a scouting run, or else from the bedding and food
+ * zones near the stand. It caches the run's answers, each of which traces 16 scent plumes.
+ */
+export function createWindSuggester(analysis: TerrainAnalysis | undefined) {
+    const terrainWindsByLocation = new Map<string, CompassPoint[]>();
+
+    function suggestFromTerrain(location: LatLon): CompassPoint[] {
+        if (!analysis) return [];
+        const key = String(toPosition(location));
+        const winds = terrainWindsByLocation.get(key) ?? suggestWinds(analysis, location);
+        terrainWindsByLocation.set(key, winds);
+        return winds;
+    }
+
+    return (location: LatLon, features: readonly FeatureShape[]): WindSuggestion => {
+        const terrainWinds = suggestFromTerrain(location);
         if (terrainWinds.length > 0) return { winds: terrainWinds, basis: 'terrain' };
-        const zoneWinds = suggestFromZones(location, zones);
+        const zoneWinds = suggestFromZones(location, features);
         if (zoneWinds.length > 0) return { winds: zoneWinds, basis: 'zones' };
         return { winds: COLD_FRONT_WINDS, basis: 'coldFront' };
     };

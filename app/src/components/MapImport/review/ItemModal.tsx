@@ -1,0 +1,144 @@
+import { createRectangle, getBounds, getVertices } from '@leeside/core/geo';
+import {
+    type ItemChoice,
+    listPossibleKinds,
+    type PlanEntry,
+    type RecordKind,
+    type WindSuggester,
+} from '@leeside/core/map-import';
+import { validateGoodWinds, validateName } from '@leeside/core/validation';
+import { useMemo } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useStyles } from '../../../theme';
+import {
+    Button,
+    ChipGroup,
+    type ChipOption,
+    FieldError,
+    FormTextField,
+    ModalCard,
+    Typography,
+} from '../../Common';
+import { FEATURE_KIND_OPTIONS } from '../../Features';
+import { WindCompass } from '../../StandEditor/WindCompass';
+import { STAND_TYPE_OPTIONS } from '../../Stands/labels';
+import type { ImportTarget } from '../destination/useDestinationForm';
+import { ItemLayer, PreviewMap } from '../PreviewMap';
+import { createStyles } from '../style';
+import { isSelectable } from './groups';
+import { WIND_BASIS_EXPLANATIONS } from './review-text';
+import { useWindSuggestion } from './useWindSuggestion';
+
+const KIND_OPTIONS: ChipOption<RecordKind>[] = [
+    { value: 'stand', label: 'Stand', icon: 'ladder' },
+    ...FEATURE_KIND_OPTIONS,
+];
+
+function listKindOptions({ item, standBlockReason }: PlanEntry): ChipOption<RecordKind | null>[] {
+    const kinds = listPossibleKinds(item).filter((kind) => kind !== 'stand' || !standBlockReason);
+    return [
+        ...KIND_OPTIONS.filter(({ value }) => kinds.includes(value)),
+        { value: null, label: 'Leave out', icon: 'close' },
+    ];
+}
+
+interface ItemModalProps {
+    entry: PlanEntry;
+    target: ImportTarget;
+    suggestWinds: WindSuggester;
+    /** Closing keeps the edits. `changes` is undefined when there are none. */
+    onClose: (changes?: ItemChoice) => void;
+}
+
+export function ItemModal({ entry, target, suggestWinds, onClose }: ItemModalProps) {
+    const { item, choice } = entry;
+    const styles = useStyles(createStyles);
+    const selectedItems = useMemo(() => [item], [item]);
+    const suggestion = useWindSuggestion(item, suggestWinds, choice.goodWinds.length === 0);
+    // In the form, a null kind means that the item is left out.
+    const { control, handleSubmit, formState } = useForm<ItemChoice>({
+        mode: 'onChange',
+        defaultValues: {
+            ...choice,
+            kind: choice.isIncluded && isSelectable(entry) ? choice.kind : null,
+            goodWinds: suggestion?.winds ?? choice.goodWinds,
+        },
+    });
+    const { errors, isDirty } = formState;
+    const kind = useController({ control, name: 'kind', rules: { deps: 'goodWinds' } }).field;
+    const standType = useController({ control, name: 'standType' }).field;
+    const goodWinds = useController({
+        control,
+        name: 'goodWinds',
+        rules: {
+            validate: (winds, values) =>
+                values.kind === 'stand' ? validateGoodWinds(winds) : undefined,
+        },
+    }).field;
+
+    const submitForm = handleSubmit((values) =>
+        onClose({
+            ...values,
+            name: values.name.trim(),
+            isIncluded: values.kind !== null,
+            kind: values.kind ?? choice.kind,
+        })
+    );
+    const closeModal = () => (isDirty ? void submitForm() : onClose());
+
+    return (
+        <ModalCard
+            title={choice.name}
+            onClose={closeModal}
+            footer={
+                <>
+                    <FieldError message={errors.goodWinds?.message} />
+                    <Button title="Done" onPress={closeModal} />
+                </>
+            }
+        >
+            <PreviewMap
+                bounds={getBounds([
+                    ...getVertices(target.boundary),
+                    ...getVertices(createRectangle(item.bounds)),
+                ])}
+                boundary={target.boundary}
+                propertyId={target.id}
+                style={styles.itemMap}
+            >
+                <ItemLayer isSelected items={selectedItems} />
+            </PreviewMap>
+            <ChipGroup
+                label="Import as"
+                options={listKindOptions(entry)}
+                value={kind.value}
+                onChange={kind.onChange}
+            />
+            {kind.value === 'stand' && (
+                <>
+                    <Typography variant="label">Good winds</Typography>
+                    {suggestion && (
+                        <Typography variant="caption">
+                            {WIND_BASIS_EXPLANATIONS[suggestion.basis]}
+                        </Typography>
+                    )}
+                    <WindCompass value={goodWinds.value} onChange={goodWinds.onChange} />
+                    <ChipGroup
+                        label="Type"
+                        options={STAND_TYPE_OPTIONS}
+                        value={standType.value}
+                        onChange={standType.onChange}
+                    />
+                </>
+            )}
+            <FormTextField
+                control={control}
+                name="name"
+                rules={{ validate: validateName }}
+                label="Name"
+                autoCapitalize="words"
+                returnKeyType="done"
+            />
+        </ModalCard>
+    );
+}

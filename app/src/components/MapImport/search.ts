@@ -1,0 +1,3 @@
+export function matchesQuery(name: string, query: string): boolean {
+    return name.toLowerCase().includes(query.trim().toLowerCase());
+}
