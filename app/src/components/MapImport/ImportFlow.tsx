@@ -34,8 +34,8 @@ export function ImportFlow({ mapFile, initialPropertyId, onChangeFile }: ImportF
 
     useEffect(() => {
         if (savedPropertyId === undefined) return;
-        // Without PropertyHome in the stack, popTo replaces this screen with it.
-        navigation.popTo('PropertyHome', { propertyId: savedPropertyId, screen: 'Map' });
+        const home = { name: 'PropertyHome', params: { propertyId: savedPropertyId } } as const;
+        navigation.reset({ index: 1, routes: [{ name: 'Main' }, home] });
     }, [navigation, savedPropertyId]);
 
     if (!target) {

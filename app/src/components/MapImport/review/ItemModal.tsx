@@ -6,6 +6,7 @@ import {
     type RecordKind,
     type WindSuggester,
 } from '@leeside/core/map-import';
+import { STAND_TYPES } from '@leeside/core/model';
 import { validateGoodWinds, validateName } from '@leeside/core/validation';
 import { useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -21,7 +22,7 @@ import {
 } from '../../Common';
 import { FEATURE_KIND_OPTIONS } from '../../Features';
 import { WindCompass } from '../../StandEditor/WindCompass';
-import { STAND_TYPE_OPTIONS } from '../../Stands/labels';
+import { STAND_TYPE_LABELS } from '../../Stands/labels';
 import type { ImportTarget } from '../destination/useDestinationForm';
 import { ItemLayer, PreviewMap } from '../PreviewMap';
 import { createStyles } from '../style';
@@ -29,6 +30,7 @@ import { isSelectable } from './groups';
 import { WIND_BASIS_EXPLANATIONS } from './review-text';
 import { useWindSuggestion } from './useWindSuggestion';
 
+const STAND_TYPE_OPTIONS = STAND_TYPES.map((value) => ({ value, label: STAND_TYPE_LABELS[value] }));
 const KIND_OPTIONS: ChipOption<RecordKind>[] = [
     { value: 'stand', label: 'Stand', icon: 'ladder' },
     ...FEATURE_KIND_OPTIONS,
