@@ -25,6 +25,7 @@ import { ChangesScreen } from '../components/Sync';
 import { TapeSheetScreen } from '../components/TapeSheet/TapeSheetScreen';
 import { useSession } from '../hooks/useSession';
 import { createNavigationTheme, usePalette } from '../theme';
+import { loadMapExportScreen, loadMapImportScreen } from './lazy-screens';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './routes';
 
@@ -56,6 +57,8 @@ export function RootNavigator() {
                         <Stack.Screen name="PropertyHome" component={PropertyHomeScreen} />
                         <Stack.Screen name="PropertyEditor" component={PropertyEditorScreen} />
                         <Stack.Screen name="PropertySettings" component={PropertySettingsScreen} />
+                        <Stack.Screen name="MapImport" getComponent={loadMapImportScreen} />
+                        <Stack.Screen name="MapExport" getComponent={loadMapExportScreen} />
                         <Stack.Screen name="Features" component={FeaturesScreen} />
                         <Stack.Screen name="FeatureEditor" component={FeatureEditorScreen} />
                         <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
