@@ -14,10 +14,11 @@ const FIRST_STEPS: readonly { icon: IconName; text: string }[] = [
 interface EmptyPropertiesProps {
     onCreate: () => void;
     onJoin: () => void;
+    onImport: () => void;
 }
 
 /** An empty list means "no properties" only after the first sync; until then it is unknown. */
-export function EmptyProperties({ onCreate, onJoin }: EmptyPropertiesProps) {
+export function EmptyProperties({ onCreate, onJoin, onImport }: EmptyPropertiesProps) {
     const styles = useStyles(createStyles);
     const { hasSnapshot, connection, refresh } = useSyncStatus();
 
@@ -57,6 +58,12 @@ export function EmptyProperties({ onCreate, onJoin }: EmptyPropertiesProps) {
                     icon="account-multiple-plus"
                     title="Join with code"
                     onPress={onJoin}
+                />
+                <Button
+                    variant="secondary"
+                    icon="file-import-outline"
+                    title="Import a map"
+                    onPress={onImport}
                 />
             </Card>
         </View>

@@ -25,6 +25,7 @@ export function PropertiesScreen() {
         if (await checkLimit('properties')) navigation.navigate('PropertyEditor');
     };
     const openJoinForm = () => navigation.navigate('Join');
+    const openImport = () => navigation.navigate('MapImport');
 
     const refreshProperties = () => {
         setIsRefreshing(true);
@@ -43,6 +44,7 @@ export function PropertiesScreen() {
                 title="Join with code"
                 onPress={openJoinForm}
             />
+            <InlineAction icon="file-import-outline" title="Import a map" onPress={openImport} />
         </View>
     );
 
@@ -63,7 +65,11 @@ export function PropertiesScreen() {
                 }
                 ListHeaderComponentStyle={styles.listHeader}
                 ListEmptyComponent={
-                    <EmptyProperties onCreate={() => void openEditor()} onJoin={openJoinForm} />
+                    <EmptyProperties
+                        onCreate={() => void openEditor()}
+                        onJoin={openJoinForm}
+                        onImport={openImport}
+                    />
                 }
                 refreshing={isRefreshing}
                 onRefresh={refreshProperties}
