@@ -1,4 +1,3 @@
-import { STAND_TYPES } from '@leeside/core/model';
 import { validateName } from '@leeside/core/validation';
 import { useRef } from 'react';
 import type { FieldErrors } from 'react-hook-form';
@@ -16,14 +15,12 @@ import {
     Typography,
     useContentStyle,
 } from '../Common';
-import { STAND_TYPE_LABELS } from '../Stands/labels';
+import { STAND_TYPE_OPTIONS } from '../Stands/labels';
 import { StandLocationMap } from './StandLocationMap';
 import { createStyles } from './style';
 import { type StandFormOptions, type StandFormValues, useStandForm } from './useStandForm';
 import { WindCompass } from './WindCompass';
 import { WindSuggestion } from './WindSuggestion';
-
-const TYPE_OPTIONS = STAND_TYPES.map((value) => ({ value, label: STAND_TYPE_LABELS[value] }));
 
 export function StandForm(options: StandFormOptions) {
     const { property, stand } = options;
@@ -91,7 +88,7 @@ export function StandForm(options: StandFormOptions) {
                     />
                     <ChipGroup
                         label="Type"
-                        options={TYPE_OPTIONS}
+                        options={STAND_TYPE_OPTIONS}
                         value={type.field.value}
                         onChange={type.field.onChange}
                     />

@@ -1,4 +1,4 @@
-import type { StandType } from '@leeside/core/model';
+import { STAND_TYPES, type StandType } from '@leeside/core/model';
 import type { WindMatch } from '@leeside/core/score';
 
 export const STAND_TYPE_LABELS: Record<StandType, string> = {
@@ -7,6 +7,11 @@ export const STAND_TYPE_LABELS: Record<StandType, string> = {
     blind: 'Blind',
     ground: 'Ground',
 };
+
+export const STAND_TYPE_OPTIONS = STAND_TYPES.map((value) => ({
+    value,
+    label: STAND_TYPE_LABELS[value],
+}));
 
 export const WIND_MATCH_LABELS: Record<WindMatch, string> = {
     good: 'Good wind',
