@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useBilling } from '../../hooks/useBilling';
 import { useIsPro } from '../../hooks/useIsPro';
 import type { RootScreenProps } from '../../navigation/routes';
-import { Backdrop } from '../Artwork';
 import { Button, FrostedLayout, Notice, Typography } from '../Common';
 import { Benefits } from './Benefits';
 import { Offer } from './Offer';
+import { RaisedBackdrop } from './RaisedBackdrop';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
     const limit = route.params?.limit;
@@ -20,7 +20,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
     if (isPro) {
         return (
-            <FrostedLayout backdrop={<Backdrop />} showBack>
+            <FrostedLayout backdrop={<RaisedBackdrop />} showBack>
                 <Typography variant="pageTitle">You’re on Pro</Typography>
                 <Typography>Every limit is lifted. Good luck out there.</Typography>
                 <Benefits />
@@ -29,7 +29,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         );
     }
     return (
-        <FrostedLayout backdrop={<Backdrop />} showBack>
+        <FrostedLayout backdrop={<RaisedBackdrop />} showBack>
             <Typography variant="pageTitle">Leeside Pro</Typography>
             <Typography>
                 {limit ? LIMIT_MESSAGES[limit] : 'Scout all the ground you hunt, all season.'}
