@@ -3,6 +3,7 @@ import { HOUR_MS, listHours, toTimestamp } from '@leeside/core/time';
 import type { Page } from '@playwright/test';
 import { decode } from 'fast-png';
 import { createStand, expect, openProperty, signIn, test } from './support';
+import { selectLayer } from './support/map';
 
 const CONE_OUTLINE_RGB = [0xf4, 0x69, 0x1e];
 const COLOR_TOLERANCE = 12;
@@ -39,12 +40,6 @@ async function expectConeToward(page: Page, bearingDeg: number): Promise<void> {
         expect(Math.max(...offsets)).toBeGreaterThan(18);
         expect(Math.max(...offsets)).toBeLessThan(23);
     }).toPass({ timeout: 30_000 });
-}
-
-async function selectLayer(page: Page, name: string): Promise<void> {
-    await page.getByRole('button', { name: 'Layers' }).click();
-    await page.getByRole('radio', { name }).click();
-    await expect(page.getByRole('button', { name: new RegExp(`^${name} \\d+`) })).toBeVisible();
 }
 
 test('the scent cone points south in a north wind', async ({ page, user, property, standIns }) => {

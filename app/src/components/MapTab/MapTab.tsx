@@ -1,8 +1,7 @@
 import type { Property, StandFields } from '@leeside/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
 import { useLimitGate } from '../../hooks/useLimitGate';
@@ -33,13 +32,8 @@ import { StandLayer } from './layers/StandLayer';
 import { type MapModal, MapModals } from './modals/MapModals';
 import { traceStandScents } from './stand-scent';
 import { selectDetailedStands, selectPinnedStands } from './stand-selection';
-import {
-    CAMERA_BUTTONS_HEIGHT,
-    CONTROL_MARGIN,
-    createStyles,
-    TOP_CONTROLS_HEIGHT,
-    TYPICAL_CARD_HEIGHT,
-} from './style';
+import { createStyles } from './style';
+import { useCardLayout } from './useCardLayout';
 import { useLayerSettings } from './useLayerSettings';
 import { useMapHour } from './useMapHour';
 import { useMapSelection } from './useMapSelection';
@@ -61,8 +55,7 @@ export function MapTab({ property }: { property: Property }) {
     const corridors = analysis?.corridors;
     const { selection, setFocus } = useMapSelection({ features, corridors, mapRef });
     const [modal, setModal] = useState<MapModal | null>(null);
-    const [cardHeight, setCardHeight] = useState(TYPICAL_CARD_HEIGHT);
-    const cardBottom = Math.max(CONTROL_MARGIN, useSafeAreaInsets().bottom);
+    const { cardBottom, handleCardLayout, mapInsets } = useCardLayout();
 
     // Deferred, so that the slider answers at once and a fast drag skips the hours in between.
     const conditions = useDeferredValue(hour.conditions);
@@ -95,18 +88,12 @@ export function MapTab({ property }: { property: Property }) {
         });
     }
 
-    function handleCardLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-        // A covered screen can report no size, and the camera may be fitted before it reports again.
-        if (layout.height > 0) setCardHeight(layout.height);
-    }
-
     return (
         <View style={styles.fill}>
             <MapCanvas
                 ref={mapRef}
                 initialBounds={camera.bounds}
-                padding={{ top: TOP_CONTROLS_HEIGHT, bottom: cardBottom + cardHeight }}
-                bottomMargin={CAMERA_BUTTONS_HEIGHT}
+                {...mapInsets}
                 onPress={clearSelection}
                 onLongPress={(location) => setModal({ kind: 'cell', location })}
                 onViewportChange={camera.setViewport}

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+    CAMERA_BUTTONS_HEIGHT,
+    CONTROL_MARGIN,
+    TOP_CONTROLS_HEIGHT,
+    TYPICAL_CARD_HEIGHT,
+} from './style';
+
+/** On a shorter screen, a button over one corner of the property beats a smaller property. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
+/** Positions and measures the bottom card, and keeps the camera clear of it and its buttons. */
+export function useCardLayout() {
+    const [cardHeight, setCardHeight] = useState(TYPICAL_CARD_HEIGHT);
+    const cardBottom = Math.max(CONTROL_MARGIN, useSafeAreaInsets().bottom);
+    const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+
+    function handleCardLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+        // A covered screen can report no size, and the camera may be fitted before it reports again.
+        if (layout.height > 0) setCardHeight(layout.height);
+    }
+
+    const mapInsets = {
+        padding: { top: TOP_CONTROLS_HEIGHT, bottom: cardBottom + cardHeight },
+        bottomMargin: isWindowTall ? CAMERA_BUTTONS_HEIGHT : undefined,
+    };
+    return { cardBottom, handleCardLayout, mapInsets };
+}
