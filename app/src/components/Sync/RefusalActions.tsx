@@ -86,7 +86,7 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
             {isDeleted && !isOrphan && collection !== 'photos' && (
                 <Button title="Add it again" onPress={() => runAction(() => restoreRecord(id))} />
             )}
-            {isDeleted && isOrphan && (collection === 'hunts' || collection === 'features') && (
+            {isDeleted && isOrphan && (
                 <MoveRecordButton
                     collection={collection}
                     onMove={(changes) => runAction(() => moveRecord(changes))}

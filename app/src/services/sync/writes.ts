@@ -149,7 +149,10 @@ export function createWrites(
      */
     async function restoreRecord(writeId: string, changes: FieldValues = {}): Promise<string> {
         const newId = createId();
-        await changeQueue((queue) => recreateRecord(queue, writeId, newId, changes));
+        const write = store.getState().records.queue.find(({ id }) => id === writeId);
+        const bytes = write && (await writeQueue.readUpload(write.record.id));
+        const uploads = bytes ? [{ recordId: newId, bytes }] : [];
+        await changeQueue((queue) => recreateRecord(queue, writeId, newId, changes), uploads);
         return newId;
     }
 
