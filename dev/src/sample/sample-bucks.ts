@@ -10,33 +10,24 @@ import { encodeJpeg } from '../antler/image-file';
 import { Random } from '../antler/random';
 import { renderPhoto, type PhotoSpec } from '../antler/render/photo';
 import { TextureBank } from '../antler/render/textures';
-import { drawRackMeasurements } from '../antler/scene/rack-measurements';
 import type { ApiClient } from '../api-client';
 
-/** `scores` has the gross score of each year, ending with last year's. */
-const SAMPLE_BUCKS: (BuckFields & { scores: number[] })[] = [
-    { name: 'Old Crooked', source: 'harvested', scores: [128, 146] },
-    { name: 'Splits', source: 'camera', scores: [92, 117, 138] },
+/** `seeds` has one render seed a year, ending last year. They are chosen so that the rack grows. */
+const SAMPLE_BUCKS: (BuckFields & { seeds: number[] })[] = [
+    { name: 'Old Crooked', source: 'harvested', seeds: [24, 14] },
+    { name: 'Splits', source: 'camera', seeds: [6, 26, 34] },
 ];
-const SCORE_TOLERANCE = 2;
 const SAMPLE_RANGE_FRACTION = 0.09;
 const JPEG_QUALITY = 85;
 
-const PHOTO_SPEC: Omit<PhotoSpec, 'isInfrared'> = {
+const PHOTO_SPEC: PhotoSpec = {
     size: { width: 640, height: 480 },
-    frame: { centerX: 320, centerY: 210, side: 300 },
+    frame: { centerX: 320, centerY: 225, side: 300 },
     subject: 'buck',
     view: 'quartering',
+    isInfrared: true,
     degradation: 'none',
 };
-
-/** A render draws its rack first, so the same seed gives the same rack. */
-function findRack(score: number): { seed: number; rack: RackMeasurements } {
-    for (let seed = 0; ; seed++) {
-        const rack = drawRackMeasurements(new Random(seed));
-        if (Math.abs(computeGrossScore(rack) - score) <= SCORE_TOLERANCE) return { seed, rack };
-    }
-}
 
 function buildEstimate(rack: RackMeasurements) {
     const estScore = Math.round(computeGrossScore(rack));
@@ -64,18 +55,17 @@ function buildTapeSheet({ insideSpread, left, right }: RackMeasurements) {
 export async function createSampleBucks(api: ApiClient): Promise<void> {
     const textures = new TextureBank(1);
     const currentYear = new Date().getFullYear();
-    for (const { scores, ...fields } of SAMPLE_BUCKS) {
+    for (const { seeds, ...fields } of SAMPLE_BUCKS) {
         const buck = await api.post<Buck>('/bucks', fields);
-        for (const [index, score] of scores.entries()) {
-            const { seed, rack } = findRack(score);
-            const isTaped = fields.source === 'harvested' && index === scores.length - 1;
+        for (const [index, seed] of seeds.entries()) {
+            const { image, measurements } = renderPhoto(new Random(seed), textures, PHOTO_SPEC);
+            const isTaped = fields.source === 'harvested' && index === seeds.length - 1;
+            const buildScore = isTaped ? buildTapeSheet : buildEstimate;
             const buckYear = await api.post<BuckYear>('/buck-years', {
                 buckId: buck.id,
-                year: currentYear - scores.length + index,
-                ...(isTaped ? buildTapeSheet(rack) : buildEstimate(rack)),
+                year: currentYear - seeds.length + index,
+                ...(measurements && buildScore(measurements)),
             });
-            const spec = { ...PHOTO_SPEC, isInfrared: index % 2 === 0 };
-            const { image } = renderPhoto(new Random(seed), textures, spec);
             await api.uploadPhoto(buckYear.id, await encodeJpeg(image, JPEG_QUALITY));
         }
     }

@@ -24,14 +24,6 @@ export function GrowthCard({ timeline, selectedYear, onSelect }: GrowthCardProps
     const scoredYears = listScoredYears(oldestYearsFirst);
     return (
         <Card title="Growth timeline">
-            <Typography color="caption">{describeGrowth(scoredYears)}</Typography>
-            {scoredYears.length > 0 && (
-                <GrowthChart
-                    scoredYears={scoredYears}
-                    selectedYear={selectedYear}
-                    onSelect={onSelect}
-                />
-            )}
             <ChipGroup
                 hideLabel
                 label="Year"
@@ -39,6 +31,14 @@ export function GrowthCard({ timeline, selectedYear, onSelect }: GrowthCardProps
                 value={selectedYear}
                 onChange={onSelect}
             />
+            {scoredYears.length > 0 && (
+                <GrowthChart
+                    scoredYears={scoredYears}
+                    selectedYear={selectedYear}
+                    onSelect={onSelect}
+                />
+            )}
+            <Typography color="caption">{describeGrowth(scoredYears)}</Typography>
         </Card>
     );
 }

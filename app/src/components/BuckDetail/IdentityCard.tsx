@@ -1,9 +1,18 @@
 import { formatCount } from '@leeside/core/units';
+import { listScoredYears } from '@leeside/core/vault';
 import { View } from 'react-native';
 import type { LocalRecord } from '../../services/sync/overlay';
+import { useStyles } from '../../theme';
 import { Card, Typography } from '../Common';
 import { SyncMarker } from '../Sync';
-import { findUnsentRecord, formatYearSpan, SOURCE_DISPLAYS, type LocalYear } from '../Vault';
+import {
+    findUnsentRecord,
+    formatScore,
+    formatYearSpan,
+    SOURCE_DISPLAYS,
+    type LocalYear,
+} from '../Vault';
+import { createStyles } from './style';
 
 interface IdentityCardProps {
     buck: LocalRecord<'bucks'>;
@@ -11,6 +20,8 @@ interface IdentityCardProps {
 }
 
 export function IdentityCard({ buck, timeline }: IdentityCardProps) {
+    const styles = useStyles(createStyles);
+    const latest = listScoredYears(timeline).at(0);
     const photoCount = timeline.flatMap((year) => year.photos).length;
     const captionParts = [
         SOURCE_DISPLAYS[buck.source].label,
@@ -23,7 +34,17 @@ export function IdentityCard({ buck, timeline }: IdentityCardProps) {
                 <Typography variant="chip" color="caption">
                     {captionParts.filter(Boolean).join(' · ')}
                 </Typography>
-                <Typography variant="pageTitle">{buck.name}</Typography>
+                <View style={styles.titleRow}>
+                    <Typography variant="pageTitle" style={styles.title}>
+                        {buck.name}
+                    </Typography>
+                    {latest && (
+                        <Typography variant="cardTitle" color="heading">
+                            {formatScore(latest.score)}″{' '}
+                            <Typography variant="caption">{latest.score.kind}</Typography>
+                        </Typography>
+                    )}
+                </View>
             </View>
             <SyncMarker record={findUnsentRecord(buck, timeline) ?? buck} />
         </Card>

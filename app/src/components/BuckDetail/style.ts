@@ -9,6 +9,14 @@ export function createStyles(palette: Palette) {
     return StyleSheet.create({
         fill: { flex: 1 },
         buttons: { flexDirection: 'row', gap: SPACING.sm },
+        titleRow: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'baseline',
+            justifyContent: 'space-between',
+            columnGap: SPACING.sm,
+        },
+        title: { flexShrink: 1 },
         coverPhoto: { height: '38%' },
         coverArtwork: { height: '32%' },
 
