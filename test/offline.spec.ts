@@ -1,15 +1,8 @@
 import type { Snapshot, Stand } from '@leeside/core/model';
 import type { Page } from '@playwright/test';
 import { createStand, expect, openProperty, signIn, test } from './support';
+import { disconnectApi, RECONNECT, reconnectApi } from './support/connection';
 import { StandDetailPage } from './support/stand-detail';
-
-async function disconnectApi(page: Page, apiUrl: string): Promise<void> {
-    await page.context().route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
-}
-
-function reconnectApi(page: Page): Promise<void> {
-    return page.context().unrouteAll({ behavior: 'ignoreErrors' });
-}
 
 async function logSit(page: Page): Promise<void> {
     await page.getByRole('button', { name: 'Log a sit' }).click();
@@ -22,9 +15,6 @@ async function renameStand(page: Page, name: string): Promise<void> {
     await page.getByRole('button', { name: 'Save stand' }).click();
     await expect(page.getByRole('heading', { name })).toBeVisible();
 }
-
-// After a long outage the next attempt can be 30 s away.
-const RECONNECT = { timeout: 60_000 };
 
 test('work done offline survives a reload and reaches the server exactly once', async ({
     page,
