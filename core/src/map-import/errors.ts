@@ -9,7 +9,13 @@ export class MapFileError extends Error {}
 /** One shape that cannot be imported. `message` is display text that names the cause. */
 export class ShapeError extends Error {}
 
+const MAX_QUOTED_LENGTH = 24;
 const EXPORT_LESS = 'Export one property at a time, or leave out the tracks.';
+
+/** Returns the start of the first line of `text`, for use in a message. */
+export function shortenQuote(text: string): string {
+    return text.slice(0, MAX_QUOTED_LENGTH).split(/\p{Cc}/u)[0];
+}
 
 export const REFUSALS = {
     tooLarge: `This file is over 20 MB. ${EXPORT_LESS}`,
@@ -19,7 +25,11 @@ export const REFUSALS = {
     empty: 'This file is empty. Export it again.',
     notUtf8:
         'This file isn’t a KMZ or UTF-8 text. Export the map as GPX, KML or GeoJSON, or save it again as UTF-8.',
-    unknownFormat: 'This file isn’t GPX, KML, KMZ or GeoJSON. Export the map as one of those.',
+    unknownFormat: (opening: string) =>
+        `This file starts with “${shortenQuote(opening)}”, so it isn’t GPX, KML, KMZ or GeoJSON. Export the map as one of those.`,
+    missingType: 'This JSON isn’t GeoJSON: an entry has no “type”. Export the map as GeoJSON.',
+    unknownType: (type: string) =>
+        `This JSON has the type “${shortenQuote(type)}”, which isn’t a GeoJSON shape. Export the map as GeoJSON.`,
     noShapes: 'This file has no pins, lines or areas. Select them before you export.',
     damagedArchive: 'This file is cut short, damaged or locked with a password. Export it again.',
     noMapInArchive:

@@ -1,4 +1,10 @@
-import { COMPASS_POINTS, type CompassPoint, FEATURE_KINDS, STAND_TYPES, type StandType } from '../model';
+import {
+    COMPASS_POINTS,
+    type CompassPoint,
+    FEATURE_KINDS,
+    STAND_TYPES,
+    type StandType,
+} from '../model';
 import { findStateByCode } from '../region';
 import { validateLightOffset, validateRutPeakDate } from '../validation';
 import { findText, type Properties } from './formats/source-feature';

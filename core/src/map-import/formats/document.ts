@@ -33,7 +33,9 @@ export function* readDocument(bytes: Uint8Array): Task<SourceFeature[]> {
     const firstCharacter = /\S/.exec(text)?.[0];
     if (firstCharacter === undefined) throw new MapFileError(REFUSALS.empty);
     if ('{['.includes(firstCharacter)) return yield* readGeoJson(text);
-    if (firstCharacter !== '<') throw new MapFileError(REFUSALS.unknownFormat);
+    if (firstCharacter !== '<') {
+        throw new MapFileError(REFUSALS.unknownFormat(text.trimStart()));
+    }
 
     const tokenizing = parseXml(text, ['gpx', ...KML_ROOT_NAMES]);
     const root = yield* runSubtask(tokenizing, 0, TOKENIZING_FRACTION);

@@ -4,7 +4,17 @@ import { type SourceFeature, type SourceShape, toProperties } from './source-fea
 
 type JsonObject = Partial<Record<string, unknown>>;
 
-const GEOMETRY_TYPE_PATTERN = /^((Multi)?(Point|LineString|Polygon)|GeometryCollection)$/;
+const TYPE_NAMES = [
+    'FeatureCollection',
+    'Feature',
+    'GeometryCollection',
+    'Point',
+    'MultiPoint',
+    'LineString',
+    'MultiLineString',
+    'Polygon',
+    'MultiPolygon',
+] as const;
 
 function toObject(value: unknown): JsonObject {
     return typeof value === 'object' && value !== null ? value : {};
@@ -24,6 +34,14 @@ function parseJson(text: string): unknown {
     }
 }
 
+/** Accepts a type in any letter case, as files that were edited by hand have it. */
+function readType({ type }: JsonObject): (typeof TYPE_NAMES)[number] {
+    if (typeof type !== 'string') throw new MapFileError(REFUSALS.missingType);
+    const typeName = TYPE_NAMES.find((name) => name.toLowerCase() === type.trim().toLowerCase());
+    if (!typeName) throw new MapFileError(REFUSALS.unknownType(type));
+    return typeName;
+}
+
 function readPoint(position: unknown): SourceShape {
     return { type: 'point', vertices: [position] };
 }
@@ -39,7 +57,9 @@ function readPolygon(rings: unknown): SourceShape {
 
 function readShapes(geometry: unknown, depth = 1): SourceShape[] {
     if (depth > MAX_NESTING_DEPTH) throw new MapFileError(REFUSALS.tooDeep);
-    const { type, coordinates, geometries } = toObject(geometry);
+    if (!geometry) return [];
+    const { coordinates, geometries } = toObject(geometry);
+    const type = readType(toObject(geometry));
     switch (type) {
         case 'Point':
             return [readPoint(coordinates)];
@@ -56,7 +76,7 @@ function readShapes(geometry: unknown, depth = 1): SourceShape[] {
         case 'GeometryCollection':
             return toArray(geometries).flatMap((member) => readShapes(member, depth + 1));
         default:
-            return [];
+            throw new MapFileError(REFUSALS.unknownType(type));
     }
 }
 
@@ -65,11 +85,9 @@ function listFeatures(value: unknown, depth = 1): JsonObject[] {
     if (depth > MAX_NESTING_DEPTH) throw new MapFileError(REFUSALS.tooDeep);
     if (Array.isArray(value)) return value.flatMap((member) => listFeatures(member, depth + 1));
     const object = toObject(value);
-    const { type } = object;
+    const type = readType(object);
     if (type === 'FeatureCollection') return listFeatures(toArray(object.features), depth + 1);
-    if (type === 'Feature') return [object];
-    if (typeof type === 'string' && GEOMETRY_TYPE_PATTERN.test(type)) return [{ geometry: object }];
-    throw new MapFileError(REFUSALS.unknownFormat);
+    return [type === 'Feature' ? object : { geometry: object }];
 }
 
 /** CalTopo writes a folder as a feature with no geometry, which its members name in `folderId`. */

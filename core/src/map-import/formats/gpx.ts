@@ -1,6 +1,11 @@
 import { gpx } from '@tmcw/togeojson';
 import { mapSubtasks, type Task } from '../task';
-import { type Properties, type SourceFeature, type SourceShape, toProperties } from './source-feature';
+import {
+    type Properties,
+    type SourceFeature,
+    type SourceShape,
+    toProperties,
+} from './source-feature';
 import { createElement, findChildren, toDomDocument, type XmlElement } from './xml';
 
 const RECORD_NAMES = ['wpt', 'rte', 'trk'];

@@ -1,7 +1,12 @@
 import { kml } from '@tmcw/togeojson';
 import { mapSubtasks, type Task, VERTICES_PER_STEP } from '../task';
 import { splitCoordinates } from './kml-coordinates';
-import { type Properties, type SourceFeature, type SourceShape, toProperties } from './source-feature';
+import {
+    type Properties,
+    type SourceFeature,
+    type SourceShape,
+    toProperties,
+} from './source-feature';
 import { createElement, findChildren, toDomDocument, type XmlElement } from './xml';
 
 const COLLECTION_NAMES = ['MultiGeometry', 'MultiTrack'];

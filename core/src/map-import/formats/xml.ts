@@ -54,7 +54,9 @@ export function* parseXml(text: string, rootNames: readonly string[]): Task<XmlE
     };
 
     function assertRoot(localName: string) {
-        if (!rootNames.includes(localName)) throw new MapFileError(REFUSALS.unknownFormat);
+        if (!rootNames.includes(localName)) {
+            throw new MapFileError(REFUSALS.unknownFormat(`<${localName}>`));
+        }
         // sax accepts a second root element, whose shapes would be lost without notice.
         if (document.children.length > 0) {
             throw new MapFileError(REFUSALS.damagedXml(parser.line + 1));

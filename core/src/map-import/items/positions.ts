@@ -1,10 +1,9 @@
 import { isPosition } from '../../geo';
 import type { Position } from '../../model';
 import { findStateAt } from '../../region';
-import { ShapeError } from '../errors';
+import { ShapeError, shortenQuote } from '../errors';
 import { type Task, VERTICES_PER_STEP } from '../task';
 
-const MAX_QUOTED_LENGTH = 24;
 /** Read as a latitude, every US longitude is south of this. */
 const SWAPPED_LATITUDE_DEG = -60;
 
@@ -14,7 +13,7 @@ function isScalar(value: unknown): value is string | number {
 
 function quoteVertex(values: unknown[]): string {
     const texts = values.slice(0, 2).filter(isScalar).map(String);
-    return texts.map((text) => text.slice(0, MAX_QUOTED_LENGTH)).join(', ') || 'blank';
+    return texts.map(shortenQuote).join(', ') || 'blank';
 }
 
 function parsePosition(vertex: unknown): Position {

@@ -15,7 +15,13 @@ import {
     SCENT_CONE_LENGTH_M,
     toPosition,
 } from '../../geo';
-import { COMPASS_POINTS, type CompassPoint, type FeatureFields, type LatLon, type Polygon } from '../../model';
+import {
+    COMPASS_POINTS,
+    type CompassPoint,
+    type FeatureFields,
+    type LatLon,
+    type Polygon,
+} from '../../model';
 import { suggestWinds, type TerrainAnalysis } from '../../terrain';
 
 /** The winds behind a fall cold front, in compass order. */

@@ -88,7 +88,11 @@ export function NewPropertyFields({ items, destinationForm, onContinue }: NewPro
                 onPress={submitForm}
             />
             {isChoosingRegion && state ? (
-                <RutRegionModal state={state} onSelect={submitForm} onClose={() => setIsChoosingRegion(false)} />
+                <RutRegionModal
+                    state={state}
+                    onSelect={submitForm}
+                    onClose={() => setIsChoosingRegion(false)}
+                />
             ) : null}
         </>
     );
