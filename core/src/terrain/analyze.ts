@@ -43,7 +43,7 @@ export function analyzeTerrain(
     onStageEnd?.('funnels');
 
     const ground = { slopeDeg, ...wind, ...landforms, ...zones, ...cover, ...funnels };
-    // Extending one object, rather than copying it, keeps its shape stable for the JIT compiler.
+    // The later stages extend this object in place, because ground points are cached by its identity.
     const habitat = Object.assign(ground, computeHabitat(spec, ground, inference));
     onStageEnd?.('bedding and food');
 

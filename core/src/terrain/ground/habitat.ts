@@ -59,7 +59,7 @@ export function computeHabitat(
         : computeDistanceLayer(size, flags, CellFlag.food);
     const foodLikelihood = computeFoodLikelihood(layers, isFoodInferred ? 1 : UNDRAWN_FOOD_SHARE);
     const nearbyFood = computeNearbyFood(size, layers, foodLikelihood, foodZoneDistance);
-    const beddingLikelihood = computeBeddingLikelihood(size, { nearbyFood, ...layers });
+    const beddingLikelihood = computeBeddingLikelihood(size, Object.assign(layers, { nearbyFood }));
 
     const { landCount, coverCount } = countCells(layers);
     const maxCount = MAX_SELECTED_SHARE * landCount;

@@ -36,7 +36,10 @@ export function computeTravel(
             routeStrength[neighbor] = Math.max(routeStrength[neighbor], BESIDE_CORRIDOR_STRENGTH);
         }
     }
-    const travel = scoreGround(getModel(inference, 'movement'), { routeStrength, ...layers });
+    const travel = scoreGround(
+        getModel(inference, 'movement'),
+        Object.assign(layers, { routeStrength })
+    );
     return {
         routeStrength,
         nearbyTravel: computeNearbyTravel(size, travel),

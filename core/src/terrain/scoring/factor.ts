@@ -65,8 +65,19 @@ export function addFactorPoints(totals: Uint16Array, factor: Factor, inputs: Uin
     }
 }
 
-/** Returns the points of the model's ground factors for each cell, in hundredths. */
-export function sumGroundPoints(model: Model, layers: GroundLayers): Uint16Array {
+const getPointsByModel = memoizeWeakly((layers: GroundLayers) =>
+    memoizeWeakly((model: Model) => sumGroundPoints(model, layers))
+);
+
+/**
+ * Returns the points of the model's ground factors for each cell, in hundredths. They are the same
+ * in every hour, so they are summed once for each `layers` object. Do not modify the result.
+ */
+export function getGroundPoints(model: Model, layers: GroundLayers): Uint16Array {
+    return getPointsByModel(layers)(model);
+}
+
+function sumGroundPoints(model: Model, layers: GroundLayers): Uint16Array {
     const totals = new Uint16Array(layers.status.length);
     for (const factor of model.filter(isGroundFactor)) {
         const inputs = layers[factor.layer];
@@ -83,7 +94,7 @@ export function scoreGround(model: Model, layers: GroundLayers): Uint8Array {
     const weightPct = model
         .filter(isGroundFactor)
         .reduce((sum, factor) => sum + factor.weightPct, 0);
-    const totals = sumGroundPoints(model, layers);
+    const totals = getGroundPoints(model, layers);
     const scores = new Uint8Array(totals.length);
     const scale = 1 / weightPct;
     for (let cell = 0; cell < scores.length; cell++) {

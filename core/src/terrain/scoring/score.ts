@@ -2,27 +2,20 @@ import { measureCellAir } from '../air/airflow';
 import { type AmbientAir, resolveAmbientAir } from '../air/ambient-air';
 import { measureGridAir } from '../air/measure-cache';
 import { assertCellIndex } from '../cell';
-import { memoizeWeakly } from '../kernels/memoize';
 import { CellFlag, CellStatus } from '../layers';
 import { type HourConditions, type ModelId, type TerrainAnalysis, UNSCORED } from '../types';
 import {
     addFactorPoints,
     type Factor,
     getCurveTable,
+    getGroundPoints,
     isAirFactor,
     isGroundFactor,
-    type Model,
-    sumGroundPoints,
 } from './factor';
 import { getModel } from './models';
 
 /** The value of every air factor in an hour without a wind forecast. */
 const UNKNOWN_WIND_VALUE = 50;
-
-/** Ground points are the same in every hour, so each model sums them once per analysis. */
-const getGroundPointsByModel = memoizeWeakly(({ layers }: TerrainAnalysis) =>
-    memoizeWeakly((model: Model) => sumGroundPoints(model, layers))
-);
 
 function getExcludedFlags(modelId: ModelId): number {
     return modelId === 'standPlacement' ? CellFlag.sanctuary : 0;
@@ -48,7 +41,7 @@ export function scoreLayer(
     const air = resolveAmbientAir(analysis.spec, conditions);
     const model = getModel(analysis, modelId);
     const airFactors = model.filter(isAirFactor);
-    const groundPoints = getGroundPointsByModel(analysis)(model);
+    const groundPoints = getGroundPoints(model, analysis.layers);
     if (!air.isWindKnown) {
         const airWeightPct = airFactors.reduce((sum, factor) => sum + factor.weightPct, 0);
         const totals = groundPoints.map((points) => points + airWeightPct * UNKNOWN_WIND_VALUE);
