@@ -26,7 +26,7 @@ const MAX_CANDIDATES = 25;
 /** Points that a site loses for each better site of its own kind. */
 const REPEAT_PENALTY = 5;
 const MIN_SPACING_M = 150;
-const MAX_SPACING_M = 600;
+const SPACING_SHARE_OF_SIDE = 1 / 6;
 const MIN_GROUND_SCORE = 30;
 /** A hunter sits beside the deer's path and outside their beds, so those cells rank lower. */
 const OCCUPIED_CELL_SHARE = 0.75;
@@ -112,10 +112,7 @@ function selectVariedCells({ spec, boundary, layers }: TerrainAnalysis): number[
         if (!isEligible || scores[cell] < MIN_GROUND_SCORE) scores[cell] = 0;
         else if (flags[cell] & occupiedFlags) scores[cell] *= OCCUPIED_CELL_SHARE;
     }
-    const spacingM = Math.min(
-        MAX_SPACING_M,
-        Math.max(MIN_SPACING_M, getBoundarySideM(boundary) / 6)
-    );
+    const spacingM = Math.max(MIN_SPACING_M, SPACING_SHARE_OF_SIDE * getBoundarySideM(boundary));
     const peaks = findSpacedPeaks(spec, scores, spacingM / CELL_SIZE_M, MAX_CANDIDATES);
     const titles = peaks.map((cell) => describeSpotInRange(spec, layers, cell).title);
     return peaks
