@@ -1,3 +1,5 @@
+import type { FeatureKind } from '@leeside/core/model';
+
 /**
  * Overlay colors. They are the same in both themes, because every mark has a casing that separates
  * it from light topo, dark topo and score layers alike.
@@ -17,6 +19,15 @@ export const MAP_COLORS = {
     selection: '#3FE0BE',
     deviceLocation: '#1C68D1',
 } as const;
+
+/** Each is light enough for a dark icon, and clear of the score colors. */
+export const FEATURE_COLORS: Record<FeatureKind, string> = {
+    trail: '#FFF3D6',
+    food: '#A6DC55',
+    bedding: '#E0AC6E',
+    sanctuary: '#FF8A8A',
+    parking: '#BFD3E0',
+};
 
 export const PICTURE_COLORS = {
     light: { ground: '#C3DCCB', parcel: '#EEE6C8', contour: 'rgba(38, 70, 83, 0.4)' },

@@ -1,15 +1,20 @@
 import { containsPoint, createPolygon, createSquare, getDestination } from '@leeside/core/geo';
 import { FEATURE_KINDS } from '@leeside/core/model';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { describeFeature, getBadgeLocation } from '../../src/components/Features';
 import { FEATURE_SYMBOLS } from '../../src/components/Features/feature-symbols';
 import { FeaturesScreen } from '../../src/components/Features/FeaturesScreen';
-import { FEATURE_COLORS } from '../../src/theme/feature-colors';
+import { MapTab } from '../../src/components/MapTab/MapTab';
+import { FEATURE_COLORS, MAP_COLORS } from '../../src/theme/map-colors';
 import { buildFeature, buildProperty, PROPERTY_CENTER, PROPERTY_ID } from '../support/builders';
-import { PROPERTY_VIEWPORT, renderMapTab } from '../support/map-fixtures';
+import { DONE_RUN, PROPERTY_VIEWPORT, renderMapTab, RIDGE_ANALYSIS } from '../support/map-fixtures';
+import { setCameraStop } from '../support/maplibre';
 import { listDrawnGeometries, loadMap, pressMarker } from '../support/maplibre-actions';
 import { createInMemoryApi, createSharedProperty } from '../support/online';
 import { renderOnDevice, renderWithProviders } from '../support/render';
+
+jest.mock('../../src/services/location.service');
 
 const OTHER_USER_ID = '00000000-0000-4000-8000-0000000000bb';
 const JOINED_PROPERTY = buildProperty({ role: 'member', ownerId: OTHER_USER_ID });
@@ -127,6 +132,48 @@ describe('the Map tab', () => {
 
         expect(screen.getByLabelText('Stand: Oak Saddle')).toBeOnTheScreen();
         expect(screen.queryByLabelText('Food: Beans')).toBeNull();
+    });
+});
+
+describe('a focus in the route', () => {
+    const Tabs = createBottomTabNavigator();
+
+    async function renderFocusedMap(focus, features = []) {
+        const property = buildProperty();
+        await renderWithProviders(
+            <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={() => null}>
+                <Tabs.Screen name="Map" initialParams={{ focus }}>
+                    {() => <MapTab property={property} />}
+                </Tabs.Screen>
+            </Tabs.Navigator>,
+            {
+                snapshot: { properties: [property], features, runs: [DONE_RUN] },
+                analyses: { [PROPERTY_ID]: RIDGE_ANALYSIS },
+            }
+        );
+        await loadMap(PROPERTY_VIEWPORT);
+    }
+
+    it('frames a zone that is 50 km away', async () => {
+        const center = getDestination(PROPERTY_CENTER, 90, 50_000);
+        const zone = buildFeature({ kind: 'food', geometry: createSquare(center, 2) });
+
+        await renderFocusedMap({ featureId: zone.id }, [zone]);
+
+        const [west, south, east, north] = setCameraStop.mock.lastCall[0].bounds;
+        expect((west + east) / 2).toBeCloseTo(center.lon, 5);
+        expect((south + north) / 2).toBeCloseTo(center.lat, 5);
+    });
+
+    it('draws and describes one corridor while the overlay is off', async () => {
+        const [{ rank, path, description }] = RIDGE_ANALYSIS.corridors;
+
+        await renderFocusedMap({ corridorRank: rank });
+
+        expect(screen.getByText(description)).toBeOnTheScreen();
+        expect(listDrawnGeometries(MAP_COLORS.corridor)).toEqual([
+            { type: 'LineString', coordinates: path },
+        ]);
     });
 });
 

@@ -74,7 +74,7 @@ it('says that the rest of a partial map needs signal', async () => {
     device.transport = unreachableTransport;
     await act(() => device.syncNow());
 
-    const status = await screen.findByText('40% saved. The rest needs signal.', {}, NEXT_POLL);
+    const status = await screen.findByText('40% saved. Needs signal.', {}, NEXT_POLL);
     expect(status).toBeOnTheScreen();
 });
 

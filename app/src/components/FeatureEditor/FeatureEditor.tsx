@@ -6,7 +6,7 @@ import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
 import { useProperty } from '../../hooks/useProperty';
 import { useStands } from '../../hooks/useStands';
-import { FEATURE_COLORS } from '../../theme/feature-colors';
+import { FEATURE_COLORS } from '../../theme/map-colors';
 import { FeatureLayer } from '../Features';
 import {
     BoundaryLayer,

@@ -8,20 +8,20 @@ export function createStyles(palette: Palette) {
         // Two lines are reserved, so the map does not shift between taps.
         hint: { minHeight: 2 * TEXT_STYLES.chip.lineHeight },
 
-        kindChips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+        kindChips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
         kindChip: {
             flexGrow: 1,
             alignItems: 'center',
             gap: 2,
-            minWidth: 56,
+            minWidth: 50,
             paddingTop: SPACING.sm,
             paddingBottom: SPACING.xs,
-            paddingHorizontal: 6,
+            paddingHorizontal: SPACING.xs,
             borderRadius: RADIUS.card,
             backgroundColor: palette.divider,
         },
         selectedKindChip: { backgroundColor: palette.selectionFill },
-        check: { position: 'absolute', top: 3, right: 3 },
+        check: { position: 'absolute', top: 2, right: 2 },
 
         field: { flex: 1, gap: 6 },
         propertyButton: {

@@ -1,7 +1,7 @@
 import type { FeatureKind } from '@leeside/core/model';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { FEATURE_COLORS } from '../../theme/feature-colors';
+import { FEATURE_COLORS } from '../../theme/map-colors';
 import { Icon } from '../Common';
 import { FEATURE_KIND_ICONS } from './feature-kinds';
 import { createStyles } from './style';

@@ -3,7 +3,7 @@ import type { FeatureFields } from '@leeside/core/model';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStyles } from '../../theme';
-import { FEATURE_COLORS } from '../../theme/feature-colors';
+import { FEATURE_COLORS } from '../../theme/map-colors';
 import { FEATURE_SYMBOLS, getLineCap } from './feature-symbols';
 import { createStyles } from './style';
 

@@ -1,6 +1,5 @@
 import type { FeatureKind } from '@leeside/core/model';
-import { FEATURE_COLORS } from '../../theme/feature-colors';
-import { MAP_COLORS } from '../../theme/map-colors';
+import { FEATURE_COLORS, MAP_COLORS } from '../../theme/map-colors';
 import type { LayerStyle } from '../Map';
 
 interface Stroke {

@@ -1,9 +1,8 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import { SquareButton } from '../Common';
 import { BASE_MAP_OPTIONS, useBaseMapChoice } from './useBaseMapChoice';
 
 /** Switches to the other base map, on a map that has no layer picker. */
-export function BaseMapButton({ style }: { style?: StyleProp<ViewStyle> }) {
+export function BaseMapButton() {
     const { baseMap, selectBaseMap } = useBaseMapChoice();
     const { value, icon } = BASE_MAP_OPTIONS[baseMap === 'topo' ? 'satellite' : 'topo'];
     return (
@@ -11,7 +10,6 @@ export function BaseMapButton({ style }: { style?: StyleProp<ViewStyle> }) {
             icon={icon}
             label={`Show the ${value} map`}
             onPress={() => void selectBaseMap(value)}
-            style={style}
         />
     );
 }

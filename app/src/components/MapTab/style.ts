@@ -70,6 +70,11 @@ export function createStyles(palette: Palette) {
             backgroundColor: palette.divider,
         },
         legend: { ...ROW, gap: 6 },
+        darkLegendRamp: {
+            borderWidth: 1,
+            borderColor: MAP_COLORS.darkCasing,
+            backgroundColor: MAP_COLORS.darkCasing,
+        },
         legendRamp: {
             flex: 1,
             flexDirection: 'row',

@@ -1,4 +1,9 @@
-import { chooseBandMinimums, encodePng, renderScores } from '@leeside/core/raster';
+import {
+    chooseBandMinimums,
+    encodePng,
+    type RasterTheme,
+    renderScores,
+} from '@leeside/core/raster';
 import {
     type HourConditions,
     type ModelId,
@@ -7,7 +12,13 @@ import {
 } from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { usePalette } from '../../theme';
-import { usePngUri } from '../Map';
+import { useBaseMapChoice, usePngUri } from '../Map';
+
+/** Timber is dark on the satellite map in either theme, so it takes the colors for a dark map. */
+export function useScoreTheme(): RasterTheme {
+    const { scheme } = usePalette();
+    return useBaseMapChoice().baseMap === 'satellite' ? 'dark' : scheme;
+}
 
 /** Scores a model for one hour, and returns its image and the scores that its legend shows. */
 export function useScoreImage(
@@ -15,13 +26,13 @@ export function useScoreImage(
     modelId: ModelId | null,
     conditions: HourConditions
 ) {
-    const { scheme } = usePalette();
+    const theme = useScoreTheme();
     const image = useMemo(() => {
         if (!analysis || !modelId) return undefined;
         const scores = scoreLayer(analysis, modelId, conditions);
         const bandMinimums = chooseBandMinimums(scores, analysis.layers.insideBoundary);
-        const png = encodePng(renderScores(scores, analysis.spec, bandMinimums, scheme));
+        const png = encodePng(renderScores(scores, analysis.spec, bandMinimums, theme));
         return { png, bandMinimums };
-    }, [analysis, modelId, conditions, scheme]);
+    }, [analysis, modelId, conditions, theme]);
     return { uri: usePngUri(image?.png), bandMinimums: image?.bandMinimums };
 }

@@ -33,7 +33,7 @@ export function getMapReadiness(pack: TilePack | undefined, isOnline: boolean): 
     const progress = `${Math.floor(pack.progressPct)}% saved`;
     if (state === 'active' && isOnline)
         return { status: 'saving', description: progress, byteCount };
-    const nextStep = isOnline ? 'Retrying soon.' : 'The rest needs signal.';
+    const nextStep = isOnline ? 'Retrying soon.' : 'Needs signal.';
     return { status: 'missing', description: `${progress}. ${nextStep}`, byteCount };
 }
 

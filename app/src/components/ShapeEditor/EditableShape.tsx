@@ -32,13 +32,14 @@ export function EditableShape({ editor, color, handleIndexes }: EditableShapePro
     const { vertices, isClosed, selectedIndex } = editor;
     const [drag, setDrag] = useState<{ index: number; position: Position } | null>(null);
 
-    const shape = useMemo(() => {
+    const { polygon, outline } = useMemo(() => {
         const positions = vertices.map((vertex, index) =>
             index === drag?.index ? drag.position : vertex
         );
-        return isClosed && positions.length >= 3
-            ? createPolygon(positions)
-            : { type: 'LineString' as const, coordinates: positions };
+        const area = isClosed && positions.length >= 3 ? createPolygon(positions) : undefined;
+        // Drawn as a line, because the map drops a polygon whose crossed halves cancel out.
+        const coordinates = area?.coordinates[0] ?? positions;
+        return { polygon: area, outline: { type: 'LineString' as const, coordinates } };
     }, [vertices, isClosed, drag]);
     const fillLayers = useMemo(
         (): LayerStyle[] => [
@@ -49,10 +50,8 @@ export function EditableShape({ editor, color, handleIndexes }: EditableShapePro
 
     return (
         <>
-            {shape.type === 'Polygon' && (
-                <ShapeLayer shape={shape} layers={fillLayers} level="areas" />
-            )}
-            {vertices.length >= 2 && <CasedLine shape={shape} color={color} />}
+            {polygon && <ShapeLayer shape={polygon} layers={fillLayers} level="areas" />}
+            {vertices.length >= 2 && <CasedLine shape={outline} color={color} />}
             {handleIndexes.map((index) => (
                 <MapMarker
                     key={index}

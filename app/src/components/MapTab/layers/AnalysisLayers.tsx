@@ -59,6 +59,7 @@ export function AnalysisLayers({
                 <SuggestionMarkers
                     analysis={analysis}
                     stands={stands}
+                    viewport={viewport}
                     onPress={(suggestion) => onOpenModal({ kind: 'suggestion', suggestion })}
                 />
             )}

@@ -5,19 +5,23 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../../theme';
 import { Icon } from '../../Common';
-import { MapMarker } from '../../Map';
+import { MapMarker, type MapViewport } from '../../Map';
+import { selectSpacedPoints } from '../marker-spacing';
 import { createStyles } from '../style';
 
 /** A site this close to a stand is already hunted. */
 const OCCUPIED_RADIUS_M = 100;
+/** A star that would cover a stand's pin or name waits for a closer view. */
+const STAR_FOOTPRINT = { width: 44, height: 44 };
 
 interface SuggestionMarkersProps {
     analysis: TerrainAnalysis;
     stands: readonly Stand[];
+    viewport: MapViewport | null;
     onPress: (suggestion: StandSuggestion) => void;
 }
 
-export function SuggestionMarkers({ analysis, stands, onPress }: SuggestionMarkersProps) {
+export function SuggestionMarkers({ analysis, stands, viewport, onPress }: SuggestionMarkersProps) {
     const styles = useStyles(createStyles);
     const suggestions = useMemo(() => suggestStands(analysis), [analysis]);
     const unoccupiedSuggestions = useMemo(
@@ -27,8 +31,15 @@ export function SuggestionMarkers({ analysis, stands, onPress }: SuggestionMarke
             ),
         [suggestions, stands]
     );
+    const stars = unoccupiedSuggestions.map((suggestion) => ({
+        ...suggestion.location,
+        suggestion,
+    }));
+    const spacedStars = viewport
+        ? selectSpacedPoints(stars, viewport, STAR_FOOTPRINT, stands)
+        : stars;
 
-    return unoccupiedSuggestions.map((suggestion) => (
+    return spacedStars.map(({ suggestion }) => (
         <MapMarker
             key={`${suggestion.location.lat},${suggestion.location.lon}`}
             location={suggestion.location}
