@@ -12,6 +12,7 @@ import {
 } from './support/map';
 
 const PAGE_RGB = [0xe4, 0xec, 0xea];
+const FINEST_TILE_PATTERN = '**/tiles/topo/16/**';
 const DOWNLOAD = { timeout: 60_000 };
 
 async function blockRequests(page: Page, urlPattern: string): Promise<void> {
@@ -90,13 +91,15 @@ test('an interrupted download goes on from the tiles that it has', async ({
     property,
 }) => {
     const card = page.getByRole('group', { name: property.name });
+    await blockRequests(page, FINEST_TILE_PATTERN);
     await signIn(page, user);
     await openOfflineMaps(page);
-    await expect(card).toContainText(/[1-9]\d?% saved/);
+    await expect(card).toContainText(/[1-9]\d% saved\. Retrying soon/, DOWNLOAD);
     const storedUrls = await listStoredTileUrls(page);
     const requestedUrls: string[] = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
 
+    await page.context().unroute(FINEST_TILE_PATTERN);
     await page.reload();
     await openOfflineMaps(page);
 
@@ -105,6 +108,8 @@ test('an interrupted download goes on from the tiles that it has', async ({
 });
 
 test('signing out during a download leaves no tile behind', async ({ page, user, property }) => {
+    // Never answered, so the download is still running at sign-out.
+    await page.route(FINEST_TILE_PATTERN, () => undefined);
     await signIn(page, user);
     await openOfflineMaps(page);
     await expect(page.getByRole('group', { name: property.name })).toContainText(/[1-9]\d?% saved/);
