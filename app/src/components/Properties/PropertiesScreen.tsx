@@ -44,12 +44,23 @@ export function PropertiesScreen() {
                 title="Join with code"
                 onPress={openJoinForm}
             />
-            <InlineAction icon="file-import-outline" title="Import a map" onPress={openImport} />
         </View>
+    );
+    const importAction = (
+        <InlineAction
+            icon="file-import-outline"
+            title="Import"
+            label="Import a map"
+            onPress={openImport}
+        />
     );
 
     return (
-        <Screen title="Properties" scrollable={false}>
+        <Screen
+            title="Properties"
+            actions={properties.length > 0 && <View>{importAction}</View>}
+            scrollable={false}
+        >
             <FlatList
                 data={properties}
                 keyExtractor={(property) => property.id}
