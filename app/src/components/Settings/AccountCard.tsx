@@ -29,7 +29,12 @@ export function AccountCard() {
                     }
                     onPress={() => navigation.navigate('Changes')}
                 />
-                <MenuRow icon="logout" title="Sign out" onPress={() => runAction(signOut)} />
+                <MenuRow
+                    icon="logout"
+                    title="Sign out"
+                    trailing={false}
+                    onPress={() => runAction(signOut)}
+                />
                 <DeleteAccountRow />
             </Card>
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}

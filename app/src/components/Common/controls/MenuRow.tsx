@@ -17,7 +17,7 @@ interface MenuRowProps {
     onPress?: () => void;
     /** Makes the row a radio button that displays whether it is selected. */
     selected?: boolean;
-    /** Replaces the chevron. */
+    /** Replaces the chevron. `false` removes it. */
     trailing?: ReactNode;
     destructive?: boolean;
     /** Shows a spinner and ignores presses. */

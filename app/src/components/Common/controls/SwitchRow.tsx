@@ -32,6 +32,9 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
             <Switch
                 accessibilityLabel={row.title}
                 color={palette.selection}
+                // By default Android's thumb has the track's color, even when it is off.
+                thumbColor={palette.onControl}
+                trackColor={{ true: palette.selection, false: palette.border }}
                 value={value}
                 onValueChange={onChange}
             />
