@@ -6,14 +6,11 @@ function createStoreClient({ user }: Account): ApiClient {
     return new ApiClient(`${getServerUrls().api}/store-stand-in/users/${user.id}`);
 }
 
-/** Buys Pro in the store stand-in without telling the API. */
-export function buyInStore(account: Account): Promise<Subscription> {
-    return createStoreClient(account).post(`/purchases/${PRODUCTS[0].id}`);
-}
-
 /** Buys Pro and submits the receipt, as the Paywall does. */
 export async function subscribe(account: Account): Promise<void> {
-    const { receipt } = await buyInStore(account);
+    const { receipt } = await createStoreClient(account).post<Subscription>(
+        `/purchases/${PRODUCTS[0].id}`
+    );
     await account.api.post('/entitlements', { receipt });
 }
 
