@@ -6,6 +6,7 @@ import type {
     NativeStackNavigationProp,
     NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PickedPhoto } from '../services/photo/photo-picker.service';
 
 export type MainTabParamList = {
     Properties: undefined;
@@ -46,7 +47,8 @@ export type RootStackParamList = {
     StandDetail: { standId: string };
     SitEditor: { standId: string; huntId?: string; initialInterval?: TimeInterval };
     WalkIn: { standId: string; interval: TimeInterval };
-    BuckEditor: { buckId?: string } | undefined;
+    /** With `photos`, the editor only checks their years and adds them. */
+    BuckEditor: { buckId?: string; photos?: PickedPhoto[] } | undefined;
     /** The timeline opens on `year`, or without one, on the newest year. */
     BuckDetail: { buckId: string; year?: number };
     PhotoViewer: { buckId: string; photoId: string };
