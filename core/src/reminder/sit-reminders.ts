@@ -1,4 +1,5 @@
 import type { UnitSystem } from '../model';
+import type { PlanClaim } from '../plan';
 import { formatWind, getWeatherNotice, type HourScore, type WindMatch } from '../score';
 import { floorToHour, formatClockTime, MINUTE_MS } from '../time';
 import type { PlannedSit, Reminder, ReminderInputs, ReminderSettings } from './types';
@@ -19,13 +20,10 @@ export function getSitReminderTime({ startMs }: PlannedSit, settings: ReminderSe
     return startMs - settings.leadMinutes * MINUTE_MS;
 }
 
-export function listClaimedSits({
-    claims,
-    userId,
-}: Pick<ReminderInputs, 'claims' | 'userId'>): PlannedSit[] {
+export function listClaimedSits(claims: readonly PlanClaim[]): PlannedSit[] {
     return claims
-        .filter((claim) => claim.userId === userId)
-        .map(({ standId, start }) => ({ standId, startMs: Date.parse(start) }));
+        .filter(({ isOwn }) => isOwn)
+        .map(({ stand, interval }) => ({ standId: stand.id, startMs: interval.startMs }));
 }
 
 function describeHour(hour: HourScore, units: UnitSystem): string {
@@ -34,13 +32,13 @@ function describeHour(hour: HourScore, units: UnitSystem): string {
 
 /** Returns null when the sit's stand is deleted, archived or no longer shared with the user. */
 function createSitReminder(sit: PlannedSit, inputs: ReminderInputs): Reminder | null {
-    for (const { stands, scorer } of inputs.properties) {
+    for (const { stands, standScorer } of inputs.scorers) {
         const stand = stands.find(({ id }) => id === sit.standId);
         if (!stand) continue;
 
-        const { forecast, property } = scorer.inputs;
+        const { forecast, property } = standScorer.inputs;
         const triggerMs = getSitReminderTime(sit, inputs.settings);
-        const hour = scorer.scoreHour(stand, floorToHour(sit.startMs));
+        const hour = standScorer.scoreHour(stand, floorToHour(sit.startMs));
         // The text is fixed when it is scheduled, so it names the age of its forecast.
         const forecastAge =
             hour.weatherHour && getWeatherNotice(forecast, triggerMs, property.timeZone);
@@ -58,7 +56,7 @@ function createSitReminder(sit: PlannedSit, inputs: ReminderInputs): Reminder | 
 
 export function listSitReminders(inputs: ReminderInputs): Reminder[] {
     // Claims come last, so that a claim's start replaces that of a chosen sit in the same hour.
-    const sits = [...inputs.chosenSits, ...listClaimedSits(inputs)];
+    const sits = [...inputs.chosenSits, ...listClaimedSits(inputs.claims)];
     const sitsById = new Map(sits.map((sit) => [getSitReminderId(sit), sit]));
     return [...sitsById.values()].flatMap((sit) => createSitReminder(sit, inputs) ?? []);
 }

@@ -1,5 +1,5 @@
-import type { Claim, Stand, UnitSystem } from '../model';
-import type { StandScorer } from '../score';
+import type { UnitSystem } from '../model';
+import type { PlanInputs } from '../plan';
 
 export interface ReminderSettings {
     areSitRemindersEnabled: boolean;
@@ -33,20 +33,8 @@ export interface Reminder {
     standId: string;
 }
 
-export interface ReminderProperty {
-    name: string;
-    /** Without the archived ones. */
-    stands: readonly Stand[];
-    scorer: StandScorer;
-}
-
-export interface ReminderInputs {
-    nowMs: number;
-    userId: string;
+export interface ReminderInputs extends PlanInputs {
     units: UnitSystem;
     settings: ReminderSettings;
-    properties: readonly ReminderProperty[];
     chosenSits: readonly PlannedSit[];
-    /** Every member's claims. */
-    claims: readonly Claim[];
 }

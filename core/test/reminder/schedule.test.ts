@@ -1,29 +1,32 @@
 import fc from 'fast-check';
-import type { Claim } from '../../src/model';
+import { type PlanClaim, SitScorer } from '../../src/plan';
 import { DEFAULT_REMINDER_SETTINGS, listReminders, type ReminderInputs } from '../../src/reminder';
 import type { ScoreInputs } from '../../src/score';
-import { HOUR_MS, toTimestamp } from '../../src/time';
+import { HOUR_MS } from '../../src/time';
 import { buildForecast, buildScorer, resolveTime, STAND } from '../support/score-fixtures';
 
-const USER_ID = 'user-1';
 const SIT = { standId: STAND.id, startMs: resolveTime('06:22', 1) };
 
-function buildProperty(scoreInputs?: Partial<ScoreInputs>, stands = [STAND]) {
-    return { name: 'Home Farm', stands, scorer: buildScorer(scoreInputs) };
+function buildSitScorer(scoreInputs?: Partial<ScoreInputs>, stands = [STAND]) {
+    return new SitScorer(buildScorer(scoreInputs), stands);
 }
 
-function buildClaim(userId: string): Claim {
-    const [start, end] = [resolveTime('06:05', 1), resolveTime('10:00', 1)].map(toTimestamp);
-    return { id: 'claim-1', version: 1, userId, standId: STAND.id, start, end };
-}
+const OWN_CLAIM: PlanClaim = {
+    id: 'claim-1',
+    stand: STAND,
+    interval: { startMs: resolveTime('06:05', 1), endMs: resolveTime('10:00', 1) },
+    hunterName: 'Dale',
+    isOwn: true,
+    isConfirmed: true,
+};
+const PARTNER_CLAIM = { ...OWN_CLAIM, isOwn: false };
 
 function buildReminders(overrides: Partial<ReminderInputs>) {
     return listReminders({
         nowMs: resolveTime('04:30'),
-        userId: USER_ID,
         units: 'imperial',
         settings: DEFAULT_REMINDER_SETTINGS,
-        properties: [buildProperty()],
+        scorers: [buildSitScorer()],
         chosenSits: [],
         claims: [],
         ...overrides,
@@ -50,14 +53,14 @@ describe('a sit reminder', () => {
 
     it('warns when the wind has turned wrong', () => {
         const forecast = buildForecast(() => ({ windFromDeg: 135 }));
-        const properties = [buildProperty({ forecast })];
-        const [{ body }] = buildReminders({ chosenSits: [SIT], properties });
+        const scorers = [buildSitScorer({ forecast })];
+        const [{ body }] = buildReminders({ chosenSits: [SIT], scorers });
         expect(body).toMatch(/^SE 8 mph: wrong for this stand/);
     });
 
     it('is set without a forecast', () => {
-        const properties = [buildProperty({ forecast: undefined })];
-        const [{ body }] = buildReminders({ chosenSits: [SIT], properties });
+        const scorers = [buildSitScorer({ forecast: undefined })];
+        const [{ body }] = buildReminders({ chosenSits: [SIT], scorers });
         expect(body).toBe('Wind unknown: check it before you walk in.');
     });
 
@@ -66,18 +69,18 @@ describe('a sit reminder', () => {
     });
 
     it('is set once for a claim and a chosen sit in the same hour', () => {
-        expect(buildReminders({ chosenSits: [SIT], claims: [buildClaim(USER_ID)] })).toMatchObject([
+        expect(buildReminders({ chosenSits: [SIT], claims: [OWN_CLAIM] })).toMatchObject([
             { title: 'Oak Saddle at 6:05 AM' },
         ]);
     });
 
     it('is not set for another member’s claim', () => {
-        expect(buildReminders({ claims: [buildClaim('user-2')] })).toEqual([]);
+        expect(buildReminders({ claims: [PARTNER_CLAIM] })).toEqual([]);
     });
 
     it('is dropped with its stand', () => {
-        const properties = [buildProperty({}, [])];
-        expect(buildReminders({ chosenSits: [SIT], properties })).toEqual([]);
+        const scorers = [buildSitScorer({}, [])];
+        expect(buildReminders({ chosenSits: [SIT], scorers })).toEqual([]);
     });
 
     it('is dropped at its trigger time', () => {
@@ -115,35 +118,35 @@ test('the schedule holds the soonest 64 future reminders', () => {
 describe('a morning alert', () => {
     const settings = { ...DEFAULT_REMINDER_SETTINGS, areMorningAlertsEnabled: true };
 
-    /** Builds a property with one stand whose every hour has `score`. */
-    function buildScoredProperty(score: number, scoreInputs?: Partial<ScoreInputs>) {
-        const property = buildProperty(scoreInputs);
+    /** Builds a scorer with one stand whose every hour has `score`. */
+    function buildConstantScorer(score: number, scoreInputs?: Partial<ScoreInputs>) {
+        const scorer = buildSitScorer(scoreInputs);
         const realScorer = buildScorer(scoreInputs);
-        jest.spyOn(property.scorer, 'scoreHour').mockImplementation((stand, hourStartMs) => ({
+        jest.spyOn(scorer.standScorer, 'scoreHour').mockImplementation((stand, hourStartMs) => ({
             ...realScorer.scoreHour(stand, hourStartMs),
             score,
         }));
-        return property;
+        return scorer;
     }
 
     it('is set for 7 PM before each morning that scores 90', () => {
-        expect(buildReminders({ settings, properties: [buildScoredProperty(90)] })).toMatchObject([
+        expect(buildReminders({ settings, scorers: [buildConstantScorer(90)] })).toMatchObject([
             { triggerMs: resolveTime('19:00'), title: 'Tomorrow morning: Oak Saddle, 90' },
             { triggerMs: resolveTime('19:00', 1) },
         ]);
     });
 
     it('is not set at 89', () => {
-        expect(buildReminders({ settings, properties: [buildScoredProperty(89)] })).toEqual([]);
+        expect(buildReminders({ settings, scorers: [buildConstantScorer(89)] })).toEqual([]);
     });
 
     it('is off by default', () => {
-        expect(buildReminders({ properties: [buildScoredProperty(95)] })).toEqual([]);
+        expect(buildReminders({ scorers: [buildConstantScorer(95)] })).toEqual([]);
     });
 
     it('names only the best stand of all properties', () => {
-        const properties = [buildScoredProperty(91), buildScoredProperty(96)];
-        const titles = buildReminders({ settings, properties }).map(({ title }) => title);
+        const scorers = [buildConstantScorer(91), buildConstantScorer(96)];
+        const titles = buildReminders({ settings, scorers }).map(({ title }) => title);
         expect(titles).toEqual(Array(2).fill('Tomorrow morning: Oak Saddle, 96'));
     });
 
@@ -151,16 +154,14 @@ describe('a morning alert', () => {
         const forecast = buildForecast((hourStartMs) =>
             hourStartMs === resolveTime('08:00', 1) ? { windFromDeg: 135 } : {}
         );
-        const properties = [buildScoredProperty(95, { forecast })];
-        expect(buildReminders({ settings, properties })).toMatchObject([
-            { id: 'morning-2027-11-13' },
-        ]);
+        const scorers = [buildConstantScorer(95, { forecast })];
+        expect(buildReminders({ settings, scorers })).toMatchObject([{ id: 'morning-2027-11-13' }]);
     });
 
     it('skips a stand that another member has claimed', () => {
-        const properties = [buildScoredProperty(95)];
-        const claims = [buildClaim('user-2')];
-        expect(buildReminders({ settings, properties, claims })).toMatchObject([
+        const scorers = [buildConstantScorer(95)];
+        const claims = [PARTNER_CLAIM];
+        expect(buildReminders({ settings, scorers, claims })).toMatchObject([
             { id: 'morning-2027-11-13' },
         ]);
     });

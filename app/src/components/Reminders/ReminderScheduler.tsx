@@ -7,10 +7,10 @@ import { useSessionContext } from '../../hooks/useSessionContext';
 import { clearReminders, replaceReminders } from '../../services/reminders/reminder.service';
 import { useReminderInputs } from './useReminderInputs';
 
-function UserReminderScheduler({ userId }: { userId: string }) {
+function UserReminderScheduler() {
     const { clock } = useSessionContext().auth.platform;
     const { permission } = useReminderStatus();
-    const inputs = useReminderInputs(userId);
+    const inputs = useReminderInputs();
 
     useEffect(() => {
         if (permission === undefined) return;
@@ -33,9 +33,9 @@ function UserReminderScheduler({ userId }: { userId: string }) {
 
 /** Keeps the device's notifications equal to the user's reminders, and clears them at sign-out. */
 export function ReminderScheduler() {
-    const { status, user } = useSession();
+    const { status } = useSession();
     useEffect(() => {
         if (status === 'signedOut') void clearReminders();
     }, [status]);
-    return status === 'signedIn' && user ? <UserReminderScheduler userId={user.id} /> : null;
+    return status === 'signedIn' ? <UserReminderScheduler /> : null;
 }

@@ -7,16 +7,15 @@ import {
 import type { HourScore } from '@leeside/core/score';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
+import { usePlanClaims } from '../../hooks/usePlanClaims';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
-import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
 import { Card, MenuRow, Notice } from '../Common';
 import { ReminderNotice } from './ReminderNotice';
 import { SitReminderRow } from './SitReminderRow';
 import { createStyles } from './style';
 import { UnsupportedCard } from './UnsupportedCard';
-import { useActiveClaims } from './useActiveClaims';
 import { useChosenSits } from './useChosenSits';
 
 interface SitReminderCardProps {
@@ -33,10 +32,9 @@ interface SitEntry {
 
 /** Lists the selected sit and the stand's pending reminders in time order, one entry an hour. */
 function useSitEntries(standId: string, { legalInterval }: HourScore): SitEntry[] {
-    const { user } = useSession();
     const { settings } = useReminderSettings();
     const { chosenSits } = useChosenSits();
-    const claims = useActiveClaims();
+    const claims = usePlanClaims();
     const nowMs = useNow();
 
     const entriesById = new Map<string, SitEntry>();
@@ -44,9 +42,9 @@ function useSitEntries(standId: string, { legalInterval }: HourScore): SitEntry[
         for (const sit of sits) entriesById.set(getSitReminderId(sit), { sit, origin });
     }
     if (legalInterval) addEntries('selected', [{ standId, startMs: legalInterval.startMs }]);
-    if (user && settings.areSitRemindersEnabled) {
+    if (settings.areSitRemindersEnabled) {
         addEntries('chosen', chosenSits);
-        addEntries('claimed', listClaimedSits({ claims, userId: user.id }));
+        addEntries('claimed', listClaimedSits(claims));
     }
     return [...entriesById.values()]
         .filter(({ sit }) => sit.standId === standId && getSitReminderTime(sit, settings) > nowMs)
