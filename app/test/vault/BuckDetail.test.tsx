@@ -59,7 +59,7 @@ describe('the growth timeline', () => {
         await openBuck(RECORDS);
         setNextSelection({ takenAt: '2023:11:08 06:40:00' });
         await pressButton('Add photos');
-        await pressButton('Save 1 photo');
+        await pressButton('Save photos');
 
         expect(screen.getByLabelText('Photo 2 of 2023, waiting to send')).toBeOnTheScreen();
     });
@@ -113,6 +113,6 @@ describe('the photo viewer', () => {
         await pressButton('Delete photo');
         await pressButton('Delete');
 
-        expect(screen.getByText(/No photos from this year/)).toBeOnTheScreen();
+        expect(screen.getByText(/No photos yet/)).toBeOnTheScreen();
     });
 });

@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { RootNavigation } from '../../navigation/routes';
-import type { PickedPhoto } from '../../services/photo/photo-picker.service';
 import { useStyles } from '../../theme';
 import { Button } from '../Common';
 import { PickerNotice, usePhotoPicker } from '../Vault';
-import { AddPhotosModal } from './AddPhotosModal';
 import { createStyles } from './style';
 
-interface BuckActionsProps {
-    buckId: string;
-    onPhotosAdded: (newestYear: number) => void;
-}
-
-export function BuckActions({ buckId, onPhotosAdded }: BuckActionsProps) {
+export function BuckActions({ buckId }: { buckId: string }) {
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const { pickPhotos, isPreparing, problem } = usePhotoPicker();
-    const [photos, setPhotos] = useState<PickedPhoto[]>([]);
+
+    /** Opens a screen, since iOS cannot present a modal while the picker is still closing. */
+    async function addPhotos() {
+        const photos = await pickPhotos();
+        if (photos.length > 0) navigation.navigate('BuckEditor', { buckId, photos });
+    }
+
     return (
         <>
             <PickerNotice problem={problem} />
@@ -32,18 +30,10 @@ export function BuckActions({ buckId, onPhotosAdded }: BuckActionsProps) {
                 <Button
                     title="Add photos"
                     loading={isPreparing}
-                    onPress={() => void pickPhotos().then(setPhotos)}
+                    onPress={() => void addPhotos()}
                     style={styles.fill}
                 />
             </View>
-            {photos.length > 0 && (
-                <AddPhotosModal
-                    buckId={buckId}
-                    photos={photos}
-                    onChange={setPhotos}
-                    onSaved={onPhotosAdded}
-                />
-            )}
         </>
     );
 }

@@ -27,7 +27,7 @@ export function BuckDetailScreen({ route, navigation }: RootScreenProps<'BuckDet
         <DetailLayout
             picture={<CoverPicture photoId={coverId} />}
             actions={<SquareButton icon="pencil" label="Edit buck" onPress={editBuck} />}
-            footer={<BuckActions buckId={buckId} onPhotosAdded={selectYear} />}
+            footer={<BuckActions buckId={buckId} />}
         >
             {coverId && <CoverButton onPress={() => openPhoto(coverId)} />}
             <IdentityCard buck={buck} timeline={timeline} />

@@ -4,7 +4,7 @@ import { usePalette } from '../../theme';
 import { PLOT_HEIGHT, type GrowthScale } from './growth-scale';
 import { ScoreMarker } from './ScoreMarker';
 
-const RANGE_WIDTH = 20;
+const RANGE_WIDTH = 32;
 
 interface GrowthPlotProps {
     scoredYears: ScoredYear[];
@@ -41,7 +41,7 @@ export function GrowthPlot({ scoredYears, scale: { ticks, getY }, columnWidth }:
                             y={getY(range.high)}
                             width={RANGE_WIDTH}
                             height={getY(range.low) - getY(range.high)}
-                            rx={4}
+                            rx={2}
                             fill={palette.activeTab}
                             fillOpacity={0.4}
                         />

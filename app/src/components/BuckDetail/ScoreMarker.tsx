@@ -14,10 +14,10 @@ export function ScoreMarker({ kind, x, y }: { kind: YearScore['kind']; x: number
         <Circle
             cx={x}
             cy={y}
-            r={6}
+            r={5}
             fill={palette.chartBottom}
             stroke={palette.activeTab}
-            strokeWidth={3}
+            strokeWidth={2.5}
         />
     );
 }

@@ -70,7 +70,7 @@ export function YearCard({ buck, year, onOpenPhoto }: YearCardProps) {
             {year.photos.length > 0 ? (
                 <PhotoGrid year={year} onOpen={onOpenPhoto} />
             ) : (
-                <Typography color="caption">No photos from this year. Add some below.</Typography>
+                <Typography color="caption">No photos yet. Add some below.</Typography>
             )}
             {canTape && (
                 <Button

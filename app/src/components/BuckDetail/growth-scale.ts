@@ -1,6 +1,6 @@
 import type { ScoredYear } from '@leeside/core/vault';
 
-export const PLOT_HEIGHT = 110;
+export const PLOT_HEIGHT = 130;
 /** Keeps a marker at either end of the axis inside the plot. */
 const PLOT_INSET = 10;
 const TICK_MULTIPLE = 5;

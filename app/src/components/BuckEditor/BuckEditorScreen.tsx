@@ -9,5 +9,5 @@ export function BuckEditorScreen({ route }: Pick<RootScreenProps<'BuckEditor'>, 
     // The form edits the version that it opened with, so that a concurrent change is a conflict.
     const [buck] = useState(useRecord('bucks', buckId));
     if (buckId !== undefined && !buck) return <MissingRecordScreen noun="buck" />;
-    return <BuckForm buck={buck} />;
+    return <BuckForm buck={buck} initialPhotos={route.params?.photos} />;
 }

@@ -1,15 +1,18 @@
-import type { Buck } from '@leeside/core/model';
 import { formatCount } from '@leeside/core/units';
 import { FormProvider } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Button, Card, Notice, Screen, SquareButton, Typography } from '../Common';
 import { BuckIdentityFields, PickedPhotoGroups, PickerNotice, usePhotoPicker } from '../Vault';
-import { useBuckForm } from './useBuckForm';
+import { useBuckForm, type BuckFormOptions } from './useBuckForm';
 
-export function BuckForm({ buck }: { buck?: Buck }) {
-    const { form, photos, setPhotos, savedPhotoCount, submitForm, deleteBuck } = useBuckForm(buck);
+export function BuckForm(options: BuckFormOptions) {
+    const { buck, initialPhotos } = options;
+    const { form, photos, setPhotos, savedPhotoCount, submitForm, deleteBuck } =
+        useBuckForm(options);
     const { pickPhotos, isPreparing, problem } = usePhotoPicker();
     const { runAction, errorMessage } = useAsyncAction();
+    const isPhotosOnly = initialPhotos !== undefined;
+    const editorTitle = buck ? 'Edit buck' : 'Add buck';
 
     async function addPhotos() {
         const pickedPhotos = await pickPhotos();
@@ -19,9 +22,11 @@ export function BuckForm({ buck }: { buck?: Buck }) {
     return (
         <Screen
             showBack
-            title={buck ? 'Edit buck' : 'Add buck'}
+            title={isPhotosOnly ? 'Add photos' : editorTitle}
+            subtitle={buck?.name}
             actions={
-                buck && (
+                buck &&
+                !isPhotosOnly && (
                     <SquareButton
                         variant="card"
                         icon="trash-can-outline"
@@ -34,7 +39,7 @@ export function BuckForm({ buck }: { buck?: Buck }) {
                 <>
                     {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
                     <Button
-                        title="Save buck"
+                        title={isPhotosOnly ? 'Save photos' : 'Save buck'}
                         disabled={isPreparing}
                         loading={form.formState.isSubmitting}
                         onPress={() => runAction(submitForm)}
@@ -42,12 +47,14 @@ export function BuckForm({ buck }: { buck?: Buck }) {
                 </>
             }
         >
-            <Card>
-                <FormProvider {...form}>
-                    <BuckIdentityFields />
-                </FormProvider>
-            </Card>
-            <Card title={savedPhotoCount > 0 ? 'More photos' : 'Photos'}>
+            {!isPhotosOnly && (
+                <Card>
+                    <FormProvider {...form}>
+                        <BuckIdentityFields />
+                    </FormProvider>
+                </Card>
+            )}
+            <Card title={savedPhotoCount > 0 ? 'New photos' : 'Photos'}>
                 {photos.length === 0 && (
                     <Typography color="caption">
                         {savedPhotoCount > 0

@@ -5,12 +5,18 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
+import { releaseLocalImage } from '../../services/photo/local-image';
 import type { PickedPhoto } from '../../services/photo/photo-picker.service';
 import { buildPhotoRecords } from '../../services/photo/photo-records';
 import { useConfirm, useDiscardGuard } from '../Common';
 import { useTimeline } from '../Vault';
 
-export function useBuckForm(buck: Buck | undefined) {
+export interface BuckFormOptions {
+    buck?: Buck;
+    initialPhotos?: PickedPhoto[];
+}
+
+export function useBuckForm({ buck, initialPhotos = [] }: BuckFormOptions) {
     const navigation = useNavigation<RootNavigation>();
     const confirm = useConfirm();
     const { createId, createRecords, updateRecord, deleteRecord } = useWrites();
@@ -19,9 +25,17 @@ export function useBuckForm(buck: Buck | undefined) {
     const form = useForm<BuckFields>({
         defaultValues: { name: buck?.name ?? '', source: buck?.source ?? 'camera' },
     });
-    const [photos, setPhotos] = useState<PickedPhoto[]>([]);
+    const [photos, setPhotos] = useState(initialPhotos);
     const { allowLeaving } = useDiscardGuard(form.formState.isDirty || photos.length > 0);
     const savedPhotoCount = timeline.flatMap((year) => year.photos).length;
+
+    function showSavedBuck() {
+        allowLeaving();
+        const years = photos.map((photo) => photo.year);
+        if (!buck) navigation.replace('BuckDetail', { buckId });
+        else if (years.length === 0) navigation.goBack();
+        else navigation.popTo('BuckDetail', { buckId, year: Math.max(...years) });
+    }
 
     async function saveBuck({ name, source }: BuckFields) {
         const fields = { name: name.trim(), source };
@@ -34,9 +48,8 @@ export function useBuckForm(buck: Buck | undefined) {
         } else {
             await createRecords([{ collection: 'bucks', id: buckId, fields }, ...photoRecords]);
         }
-        allowLeaving();
-        if (buck) navigation.goBack();
-        else navigation.replace('BuckDetail', { buckId });
+        photos.forEach(({ uri }) => releaseLocalImage(uri));
+        showSavedBuck();
     }
 
     async function deleteBuck({ name }: Buck) {

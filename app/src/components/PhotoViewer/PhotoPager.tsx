@@ -38,6 +38,7 @@ export function PhotoPager({ photoIds, index, onChange }: PhotoPagerProps) {
             ref={listRef}
             horizontal
             pagingEnabled
+            tabIndex={0}
             showsHorizontalScrollIndicator={false}
             data={photoIds}
             initialScrollIndex={index}

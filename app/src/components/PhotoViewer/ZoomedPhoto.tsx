@@ -23,7 +23,12 @@ export function ZoomedPhoto({ photoId }: { photoId: string }) {
 
     return (
         <ScrollView ref={verticalRef} onContentSizeChange={centerPhoto}>
-            <ScrollView ref={horizontalRef} horizontal onContentSizeChange={centerPhoto}>
+            <ScrollView
+                ref={horizontalRef}
+                horizontal
+                tabIndex={0}
+                onContentSizeChange={centerPhoto}
+            >
                 <PhotoImage
                     photoId={photoId}
                     size="full"

@@ -31,8 +31,9 @@ export function usePhotoPicker() {
     const [problem, setProblem] = useState<PickerProblem>();
 
     async function selectPhotos(maxCount: number): Promise<PickedPhoto[]> {
-        const assets = await selectAssets(maxCount);
+        // The picker closes before it has copied the selection, so progress starts here.
         setIsPreparing(true);
+        const assets = await selectAssets(maxCount);
         const photos: PickedPhoto[] = [];
         // One at a time, because a decoded photo takes about 50 MB.
         for (const asset of assets) {

@@ -9,8 +9,11 @@ export function readLocalImage(uri: string): Promise<Uint8Array> {
 /** Deletes a copy that the picker or the manipulator made. Other files are left alone. */
 export function releaseLocalImage(uri: string): void {
     if (!uri.startsWith(Paths.cache.uri)) return;
-    const file = new File(uri);
-    if (file.exists) file.delete();
+    try {
+        new File(uri).delete();
+    } catch {
+        // The system purges the cache directory, and may already have.
+    }
 }
 
 export function readCaptureYear(
