@@ -14,3 +14,8 @@ export function getHourConditions(
         windMph: weatherHour?.windMph ?? null,
     };
 }
+
+/** A calm is reported without a direction, and counts as known. */
+export function isWindKnown({ windFromDeg, windMph }: HourConditions): boolean {
+    return windMph !== null && (windFromDeg !== null || windMph === 0);
+}

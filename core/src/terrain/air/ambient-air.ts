@@ -1,6 +1,7 @@
 import { getBoundsCenter, getCompassBearing, type GridSpec, RADIANS_PER_DEGREE } from '../../geo';
 import type { CompassPoint } from '../../model';
 import { getSunAltitudeDeg } from '../../sun';
+import { isWindKnown } from '../conditions';
 import { smoothstep } from '../kernels/curve';
 import type { HourConditions } from '../types';
 
@@ -64,11 +65,8 @@ export function resolveAmbientAir(spec: GridSpec, conditions: HourConditions): A
     const { timeMs, windFromDeg, windMph } = conditions;
     const sunAltitudeDeg = getSunAltitudeDeg(getBoundsCenter(spec), timeMs);
     const heating = 2 * smoothstep(0, FULL_HEATING_ALTITUDE_DEG, sunAltitudeDeg) - 1;
-    // A calm is reported without a direction.
-    if (windMph === null || (windFromDeg === null && windMph > 0)) {
-        return { ...createAmbientAir(0, 0, heating), isWindKnown: false };
-    }
-    return createAmbientAir(windFromDeg ?? 0, windMph, heating);
+    if (!isWindKnown(conditions)) return { ...createAmbientAir(0, 0, heating), isWindKnown: false };
+    return createAmbientAir(windFromDeg ?? 0, windMph ?? 0, heating);
 }
 
 function assertConditionsAreValid({ timeMs, windFromDeg, windMph }: HourConditions): void {

@@ -1,7 +1,8 @@
 import type { GridSpec } from '../../geo';
 import { createCurveTable, type Knots } from '../kernels/curve';
-import { getTieBreakKey } from '../kernels/grid-size';
-import { createPathFinder } from '../kernels/path-finder';
+import { getCellDistance, getTieBreakKey } from '../kernels/grid-size';
+import { PathFinder, type PathQuery } from '../kernels/path-finder';
+import { completeTask } from '../kernels/task';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
 import { type EndpointPair, getRelevance, getShare, listEndpointPairs } from './corridor-endpoints';
@@ -11,6 +12,9 @@ import type { Inference } from './zones';
 const CORRIDOR_COUNT = 5;
 const MAX_ROUNDS = 14;
 const SEARCHES_PER_ROUND = 2;
+/** A search stays in the ellipse of routes up to this ratio of the straight line, plus slack. */
+const MAX_DETOUR_RATIO = 2;
+const DETOUR_SLACK_CELLS = 30;
 
 /** Costs are per cell of distance, and add to a base of 1. */
 const EXPOSURE_COST = 3;
@@ -39,7 +43,7 @@ export function routeCorridors(
 ): number[][] {
     const { spec } = input.grid;
     const cellCosts = computeCellCosts(spec, layers);
-    const findPath = createPathFinder(spec, cellCosts, elevationM);
+    const pathFinder = new PathFinder(spec, elevationM, (cell) => cellCosts[cell]);
     const isNearRoute = new Uint8Array(cellCosts.length);
     const routes: number[][] = [];
     let pairs = listEndpointPairs(input, layers, inference, cellCosts);
@@ -47,7 +51,7 @@ export function routeCorridors(
     for (let round = 0; round < MAX_ROUNDS && routes.length < CORRIDOR_COUNT; round++) {
         const searched = pairs.sort(comparePairs).slice(0, SEARCHES_PER_ROUND);
         for (const pair of searched.filter(({ cells }) => cells.length === 0)) {
-            const path = findPath(pair.bedding.cellIndex, pair.food.cellIndex);
+            const path = completeTask(pathFinder.findPath(createQuery(spec, pair)));
             pair.cells = path ? trimToZones(path.cells, layers.flags) : [];
             pair.cost =
                 path && pair.cells.length >= 2
@@ -79,6 +83,15 @@ export function routeCorridors(
         }
     }
     return routes;
+}
+
+function createQuery(spec: GridSpec, { bedding, food }: EndpointPair): PathQuery {
+    const straightLength = getCellDistance(spec, bedding.cellIndex, food.cellIndex);
+    return {
+        start: bedding.cellIndex,
+        goal: food.cellIndex,
+        maxLength: MAX_DETOUR_RATIO * straightLength + DETOUR_SLACK_CELLS,
+    };
 }
 
 function isConnected(pair: EndpointPair): boolean {

@@ -1,10 +1,10 @@
-import { getAcres, getCellCount, SQUARE_METERS_PER_ACRE } from '../../geo';
+import { getAcres, getCellCount, type GridSpec, SQUARE_METERS_PER_ACRE } from '../../geo';
 import type { FeatureKind, Polygon } from '../../model';
 import { computeDistanceLayer } from '../kernels/distance-transform';
-import { forEachCellInPolygon, forEachCellInShape } from '../kernels/rasterize';
+import { forEachCellInShape, rasterizePolygon } from '../kernels/rasterize';
 import { isDeveloped } from '../land-class';
 import { CellFlag, type TerrainLayers } from '../layers';
-import type { TerrainGrid, TerrainInput } from '../types';
+import type { TerrainFeature, TerrainGrid, TerrainInput } from '../types';
 
 export const BEDDING_KINDS: readonly FeatureKind[] = ['bedding', 'sanctuary'];
 
@@ -29,17 +29,8 @@ interface Zones {
 /** Rasterizes the boundary and the features. A zone that misses the grid counts as not drawn. */
 export function rasterizeZones({ grid, boundary, features }: TerrainInput): Zones {
     const { spec } = grid;
-    const insideBoundary = new Uint8Array(getCellCount(spec));
-    forEachCellInPolygon(spec, boundary, (cell) => (insideBoundary[cell] = 1));
-
-    const flags = new Uint8Array(insideBoundary.length);
-    let drawnFlags = 0;
-    for (const { kind, geometry } of features) {
-        forEachCellInShape(spec, geometry, (cell) => {
-            flags[cell] |= FLAGS_BY_KIND[kind];
-            drawnFlags |= flags[cell];
-        });
-    }
+    const insideBoundary = rasterizePolygon(spec, boundary);
+    const { flags, drawnFlags } = rasterizeFeatures(spec, features);
     const accessDistance = computeAccessDistance(grid, flags);
     return {
         layers: { insideBoundary, flags, accessDistance },
@@ -48,6 +39,19 @@ export function rasterizeZones({ grid, boundary, features }: TerrainInput): Zone
             isBeddingInferred: !(drawnFlags & CellFlag.beddingZone),
         },
     };
+}
+
+/** Returns the `CellFlag` bits that `features` set in each cell, and the union of them all. */
+export function rasterizeFeatures(spec: GridSpec, features: readonly TerrainFeature[]) {
+    const flags = new Uint8Array(getCellCount(spec));
+    let drawnFlags = 0;
+    for (const { kind, geometry } of features) {
+        forEachCellInShape(spec, geometry, (cell) => {
+            flags[cell] |= FLAGS_BY_KIND[kind];
+            drawnFlags |= flags[cell];
+        });
+    }
+    return { flags, drawnFlags };
 }
 
 /** Mapped roads and houses disturb a buck as drawn trails and parking do. */

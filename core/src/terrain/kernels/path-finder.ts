@@ -11,86 +11,121 @@ import {
 /** Added cost per squared grade along the step: climbing at 20° costs about 2 more. */
 const CLIMB_COST = 15;
 const CLIMB_COST_PER_SQUARE_METER = CLIMB_COST / CELL_SIZE_M ** 2;
-/** The search stays in the ellipse of routes up to this ratio of the straight line, plus slack. */
-const MAX_DETOUR_RATIO = 2;
-const DETOUR_SLACK_CELLS = 30;
+const CELLS_PER_YIELD = 64;
 
 export interface CostPath {
     cells: number[];
     cost: number;
 }
 
-export type PathFinder = (start: number, goal: number) => CostPath | null;
+export interface PathQuery {
+    start: number;
+    goal: number;
+    /** Confines the search to the ellipse of routes up to this many cells long. */
+    maxLength?: number;
+    /** The search fails as soon as no path can cost less. */
+    maxCost?: number;
+}
 
 function getLength(columns: number, rows: number): number {
     return Math.sqrt(columns * columns + rows * rows);
 }
 
 /**
- * Creates an A* search over `cellCosts`, which may change between searches. A cost is at least 1
- * per cell of distance, and Infinity where impassable, which must include the grid's border.
+ * An A* search over a grid, one search at a time. `getCellCost` returns at least 1 per cell of
+ * distance, and Infinity where impassable, which must include the grid's border. Costs may change
+ * between searches.
  */
-export function createPathFinder(
-    size: GridSize,
-    cellCosts: Float32Array,
-    elevationM: Float32Array
-): PathFinder {
-    const { columnCount } = size;
-    const offsets = getNeighborOffsets(size);
-    const pathCosts = new Float64Array(cellCosts.length);
-    const arrivalDirections = new Uint8Array(cellCosts.length);
+export class PathFinder {
+    private readonly offsets: Int32Array;
+    private readonly pathCosts: Float64Array;
+    private readonly arrivalDirections: Uint8Array;
     // Stamping cells with the search's id avoids clearing the arrays between searches.
-    const reachedIds = new Uint16Array(cellCosts.length);
-    const settledIds = new Uint16Array(cellCosts.length);
-    const queue = new FlatQueue<number>();
-    let lastSearchId = 0;
+    private readonly reachedIds: Uint16Array;
+    private readonly settledIds: Uint16Array;
+    private readonly queue = new FlatQueue<number>();
+    private searchId = 0;
 
-    function tracePath(start: number, goal: number): CostPath {
-        const cells = [goal];
-        for (let cell = goal; cell !== start;) {
-            cell -= offsets[arrivalDirections[cell]];
-            cells.push(cell);
-        }
-        return { cells: cells.reverse(), cost: pathCosts[goal] };
+    constructor(
+        private readonly size: GridSize,
+        private readonly elevationM: Float32Array,
+        private readonly getCellCost: (cell: number) => number
+    ) {
+        this.offsets = getNeighborOffsets(size);
+        this.pathCosts = new Float64Array(elevationM.length);
+        this.arrivalDirections = new Uint8Array(elevationM.length);
+        this.reachedIds = new Uint16Array(elevationM.length);
+        this.settledIds = new Uint16Array(elevationM.length);
     }
 
-    return (start, goal) => {
-        const searchId = ++lastSearchId;
-        const maxLength =
-            MAX_DETOUR_RATIO * getCellDistance(size, start, goal) + DETOUR_SLACK_CELLS;
+    /** Yields regularly, so that a caller can spread a long search over several frames. */
+    *findPath(query: PathQuery): Generator<void, CostPath | null> {
+        const { start, goal, maxLength = Infinity, maxCost = Infinity } = query;
+        const { queue, pathCosts, settledIds, size } = this;
+        const searchId = ++this.searchId;
+        let settledCount = 0;
         queue.clear();
         queue.push(start, 0);
         pathCosts[start] = 0;
         for (let cell = queue.pop(); cell !== undefined; cell = queue.pop()) {
-            if (cell === goal) return tracePath(start, goal);
             if (settledIds[cell] === searchId) continue;
             settledIds[cell] = searchId;
-            const row = Math.floor(cell / columnCount);
-            const goalRows = row - Math.floor(goal / columnCount);
-            const goalColumns = cell - row * columnCount - (goal % columnCount);
-            const minLength = getCellDistance(size, start, cell) + getLength(goalColumns, goalRows);
-            if (minLength > maxLength) continue;
-
-            for (let direction = 0; direction < offsets.length; direction++) {
-                const next = cell + offsets[direction];
-                if (settledIds[next] === searchId || cellCosts[next] === Infinity) continue;
-                const stepLength = direction < 4 ? 1 : Math.SQRT2;
-                const riseM = elevationM[next] - elevationM[cell];
-                const cost =
-                    pathCosts[cell] +
-                    (stepLength * (cellCosts[cell] + cellCosts[next])) / 2 +
-                    (CLIMB_COST_PER_SQUARE_METER * riseM * riseM) / stepLength;
-                if (reachedIds[next] === searchId && cost >= pathCosts[next]) continue;
-                reachedIds[next] = searchId;
-                pathCosts[next] = cost;
-                arrivalDirections[next] = direction;
-                const remainingLength = getLength(
-                    goalColumns + NEIGHBOR_COLUMNS[direction],
-                    goalRows + NEIGHBOR_ROWS[direction]
-                );
-                queue.push(next, cost + remainingLength);
-            }
+            const remainingLength = getCellDistance(size, cell, goal);
+            if (pathCosts[cell] + remainingLength >= maxCost) return null;
+            if (cell === goal) return this.tracePath(start, goal);
+            if (getCellDistance(size, start, cell) + remainingLength > maxLength) continue;
+            this.relaxNeighbors(cell, goal);
+            if (++settledCount % CELLS_PER_YIELD === 0) yield;
         }
         return null;
-    };
+    }
+
+    private relaxNeighbors(cell: number, goal: number): void {
+        const { offsets, pathCosts, reachedIds, settledIds, elevationM, searchId } = this;
+        const { columnCount } = this.size;
+        const goalRows = Math.floor(cell / columnCount) - Math.floor(goal / columnCount);
+        const goalColumns = (cell % columnCount) - (goal % columnCount);
+        const cellCost = this.getCellCost(cell);
+
+        for (let direction = 0; direction < offsets.length; direction++) {
+            const next = cell + offsets[direction];
+            if (settledIds[next] === searchId) continue;
+            const nextCost = this.getCellCost(next);
+            if (nextCost === Infinity) continue;
+            const isDiagonal = direction >= 4;
+            const stepLength = isDiagonal ? Math.SQRT2 : 1;
+            const riseM = elevationM[next] - elevationM[cell];
+            const cost =
+                pathCosts[cell] +
+                (stepLength * (cellCost + nextCost)) / 2 +
+                (CLIMB_COST_PER_SQUARE_METER * riseM * riseM) / stepLength;
+            if (reachedIds[next] === searchId && cost >= pathCosts[next]) continue;
+            if (isDiagonal && this.crossesBarrier(cell, direction)) continue;
+            reachedIds[next] = searchId;
+            pathCosts[next] = cost;
+            this.arrivalDirections[next] = direction;
+            const remainingLength = getLength(
+                goalColumns + NEIGHBOR_COLUMNS[direction],
+                goalRows + NEIGHBOR_ROWS[direction]
+            );
+            this.queue.push(next, cost + remainingLength);
+        }
+    }
+
+    /** True when a diagonal step passes between two impassable cells that touch at a corner. */
+    private crossesBarrier(cell: number, direction: number): boolean {
+        return (
+            this.getCellCost(cell + NEIGHBOR_COLUMNS[direction]) === Infinity &&
+            this.getCellCost(cell + NEIGHBOR_ROWS[direction] * this.size.columnCount) === Infinity
+        );
+    }
+
+    private tracePath(start: number, goal: number): CostPath {
+        const cells = [goal];
+        for (let cell = goal; cell !== start;) {
+            cell -= this.offsets[this.arrivalDirections[cell]];
+            cells.push(cell);
+        }
+        return { cells: cells.reverse(), cost: this.pathCosts[goal] };
+    }
 }

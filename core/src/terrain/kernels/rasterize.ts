@@ -1,4 +1,4 @@
-import type { GridSpec } from '../../geo';
+import { getCellCount, type GridSpec } from '../../geo';
 import type { LineString, Polygon, Position } from '../../model';
 
 const LINE_SAMPLES_PER_CELL = 3;
@@ -13,8 +13,12 @@ function toGridPoint(spec: GridSpec, [lon, lat]: Position): { x: number; y: numb
     };
 }
 
-/** Visits each cell whose center is inside `polygon`. */
-export function forEachCellInPolygon(spec: GridSpec, polygon: Polygon, visit: CellVisitor): void {
+/** Visits each run of cells in a row whose centers are inside `polygon`. `endCell` is exclusive. */
+function forEachSpanInPolygon(
+    spec: GridSpec,
+    polygon: Polygon,
+    visit: (startCell: number, endCell: number) => void
+): void {
     const { columnCount, rowCount } = spec;
     const ring = polygon.coordinates[0].map((position) => toGridPoint(spec, position));
     const rowCoordinates = ring.map((point) => point.y);
@@ -32,14 +36,35 @@ export function forEachCellInPolygon(spec: GridSpec, polygon: Polygon, visit: Ce
         for (let index = 1; index < crossings.length; index += 2) {
             const startColumn = Math.max(0, Math.round(crossings[index - 1]));
             const endColumn = Math.min(columnCount, Math.round(crossings[index]));
-            for (let column = startColumn; column < endColumn; column++) {
-                visit(row * columnCount + column);
-            }
+            const rowStart = row * columnCount;
+            if (startColumn < endColumn) visit(rowStart + startColumn, rowStart + endColumn);
         }
     }
 }
 
-function forEachCellOnLine(spec: GridSpec, line: Position[], visit: CellVisitor): void {
+/** Visits each cell whose center is inside `polygon`. */
+export function forEachCellInPolygon(spec: GridSpec, polygon: Polygon, visit: CellVisitor): void {
+    forEachSpanInPolygon(spec, polygon, (startCell, endCell) => {
+        for (let cell = startCell; cell < endCell; cell++) visit(cell);
+    });
+}
+
+/** Returns 1 for each cell whose center is inside `polygon`, and 0 for the others. */
+export function rasterizePolygon(spec: GridSpec, polygon: Polygon): Uint8Array {
+    const mask = new Uint8Array(getCellCount(spec));
+    forEachSpanInPolygon(spec, polygon, (startCell, endCell) => mask.fill(1, startCell, endCell));
+    return mask;
+}
+
+/**
+ * Visits the cell under each of several samples per cell of `line`. `lineOffset` is the sample's
+ * position as a fractional vertex index.
+ */
+export function forEachCellOnLine(
+    spec: GridSpec,
+    line: Position[],
+    visit: (cellIndex: number, lineOffset: number) => void
+): void {
     const points = line.map((position) => toGridPoint(spec, position));
     for (let index = 1; index < points.length; index++) {
         const start = points[index - 1];
@@ -50,7 +75,7 @@ function forEachCellOnLine(spec: GridSpec, line: Position[], visit: CellVisitor)
             const column = Math.floor(start.x + ((end.x - start.x) * step) / stepCount);
             const row = Math.floor(start.y + ((end.y - start.y) * step) / stepCount);
             if (column >= 0 && column < spec.columnCount && row >= 0 && row < spec.rowCount) {
-                visit(row * spec.columnCount + column);
+                visit(row * spec.columnCount + column, index - 1 + step / stepCount);
             }
         }
     }

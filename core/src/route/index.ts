@@ -1,0 +1,3 @@
+export * from './plan-walk';
+export * from './types';
+export * from './wording';

@@ -1,0 +1,66 @@
+import { CellFlag } from '../terrain';
+import { smoothstep } from '../terrain/kernels/curve';
+import { getNeighborOffsets } from '../terrain/kernels/grid-size';
+import type { ScentModel } from './scent-model';
+import { isWalkable, type WalkGround } from './walk-ground';
+
+/** Costs are per cell of distance. */
+const TRAIL_COST = 1;
+const OFF_TRAIL_COST = 2;
+const STEEP_COST = 30;
+const STEEP_START_DEG = 15;
+const STEEP_END_DEG = 45;
+/** Keeps the line a little way in from the boundary, unless a trail runs along it. */
+const BOUNDARY_COST = 1;
+const DRAWN_SCENT_COST = 20;
+const INFERRED_SCENT_COST = 10;
+/** Deer see and hear a walker in the next cell, whatever the wind. */
+const ADJACENT_COST = 4;
+const INFERRED_CROSSING_COST = 12;
+const DRAWN_CROSSING_COST = 80;
+const SANCTUARY_COST = 400;
+
+export type CellCost = (cell: number) => number;
+
+/**
+ * Returns the cost function for `PathFinder`. A cell is evaluated when a search first reaches it,
+ * so the work grows with the length of the walk and not with the size of the property.
+ */
+export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost {
+    const { analysis, flags, drawnFlags, boundaryCells, trailPointByCell } = ground;
+    const neighborOffsets = getNeighborOffsets(analysis.spec);
+    const avoidedFlags = CellFlag.bedding | scent.deerFlag;
+    const scentCost = scent.isDeerGroundDrawn ? DRAWN_SCENT_COST : INFERRED_SCENT_COST;
+    // The search is narrowest when the cheapest cell costs exactly 1.
+    const minCost = trailPointByCell.size > 0 ? TRAIL_COST : OFF_TRAIL_COST;
+    const cachedCosts = new Float32Array(flags.length);
+
+    function getFootingCost(cell: number): number {
+        if (trailPointByCell.has(cell)) return TRAIL_COST;
+        const slopeDeg = analysis.layers.slopeDeg[cell];
+        const steepCost = STEEP_COST * smoothstep(STEEP_START_DEG, STEEP_END_DEG, slopeDeg) ** 2;
+        return OFF_TRAIL_COST + steepCost + (boundaryCells.has(cell) ? BOUNDARY_COST : 0);
+    }
+
+    function getIntrusionCost(cell: number): number {
+        if (flags[cell] & CellFlag.sanctuary) return SANCTUARY_COST;
+        if (flags[cell] & avoidedFlags & drawnFlags) return DRAWN_CROSSING_COST;
+        if (flags[cell] & avoidedFlags) return INFERRED_CROSSING_COST;
+        for (let direction = 0; direction < neighborOffsets.length; direction++) {
+            if (flags[cell + neighborOffsets[direction]] & avoidedFlags) return ADJACENT_COST;
+        }
+        return 0;
+    }
+
+    function computeCost(cell: number): number {
+        if (!isWalkable(ground, cell)) return Infinity;
+        // The square root makes the first trace of scent on a zone cost the most.
+        const exposureCost = scentCost * Math.sqrt(scent.measureExposure(cell));
+        return (getFootingCost(cell) + getIntrusionCost(cell) + exposureCost) / minCost;
+    }
+
+    return (cell) => {
+        if (cachedCosts[cell] === 0) cachedCosts[cell] = computeCost(cell);
+        return cachedCosts[cell];
+    };
+}
