@@ -1,8 +1,8 @@
 import type { PlanClaim } from '@leeside/core/plan';
 import { getSitInterval } from '@leeside/core/sit';
-import { useAppSelector } from './useAppSelector';
 import { isDeepEqual } from '../services/sync/json';
 import type { RootState } from '../store/store';
+import { useAppSelector } from './useAppSelector';
 
 function selectPlanClaims({ records: { view } }: RootState): PlanClaim[] {
     if (!view) return [];

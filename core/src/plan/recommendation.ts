@@ -144,6 +144,8 @@ export function recommendSit(inputs: PlanInputs): Recommendation | null {
 
         const [sit, runnerUp] = rankTopSits(selectContenders(candidates), inputs.claims);
         if (sit.rating !== 'excluded') return { verdict: 'sit', sit, runnerUp };
+        // Past the cutoff only the user's own claim is left, which says nothing of other stands.
+        if (inputs.nowMs >= sit.cutoffMs) continue;
         const nextSit = findNextSit(inputs, slots.slice(index + 1));
         return { verdict: 'stayOut', closestSit: sit, nextSit };
     }

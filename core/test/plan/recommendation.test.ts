@@ -163,6 +163,11 @@ describe('the user’s own claim', () => {
         expect(recommendSit(inputs)).toMatchObject({ sit: { stand: CREEK } });
     });
 
+    it('gives way to the next sit in a wrong wind, once it is too late for another stand', () => {
+        const inputs = buildInputs(wrongWindScorer, { claims, nowMs: resolveTime('08:00') });
+        expect(recommendSit(inputs)).toMatchObject({ sit: { ...EVENING, stand: CREEK } });
+    });
+
     it('is reported when it is excluded', () => {
         expect(findExcludedClaim(buildInputs(wrongWindScorer, { claims }))).toMatchObject({
             ...MORNING,

@@ -83,7 +83,7 @@ export function PlanScreen() {
                 renderSectionFooter={({ section }) => <WeekFooter property={section.property} />}
                 stickySectionHeadersEnabled
                 // The answer fills the first screen, so the rows can follow in later frames.
-                initialNumToRender={2}
+                initialNumToRender={3}
                 maxToRenderPerBatch={3}
                 windowSize={5}
                 refreshing={isRefreshing}

@@ -6,7 +6,14 @@ import Svg, { Circle, G, Polygon } from 'react-native-svg';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import { useStyles } from '../../theme';
 import { MAP_COLORS } from '../../theme/map-colors';
-import { type Frame, frameBoundary, frameFocus, projectPosition, type Size } from './frame';
+import {
+    type Frame,
+    frameBoundary,
+    frameFocus,
+    frameScent,
+    projectPosition,
+    type Size,
+} from './frame';
 import { Relief } from './Relief';
 import { createStyles } from './style';
 import { UnscoutedGround } from './UnscoutedGround';
@@ -39,13 +46,12 @@ function Drawing({ property, focus, scent, width, height }: TerrainPictureProps 
     // Deferred, so that the screen appears before the relief is computed.
     const analysis = useDeferredValue(useTerrainAnalysis(id) ?? null, null);
     const { lat, lon } = focus ?? {};
-    const frame = useMemo(
-        () =>
-            lat === undefined || lon === undefined
-                ? frameBoundary({ width, height }, boundary, analysis?.spec)
-                : frameFocus({ width, height }, { lat, lon }),
-        [width, height, boundary, analysis, lat, lon]
-    );
+    const frame = useMemo(() => {
+        const size = { width, height };
+        if (scent) return frameScent(size, scent);
+        if (lat !== undefined && lon !== undefined) return frameFocus(size, { lat, lon });
+        return frameBoundary(size, boundary, analysis?.spec);
+    }, [width, height, boundary, analysis, lat, lon, scent]);
     // After a boundary edit, the last run can cover other ground altogether.
     const hasRelief =
         analysis !== null && findCellIndex(analysis.spec, focus ?? getBoundsCenter(frame)) !== null;

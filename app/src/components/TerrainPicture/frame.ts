@@ -4,6 +4,7 @@ import type { LatLon, Polygon, Position } from '@leeside/core/model';
 /** The share of the picture that the boundary fills along its tighter axis. */
 const MIN_BOUNDARY_FILL = 0.78;
 const MAX_BOUNDARY_FILL = 0.9;
+const MAX_SCENT_FILL = 0.65;
 const FOCUS_METERS_PER_POINT = 3;
 /** A tall picture is a backdrop whose lower part is covered by cards. */
 const TALL_FOCUS_TOP_FRACTION = 0.16;
@@ -53,6 +54,17 @@ export function frameBoundary(size: Size, boundary: Polygon, terrainBounds?: Bou
 export function frameFocus(size: Size, focus: LatLon): Frame {
     const topFraction = size.height > size.width ? TALL_FOCUS_TOP_FRACTION : 0.5;
     return createFrame(size, focus, FOCUS_METERS_PER_POINT, topFraction);
+}
+
+/** Centers the scent's outline, and zooms out only as far as a short picture requires. */
+export function frameScent(size: Size, scent: Polygon): Frame {
+    const bounds = getBounds(scent.coordinates[0]);
+    const fittingScale = measureBoundsM(bounds).height / (size.height * MAX_SCENT_FILL);
+    return createFrame(
+        size,
+        getBoundsCenter(bounds),
+        Math.max(FOCUS_METERS_PER_POINT, fittingScale)
+    );
 }
 
 export function projectPosition(frame: Frame, [lon, lat]: Position): [x: number, y: number] {

@@ -1,4 +1,6 @@
 import { type AssessedSit, explainRunnerUp, recommendSit } from '@leeside/core/plan';
+import { findWeatherHour } from '@leeside/core/score';
+import { HOUR_MS } from '@leeside/core/time';
 import { useMemo } from 'react';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { Card, RowCard, Typography } from '../../Common';
@@ -17,7 +19,9 @@ interface AnswerProps {
 export function Answer({ plan, onOpenSit }: AnswerProps) {
     const { units } = usePreferences();
     const recommendation = useMemo(() => recommendSit(plan), [plan]);
-    const hasForecast = plan.scorers.some(({ standScorer }) => standScorer.inputs.forecast);
+    const hasForecast = plan.scorers.some(({ standScorer }) =>
+        findWeatherHour(standScorer.inputs.forecast, plan.nowMs + HOUR_MS)
+    );
 
     if (!hasForecast) return <NoForecastCard />;
     if (!recommendation) {
@@ -32,7 +36,7 @@ export function Answer({ plan, onOpenSit }: AnswerProps) {
         const { closestSit, nextSit } = recommendation;
         return (
             <>
-                <StayOutCard closestSit={closestSit} nowMs={plan.nowMs} />
+                <StayOutCard plan={plan} closestSit={closestSit} />
                 <Typography variant="sectionTitle">Next good sit</Typography>
                 {nextSit ? (
                     <AnswerCard

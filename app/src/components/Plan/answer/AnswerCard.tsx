@@ -63,7 +63,7 @@ export function AnswerCard({ plan, sit, compact = false, onPress }: AnswerCardPr
             onPress={onPress}
             footer={
                 <View style={styles.answerFooter}>
-                    <WalkRow sit={sit} onPress={openWalk} />
+                    <WalkRow sit={sit} nowMs={plan.nowMs} onPress={openWalk} />
                     <ClaimControl plan={plan} sit={sit} />
                 </View>
             }

@@ -6,10 +6,10 @@ export function NoForecastCard() {
     const { refresh } = useSyncStatus();
     const { runAction, isRunning } = useAsyncAction();
     return (
-        <Card title="No wind forecast yet">
+        <Card title="No forecast on this phone">
             <Typography>
                 Leeside won’t pick a stand without the wind. Find signal once, and the week’s
-                forecast stays on this phone.
+                forecast stays with you.
             </Typography>
             <Button
                 icon="refresh"

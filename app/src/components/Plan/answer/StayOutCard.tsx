@@ -4,8 +4,10 @@ import { usePreferences } from '../../../hooks/usePreferences';
 import { useStyles } from '../../../theme';
 import { Card, Icon, Typography } from '../../Common';
 import { createStyles } from '../style';
+import { ForecastAge } from '../sit/ForecastAge';
+import type { Plan } from '../usePlan';
 
-export function StayOutCard({ closestSit, nowMs }: { closestSit: AssessedSit; nowMs: number }) {
+export function StayOutCard({ plan, closestSit }: { plan: Plan; closestSit: AssessedSit }) {
     const styles = useStyles(createStyles);
     const { units } = usePreferences();
     return (
@@ -13,7 +15,7 @@ export function StayOutCard({ closestSit, nowMs }: { closestSit: AssessedSit; no
             <View style={styles.row}>
                 <View style={styles.fill}>
                     <Typography variant="chip" color="onControl">
-                        {formatSitName(closestSit, nowMs)}
+                        {formatSitName(closestSit, plan.nowMs)}
                     </Typography>
                     <Typography role="heading" variant="number" color="onControl">
                         Stay out
@@ -22,6 +24,7 @@ export function StayOutCard({ closestSit, nowMs }: { closestSit: AssessedSit; no
                 <Icon name="hand-back-right" color="activeTab" size={44} />
             </View>
             <Typography color="onControl">{describeStayOut(closestSit, units)}</Typography>
+            <ForecastAge plan={plan} sit={closestSit} color="onControl" />
         </Card>
     );
 }

@@ -83,7 +83,7 @@ export function SitModal({ plan, selection, onClose }: SitModalProps) {
             <SitSummary plan={plan} sit={sit} />
             <SitHours sit={sit} />
             <View>
-                <WalkRow sit={sit} onPress={openWalk} />
+                <WalkRow sit={sit} nowMs={plan.nowMs} onPress={openWalk} />
                 <MenuRow icon="chart-bar" title="Stand details" onPress={openStand} />
             </View>
         </ModalCard>

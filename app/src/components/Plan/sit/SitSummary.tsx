@@ -1,19 +1,17 @@
 import { type AssessedSit, describeRest, describeScent, describeTiming } from '@leeside/core/plan';
-import { getWeatherNotice } from '@leeside/core/score';
 import { View } from 'react-native';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useStyles } from '../../../theme';
 import { Typography } from '../../Common';
 import { createStyles } from '../style';
 import { getPlanProperty, type Plan } from '../usePlan';
+import { ForecastAge } from './ForecastAge';
 
 /** When to be in the stand, where scent goes, and how long the stand has rested. */
 export function SitSummary({ plan, sit }: { plan: Plan; sit: AssessedSit }) {
     const styles = useStyles(createStyles);
     const { units } = usePreferences();
     const { scorer } = getPlanProperty(plan, sit.stand);
-    const { forecast } = scorer.standScorer.inputs;
-    const weatherNotice = forecast && getWeatherNotice(forecast, plan.nowMs, sit.timeZone);
     const reasons = [describeScent(scorer, sit, units), describeRest(scorer, sit)];
     return (
         <View style={styles.summary}>
@@ -23,11 +21,7 @@ export function SitSummary({ plan, sit }: { plan: Plan; sit: AssessedSit }) {
                 </Typography>
             )}
             <Typography>{reasons.filter(Boolean).join(' ')}</Typography>
-            {weatherNotice ? (
-                <Typography variant="caption" color="warning">
-                    {weatherNotice}
-                </Typography>
-            ) : null}
+            <ForecastAge plan={plan} sit={sit} color="warning" />
         </View>
     );
 }
