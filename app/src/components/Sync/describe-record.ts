@@ -1,7 +1,9 @@
+import { computeGrossScore } from '@leeside/core/antler';
 import { getAcres, getPathLengthM, getVertices } from '@leeside/core/geo';
 import type { LineString, Polygon, Timestamp, UnitSystem } from '@leeside/core/model';
 import { formatDate, formatTimeRange, getLocalDate } from '@leeside/core/time';
 import { formatArea, formatCount, formatDistance, formatNumber } from '@leeside/core/units';
+import { formatEighths } from '@leeside/core/vault';
 import type { CollectionName, ServerRecord } from '../../services/sync/collections';
 import type { IconName } from '../Common';
 
@@ -124,7 +126,12 @@ const DESCRIBERS: {
         details: [
             { label: 'Year', text: String(year) },
             { label: 'Estimate', text: estScore === null ? 'None' : formatNumber(estScore) },
-            { label: 'Tape sheet', text: measurements ? 'Filled in' : 'None' },
+            {
+                label: 'Tape sheet',
+                text: measurements
+                    ? `${formatEighths(computeGrossScore(measurements))}″ gross`
+                    : 'None',
+            },
         ],
     }),
     photos: () => ({ icon: 'image-outline', noun: 'photo', name: 'Buck photo', details: [] }),
