@@ -23,7 +23,7 @@ function getTitle(walk: WalkResult | undefined, timeZone: string, nowMs: number)
 
 function getSubtitle(walk: WalkResult | undefined, units: UnitSystem): string {
     if (!walk) return 'Keep your scent off the deer';
-    if (walk.status === 'noParking') return 'Draw parking to get a time to leave';
+    if (walk.status === 'noParking') return 'Draw parking to get one';
     if (walk.status !== 'found') return 'No route found. See why';
     const { distanceM, durationMs, riskyStretches } = walk.wayIn;
     const summary = `${formatDistance(distanceM, units)} · ${durationMs / MINUTE_MS} min walk`;
