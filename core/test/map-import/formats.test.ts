@@ -135,6 +135,15 @@ describe('KMZ', () => {
         expect(readNames(archive)).toEqual(['Oak', 'Elm']);
     });
 
+    it('does not report a link to another of its entries', () => {
+        const link = '<NetworkLink><Link><href>layers/pins.kml</href></Link></NetworkLink>';
+        const archive = zipSync({
+            'doc.kml': encodeText(buildKml(link)),
+            'layers/pins.kml': encodePin('Oak'),
+        });
+        expect(readFile(archive)).toMatchObject({ items: [{ name: 'Oak' }], skipped: [] });
+    });
+
     it('ignores images and macOS resource forks', () => {
         const binary = new Uint8Array([0, 5, 255]);
         const archive = zipSync({

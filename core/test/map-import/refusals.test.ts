@@ -39,7 +39,7 @@ it.each<[string, string, string | Uint8Array]>([
     ['a file with no shapes', 'no pins, lines or areas', buildGpx()],
     [
         'a network link',
-        'links to a map online',
+        'links to another map',
         buildKml('<NetworkLink><name>Lease</name></NetworkLink>'),
     ],
     ['truncated XML', 'cut short', FARM_GPX.slice(0, -60)],

@@ -7,6 +7,18 @@ const BYTES_PER_STEP = 2048;
 /** Excludes the `._` resource forks that macOS adds to an archive. */
 const MAP_ENTRY_PATTERN = /(^|\/)(?!\._)[^/]*\.(kml|gpx|geojson)$/i;
 
+interface Entry {
+    path: string;
+    chunks: Uint8Array[];
+    isComplete: boolean;
+}
+
+export interface MapDocument {
+    /** The path inside the archive, if the document comes from one. */
+    path?: string;
+    bytes: Uint8Array;
+}
+
 export function isArchive(bytes: Uint8Array): boolean {
     return String.fromCharCode(...bytes.subarray(0, 2)) === 'PK';
 }
@@ -25,8 +37,8 @@ function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
  * Returns every map document of a zip archive. Their bytes are counted as they are unpacked,
  * because a header can understate them. Other entries stay packed and count as declared.
  */
-export function* unpackMapDocuments(bytes: Uint8Array): Task<Uint8Array[]> {
-    const entries: { chunks: Uint8Array[]; isComplete: boolean }[] = [];
+export function* unpackMapDocuments(bytes: Uint8Array): Task<MapDocument[]> {
+    const entries: Entry[] = [];
     let unpackedByteCount = 0;
 
     const unzip = new Unzip((file) => {
@@ -34,7 +46,7 @@ export function* unpackMapDocuments(bytes: Uint8Array): Task<Uint8Array[]> {
             unpackedByteCount += file.originalSize ?? 0;
             return;
         }
-        const entry: (typeof entries)[number] = { chunks: [], isComplete: false };
+        const entry: Entry = { path: file.name, chunks: [], isComplete: false };
         entries.push(entry);
         file.ondata = (error, chunk, isFinal) => {
             if (error) throw error;
@@ -59,5 +71,5 @@ export function* unpackMapDocuments(bytes: Uint8Array): Task<Uint8Array[]> {
 
     if (entries.length === 0) throw new MapFileError(REFUSALS.noMapInArchive);
     if (entries.some((entry) => !entry.isComplete)) throw new MapFileError(REFUSALS.damagedArchive);
-    return entries.map(({ chunks }) => concatenateChunks(chunks));
+    return entries.map(({ path, chunks }) => ({ path, bytes: concatenateChunks(chunks) }));
 }

@@ -19,7 +19,7 @@ const GEOMETRY_NAMES = [...SHAPE_TYPES.keys(), 'Polygon', 'Track', ...COLLECTION
 
 const OVERLAY_REASON = 'It is a picture, not a shape.';
 const SKIP_REASONS = new Map([
-    ['NetworkLink', 'It only links to a map online. Export that map’s own shapes instead.'],
+    ['NetworkLink', 'It only links to another map. Export that map’s own shapes instead.'],
     ['GroundOverlay', OVERLAY_REASON],
     ['PhotoOverlay', OVERLAY_REASON],
 ]);
@@ -87,7 +87,9 @@ function* readShapes({ children }: XmlElement): Task<SourceShape[]> {
 function* readRecord({ element, folderName }: KmlRecord): Task<SourceFeature> {
     const skipReason = SKIP_REASONS.get(element.localName);
     const shapes = skipReason ? [] : yield* readShapes(element);
-    return { properties: readProperties(element), shapes, folderName, skipReason };
+    const href = findChildren(element, 'Link').flatMap((link) => findChildren(link, 'href'));
+    const linkHref = href.at(0)?.text.trim();
+    return { properties: readProperties(element), shapes, folderName, linkHref, skipReason };
 }
 
 export function readKml(root: XmlElement): Task<SourceFeature[]> {

@@ -13,6 +13,8 @@ export interface SourceFeature {
     properties: Properties;
     shapes: SourceShape[];
     folderName?: string;
+    /** The address of the document that a KML network link includes. */
+    linkHref?: string;
     /** Display text that explains why `shapes` is empty. */
     skipReason?: string;
 }

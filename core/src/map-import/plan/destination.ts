@@ -58,7 +58,10 @@ export function isBoundaryOf({ name, enclosure }: MapItem, property: NamedBounda
     return boundary !== undefined && isSameBoundary({ name, boundary }, property);
 }
 
-/** Returns the property whose boundary is in the file, or else the one that holds most items. */
+/**
+ * Returns the property whose boundary is in the file. Failing that, it returns the one under the
+ * file's own boundary or, for a file with none, the one that holds the most items.
+ */
 export function findMatchingProperty<Property extends NamedBoundary>(
     items: readonly MapItem[],
     properties: readonly Property[]
@@ -69,9 +72,11 @@ export function findMatchingProperty<Property extends NamedBoundary>(
     );
     if (imported) return imported;
 
+    const fileBoundary = findDefaultBoundary(items);
+    const countedItems = fileBoundary ? [fileBoundary] : items;
     const counts = properties.map(({ boundary }) => {
         const bounds = getBounds(boundary.coordinates[0]);
-        return items.filter(
+        return countedItems.filter(
             (item) =>
                 intersectsBounds(item.bounds, bounds) &&
                 containsPoint(boundary, getBoundsCenter(item.bounds))

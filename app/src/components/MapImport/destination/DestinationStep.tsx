@@ -6,7 +6,8 @@ import { useStyles } from '../../../theme';
 import { Backdrop } from '../../Artwork';
 import { Button, Card, FrostedLayout, Notice, Typography } from '../../Common';
 import type { NamedMapFile } from '../file/ReadingProgress';
-import { ItemLayer, PreviewMap } from '../PreviewMap';
+import { ItemLayer } from '../ItemLayer';
+import { PreviewMap } from '../PreviewMap';
 import { createStyles } from '../style';
 import { BoundaryField } from './BoundaryField';
 import { DestinationField } from './DestinationField';
@@ -53,7 +54,7 @@ export function DestinationStep({ mapFile, destinationForm, onContinue }: Destin
                 propertyId={property?.id}
                 style={styles.stillMap}
             >
-                <ItemLayer items={mapFile.items} />
+                <ItemLayer variant="plain" items={mapFile.items} />
             </PreviewMap>
             <Card style={styles.menu}>
                 <DestinationField {...destinationForm} />

@@ -45,7 +45,10 @@ export function NewPropertyFields({ items, destinationForm, onContinue }: NewPro
     }
 
     const duplicate = properties.find(
-        (property) => boundary && isSameBoundary({ name: item?.name ?? '', boundary }, property)
+        (property) =>
+            boundary &&
+            property.role === 'owner' &&
+            isSameBoundary({ name: item?.name ?? '', boundary }, property)
     );
     if (duplicate) {
         return (

@@ -4,10 +4,10 @@ import type { UnitSystem } from '@leeside/core/model';
 import { formatArea, formatNumber } from '@leeside/core/units';
 import type { BoundaryOption } from './useDestinationForm';
 
-function describeAreaChange(changeAcres: number, units: UnitSystem): string {
-    const amount = formatArea(Math.abs(changeAcres), units);
-    if (amount === formatArea(0, units)) return 'the same area';
-    return `${amount} ${changeAcres > 0 ? 'more' : 'less'}`;
+function describeAreaChange(fromAcres: number, toAcres: number, units: UnitSystem): string {
+    const change = formatArea(Math.abs(toAcres - fromAcres), units);
+    if (change === formatArea(0, units)) return `the same ${formatArea(fromAcres, units)}`;
+    return `${change} ${toAcres > fromAcres ? 'more' : 'less'}`;
 }
 
 function describeSimplification({ enclosure }: BoundaryItem, units: UnitSystem): string {
@@ -16,7 +16,7 @@ function describeSimplification({ enclosure }: BoundaryItem, units: UnitSystem):
         enclosure.vertexCount > MAX_BOUNDARY_VERTICES
             ? `has ${formatNumber(enclosure.vertexCount)} corners, and the limit is ${MAX_BOUNDARY_VERTICES}`
             : 'has small loops in it';
-    const change = describeAreaChange(getAcres(polygon) - enclosure.acres, units);
+    const change = describeAreaChange(enclosure.acres, getAcres(polygon), units);
     return `This outline ${cause}. Simplified to ${getVertices(polygon).length} corners, it covers ${change}.`;
 }
 

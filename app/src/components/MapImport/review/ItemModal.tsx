@@ -6,10 +6,10 @@ import {
     type RecordKind,
     type WindSuggester,
 } from '@leeside/core/map-import';
-import { STAND_TYPES } from '@leeside/core/model';
 import { validateGoodWinds, validateName } from '@leeside/core/validation';
 import { useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { useStyles } from '../../../theme';
 import {
     Button,
@@ -20,27 +20,24 @@ import {
     ModalCard,
     Typography,
 } from '../../Common';
-import { FEATURE_KIND_OPTIONS } from '../../Features';
+import { FEATURE_KIND_LABELS } from '../../Features';
 import { WindCompass } from '../../StandEditor/WindCompass';
-import { STAND_TYPE_LABELS } from '../../Stands/labels';
+import { STAND_TYPE_OPTIONS } from '../../Stands/labels';
 import type { ImportTarget } from '../destination/useDestinationForm';
-import { ItemLayer, PreviewMap } from '../PreviewMap';
+import { ItemLayer } from '../ItemLayer';
+import { PreviewMap } from '../PreviewMap';
 import { createStyles } from '../style';
 import { isSelectable } from './groups';
 import { WIND_BASIS_EXPLANATIONS } from './review-text';
 import { useWindSuggestion } from './useWindSuggestion';
 
-const STAND_TYPE_OPTIONS = STAND_TYPES.map((value) => ({ value, label: STAND_TYPE_LABELS[value] }));
-const KIND_OPTIONS: ChipOption<RecordKind>[] = [
-    { value: 'stand', label: 'Stand', icon: 'ladder' },
-    ...FEATURE_KIND_OPTIONS,
-];
+const KIND_LABELS: Record<RecordKind, string> = { stand: 'Stand', ...FEATURE_KIND_LABELS };
 
 function listKindOptions({ item, standBlockReason }: PlanEntry): ChipOption<RecordKind | null>[] {
     const kinds = listPossibleKinds(item).filter((kind) => kind !== 'stand' || !standBlockReason);
     return [
-        ...KIND_OPTIONS.filter(({ value }) => kinds.includes(value)),
-        { value: null, label: 'Leave out', icon: 'close' },
+        ...kinds.map((value) => ({ value, label: KIND_LABELS[value] })),
+        { value: null, label: 'Leave out' },
     ];
 }
 
@@ -108,7 +105,7 @@ export function ItemModal({ entry, target, suggestWinds, onClose }: ItemModalPro
                 propertyId={target.id}
                 style={styles.itemMap}
             >
-                <ItemLayer isSelected items={selectedItems} />
+                <ItemLayer variant="selected" items={selectedItems} />
             </PreviewMap>
             <ChipGroup
                 label="Import as"
@@ -118,12 +115,14 @@ export function ItemModal({ entry, target, suggestWinds, onClose }: ItemModalPro
             />
             {kind.value === 'stand' && (
                 <>
-                    <Typography variant="label">Good winds</Typography>
-                    {suggestion && (
-                        <Typography variant="caption">
-                            {WIND_BASIS_EXPLANATIONS[suggestion.basis]}
-                        </Typography>
-                    )}
+                    <View>
+                        <Typography variant="label">Good winds</Typography>
+                        {suggestion && (
+                            <Typography variant="caption">
+                                {WIND_BASIS_EXPLANATIONS[suggestion.basis]}
+                            </Typography>
+                        )}
+                    </View>
                     <WindCompass value={goodWinds.value} onChange={goodWinds.onChange} />
                     <ChipGroup
                         label="Type"

@@ -11,7 +11,7 @@ import { useStyles } from '../../../theme';
 import type { ImportTarget } from '../destination/useDestinationForm';
 import { createStyles } from '../style';
 import { EntryList } from './EntryList';
-import { GROUPS, listGroupEntries } from './groups';
+import { findFirstGroup, listGroupEntries } from './groups';
 import { GroupTabs } from './GroupTabs';
 import { ItemModal } from './ItemModal';
 import { LeftOutList } from './LeftOutList';
@@ -43,7 +43,7 @@ export function PlanEditor({ target, plan, skipped, suggestWinds, onChange }: Pl
         zones: plan.features.length - trailCount,
         leftOut: leftOutItems.length,
     };
-    const [group, setGroup] = useState(GROUPS.find((name) => counts[name] > 0) ?? 'stands');
+    const [group, setGroup] = useState(() => findFirstGroup(plan.entries));
     const [openItemId, setOpenItemId] = useState<string>();
     const openEntry = plan.entries.find(({ item }) => item.id === openItemId);
 

@@ -5,7 +5,8 @@ import { useStyles } from '../../../theme';
 import { FeatureLayer } from '../../Features';
 import { StandDots } from '../../Map';
 import type { ImportTarget } from '../destination/useDestinationForm';
-import { ItemLayer, PreviewMap } from '../PreviewMap';
+import { ItemLayer } from '../ItemLayer';
+import { PreviewMap } from '../PreviewMap';
 import { createStyles } from '../style';
 
 interface ReviewMapProps {
@@ -14,7 +15,7 @@ interface ReviewMapProps {
     onOpen: (itemId: string) => void;
 }
 
-/** Draws what will be saved with its map symbol, and what could be added as plain marks. */
+/** Draws what will be saved with its map symbol, and what could be added as faint marks. */
 export function ReviewMap({ target, plan, onOpen }: ReviewMapProps) {
     const styles = useStyles(createStyles);
     const uncheckedItems = useMemo(
@@ -31,7 +32,7 @@ export function ReviewMap({ target, plan, onOpen }: ReviewMapProps) {
             propertyId={target.id}
             style={styles.reviewMap}
         >
-            <ItemLayer items={uncheckedItems} />
+            <ItemLayer variant="faint" items={uncheckedItems} />
             <FeatureLayer features={plan.features} onPress={onOpen} />
             <StandDots stands={plan.stands} onPress={onOpen} />
         </PreviewMap>

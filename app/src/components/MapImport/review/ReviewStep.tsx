@@ -40,7 +40,6 @@ export function ReviewStep({
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
             <Button
                 title={getSaveTitle(plan, isNewProperty)}
-                disabled={!isNewProperty && plan.stands.length + plan.features.length === 0}
                 loading={isRunning}
                 onPress={() =>
                     runAction(() => saveImport(writes, target, plan, suggestWinds).then(onSaved))

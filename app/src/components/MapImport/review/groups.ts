@@ -12,10 +12,15 @@ export type Group = keyof typeof GROUP_LABELS;
 export const GROUPS = Object.keys(GROUP_LABELS) as Group[];
 
 /** An entry that is left out by choice stays in its group, where it can be checked again. */
-export function getEntryGroup({ choice, blockReason }: PlanEntry): Group {
+function getEntryGroup({ choice, blockReason }: PlanEntry): Group {
     if (blockReason) return 'leftOut';
     if (choice.kind === 'stand') return 'stands';
     return choice.kind === 'trail' ? 'trails' : 'zones';
+}
+
+export function findFirstGroup(entries: PlanEntry[]): Group {
+    const usedGroups = new Set(entries.map(getEntryGroup));
+    return GROUPS.find((group) => usedGroups.has(group)) ?? 'leftOut';
 }
 
 /** False for a stand that no choice but another kind can bring in. */
