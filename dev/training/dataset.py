@@ -12,6 +12,10 @@ CONTRAST_RADIUS = 12
 CONTRAST_FLOOR = 0.03
 
 
+def get_checkpoint_path(network_name):
+    return DATA_DIRECTORY / f"{network_name}.pt"
+
+
 class Dataset:
     """Memory-maps every record file of one network. See dev/src/antler/samples.ts."""
 
@@ -76,10 +80,12 @@ def add_jpeg_artifacts(images):
 
 
 def augment_tone(images):
-    """Varies the gamma, the evenness of the light and the compression."""
+    """Varies the contrast, the gamma, the evenness of the light and the compression."""
     count, _, height, width = images.shape
     light = 1 + torch.randn(count, 1, 6, 6) * draw_uniform(count, 0, 0.2)
     light = F.interpolate(light, (height, width), mode="bilinear")
+    harsh = images[1::3]
+    harsh += (harsh - apply_box_blur(harsh, 6)) * draw_uniform(len(harsh), 0, 1.3)
     gamma = draw_uniform(count, -0.35, 0.35).exp()
     images = ((images.clamp(min=1e-5).log() * gamma).exp() * light).clamp(0, 1)
     images[: count // 4] = add_jpeg_artifacts(images[: count // 4])

@@ -11,7 +11,7 @@ from torch.nn.utils.fusion import fuse_conv_bn_eval
 
 import finder
 import reader
-from dataset import DATA_DIRECTORY
+from dataset import get_checkpoint_path
 
 CORE_DIRECTORY = Path(__file__).resolve().parents[2] / "core"
 BLOCK_SIZE = 8
@@ -61,7 +61,7 @@ def main():
     expected_outputs = {}
     for name, task in {"finder": finder, "reader": reader}.items():
         network = task.create_network().eval()
-        network.load_state_dict(torch.load(DATA_DIRECTORY / f"{name}.pt"))
+        network.load_state_dict(torch.load(get_checkpoint_path(name)))
         weights_path = CORE_DIRECTORY / "src/antler/data" / f"{name}.json"
         weights_path.write_text(json.dumps(quantize_network(network)) + "\n")
         outputs, _ = network(create_test_pattern(task.INPUT_SIDE))
