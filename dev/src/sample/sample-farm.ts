@@ -7,6 +7,12 @@ export const SAMPLE_LOGIN = {
     displayName: 'Sam Halvorson',
 };
 
+export const SAMPLE_MEMBER_LOGIN = {
+    ...SAMPLE_LOGIN,
+    email: 'member@example.com',
+    displayName: 'Jo Lindqvist',
+};
+
 /** Placed on the generated ground: the north line follows a creek, and the rest follow parcels. */
 export const SAMPLE_PROPERTY: Pick<PropertyFields, 'name' | 'state' | 'boundary'> = {
     name: 'Hickory Coulee',

@@ -1,31 +1,44 @@
-import type { Property, Snapshot } from '@leeside/core/model';
+import type { Property, Snapshot, Stand } from '@leeside/core/model';
 import { type Account, ApiClient, ApiError } from '../api-client';
 import { createSampleBucks } from './sample-bucks';
-import { SAMPLE_LOGIN, SAMPLE_PROPERTY, SAMPLE_STANDS } from './sample-farm';
+import { SAMPLE_LOGIN, SAMPLE_MEMBER_LOGIN, SAMPLE_PROPERTY, SAMPLE_STANDS } from './sample-farm';
+import { SAMPLE_FEATURES } from './sample-features';
+import { claimTomorrowEvening, logSampleSits, MEMBER_SITS, OWNER_SITS } from './sample-sits';
 
-async function openSampleAccount(apiUrl: string): Promise<Account> {
+const CLAIMED_STAND_NAME = 'Ridge Fence';
+
+async function openSampleAccount(apiUrl: string, login: typeof SAMPLE_LOGIN): Promise<Account> {
     const api = new ApiClient(apiUrl);
     try {
-        return await api.signIn(SAMPLE_LOGIN);
+        return await api.signIn(login);
     } catch (error) {
         if (!(error instanceof ApiError && error.status === 401)) throw error;
-        return api.registerAccount(SAMPLE_LOGIN);
+        return api.registerAccount(login);
     }
 }
 
-async function createSampleFarm(api: ApiClient): Promise<Property> {
-    const property = await api.post<Property>('/properties', SAMPLE_PROPERTY);
-    for (const stand of SAMPLE_STANDS) {
-        await api.post('/stands', { ...stand, propertyId: property.id });
+async function createSampleFarm(apiUrl: string, ownerApi: ApiClient): Promise<Property> {
+    const { api: memberApi } = await openSampleAccount(apiUrl, SAMPLE_MEMBER_LOGIN);
+    const farm = await ownerApi.post<Property>('/properties', SAMPLE_PROPERTY);
+    await memberApi.post('/properties/join', { code: farm.inviteCode });
+    for (const fields of SAMPLE_FEATURES) {
+        await ownerApi.post('/features', { ...fields, propertyId: farm.id });
     }
-    return property;
+    for (const fields of SAMPLE_STANDS) {
+        const stand = await ownerApi.post<Stand>('/stands', { ...fields, propertyId: farm.id });
+        await logSampleSits(ownerApi, farm, stand, OWNER_SITS);
+        await logSampleSits(memberApi, farm, stand, MEMBER_SITS);
+        if (stand.name === CLAIMED_STAND_NAME) await claimTomorrowEvening(memberApi, farm, stand);
+    }
+    return farm;
 }
 
 /** Creates the test login, its farm, a finished run and its bucks where missing. Edits are kept. */
 export async function seedSampleData(apiUrl: string, signal?: AbortSignal): Promise<void> {
-    const { api } = await openSampleAccount(apiUrl);
+    const { api } = await openSampleAccount(apiUrl, SAMPLE_LOGIN);
     const { properties, runs, bucks } = await api.get<Snapshot>('/sync');
-    const farm = properties.find(({ role }) => role === 'owner') ?? (await createSampleFarm(api));
+    const farm =
+        properties.find(({ role }) => role === 'owner') ?? (await createSampleFarm(apiUrl, api));
     const hasRun = runs.some((run) => run.propertyId === farm.id && run.status === 'done');
     if (!hasRun) await api.completeRun(farm.id, signal);
     if (bucks.length === 0) await createSampleBucks(api);
