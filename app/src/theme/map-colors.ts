@@ -18,6 +18,8 @@ export const MAP_COLORS = {
     sanctuaryFence: '#C8324F',
     selection: '#3FE0BE',
     deviceLocation: '#1C68D1',
+    route: '#00B0FF',
+    routeRisk: '#FFD23F',
 } as const;
 
 /** Each is light enough for a dark icon, and clear of the score colors. */
@@ -28,6 +30,12 @@ export const FEATURE_COLORS: Record<FeatureKind, string> = {
     sanctuary: '#FF8A8A',
     parking: '#BFD3E0',
 };
+
+/** The colors of food and bedding zones, translucent, for ground that a run inferred. */
+export const INFERRED_GROUND_COLORS = {
+    food: [166, 220, 85, 130],
+    bedding: [224, 172, 110, 170],
+} as const;
 
 export const PICTURE_COLORS = {
     light: { ground: '#C3DCCB', parcel: '#EEE6C8', contour: 'rgba(38, 70, 83, 0.4)' },
