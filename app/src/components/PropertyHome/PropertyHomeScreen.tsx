@@ -32,13 +32,21 @@ export function PropertyHomeScreen({ navigation, route }: RootScreenProps<'Prope
             onPress={() => navigation.navigate('PropertySettings', { propertyId })}
         />
     );
+    const exportButton = (
+        <SquareButton
+            variant="card"
+            icon="export-variant"
+            label="Export"
+            onPress={() => navigation.navigate('MapExport', { propertyId })}
+        />
+    );
 
     return (
         <Screen
             showBack
             title={property.name}
             subtitle={subtitle}
-            actions={hasPermission(property.role, 'manage') && editButton}
+            actions={hasPermission(property.role, 'manage') ? editButton : exportButton}
             scrollable={false}
         >
             {needsBanner && <ConnectionBanner style={styles.banner} />}
