@@ -6,9 +6,6 @@ import { computeWindFactors, listLegalHours, scoreWinds } from './typical-day';
 
 export const PEAK_RUT_BOOST = 15;
 
-/** A cap at 100 would hide the rut on a property with good stands. */
-export const MAX_OUTLOOK_SCORE = 100 + PEAK_RUT_BOOST;
-
 const WEEK_DAY_COUNT = 7;
 
 /** Monday to Sunday. */

@@ -1,8 +1,9 @@
-import { MAX_OUTLOOK_SCORE, type OutlookWeek } from '@leeside/core/outlook';
+import type { OutlookWeek } from '@leeside/core/outlook';
 import { containsDate } from '@leeside/core/rut';
 import { formatDate, type LocalDate } from '@leeside/core/time';
 import Svg, { Circle, G, Line, Rect, Text } from 'react-native-svg';
 import { FONT_FAMILY, usePalette } from '../../theme';
+import { getScoreRange } from './score-range';
 import { OUTLOOK_CHART_HEIGHT } from './style';
 
 // Vertical positions, in points from the top of the chart.
@@ -32,7 +33,9 @@ function getMonthLabel(week: OutlookWeek): string | null {
 export function OutlookChart({ weeks, selectedWeek, today, width }: OutlookChartProps) {
     const palette = usePalette();
     const weekWidth = width / weeks.length;
-    const getY = (score: number) => BAR_BASELINE - (score / MAX_OUTLOOK_SCORE) * MAX_BAR_HEIGHT;
+    const { minScore, maxScore } = getScoreRange(weeks);
+    const getY = (score: number) =>
+        BAR_BASELINE - ((score - minScore) / (maxScore - minScore)) * MAX_BAR_HEIGHT;
     const labelProps = {
         fill: palette.onControl,
         fontFamily: FONT_FAMILY.medium,

@@ -10,6 +10,7 @@ import { Card, ChipGroup, Loading, Typography } from '../Common';
 import { ScoreNotices } from '../Stands/ScoreNotices';
 import { useScoreNotices } from '../Stands/useScoreNotices';
 import { OutlookPanel } from './OutlookPanel';
+import { getScoreRange } from './score-range';
 import { createStyles } from './style';
 
 interface OutlookSectionProps {
@@ -58,7 +59,9 @@ export function OutlookSection({ property, stands, seasons, today }: OutlookSect
             )}
             <Typography variant="caption">
                 Each bar is your best stand’s daily peak in fair weather, averaged over all 16
-                winds, plus {PEAK_RUT_BOOST} in peak rut. Check your state’s season dates.
+                winds, plus {PEAK_RUT_BOOST} in peak rut.
+                {weeks && ` Bars start at ${getScoreRange(weeks).minScore}.`} Check your state’s
+                season dates.
                 {forecast && ` Weather: ${forecast.source}.`}
             </Typography>
             {notices.length > 0 && <ScoreNotices notices={notices} />}
