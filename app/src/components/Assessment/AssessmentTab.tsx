@@ -5,17 +5,14 @@ import { getLocalDate } from '@leeside/core/time';
 import { useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
-import { useStyles } from '../../theme';
-import { Card, Screen, Typography } from '../Common';
+import { Card, Screen, SectionTitle, Typography } from '../Common';
 import { AddStandButton } from '../Stands/AddStandButton';
 import { CorridorList } from './CorridorList';
 import { OutlookSection } from './OutlookSection';
 import { RutCard } from './RutCard';
-import { createStyles } from './style';
 import { WindCoverageCard } from './WindCoverageCard';
 
 export function AssessmentTab({ property }: { property: Property }) {
-    const styles = useStyles(createStyles);
     const stands = useStands(property.id);
     const today = getLocalDate(useNow(), property.timeZone);
     const timing = useMemo(() => resolveRutTiming(property), [property]);
@@ -32,9 +29,7 @@ export function AssessmentTab({ property }: { property: Property }) {
         <Screen>
             <RutCard property={property} timing={timing} season={seasons[0]} today={today} />
 
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                Season outlook
-            </Typography>
+            <SectionTitle>Season outlook</SectionTitle>
             {stands.length > 0 ? (
                 <>
                     <OutlookSection
@@ -43,9 +38,7 @@ export function AssessmentTab({ property }: { property: Property }) {
                         seasons={seasons}
                         today={today}
                     />
-                    <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                        Wind coverage
-                    </Typography>
+                    <SectionTitle>Wind coverage</SectionTitle>
                     <WindCoverageCard stands={stands} gapAction={addStandButton} />
                 </>
             ) : (
@@ -60,9 +53,7 @@ export function AssessmentTab({ property }: { property: Property }) {
                 </Card>
             )}
 
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                Corridors
-            </Typography>
+            <SectionTitle>Corridors</SectionTitle>
             <CorridorList propertyId={property.id} />
         </Screen>
     );

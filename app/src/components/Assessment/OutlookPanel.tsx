@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { ChartSlider } from '../ChartSlider';
-import { ChartPanel, Typography } from '../Common';
+import { ChartLegend, ChartPanel, ScoreSquare, Typography } from '../Common';
 import { OutlookChart } from './OutlookChart';
 import { createStyles, OUTLOOK_CHART_HEIGHT } from './style';
 
@@ -30,18 +30,11 @@ function describeWeek({ end, forecast, peakDayCount }: OutlookWeek, today: Local
 
 function OutlookLegend() {
     const styles = useStyles(createStyles);
-    return (
-        <View aria-hidden style={styles.legend}>
-            {LEGEND_ENTRIES.map(({ label, swatch }) => (
-                <View key={label} style={styles.legendEntry}>
-                    <View style={[styles.swatch, styles[swatch]]} />
-                    <Typography variant="caption" color="onControl">
-                        {label}
-                    </Typography>
-                </View>
-            ))}
-        </View>
-    );
+    const entries = LEGEND_ENTRIES.map(({ label, swatch }) => ({
+        label,
+        swatch: <View style={[styles.swatch, styles[swatch]]} />,
+    }));
+    return <ChartLegend entries={entries} />;
 }
 
 export function OutlookPanel({ weeks, today }: OutlookPanelProps) {
@@ -64,11 +57,7 @@ export function OutlookPanel({ weeks, today }: OutlookPanelProps) {
                             {formatDateRange(bestWeek)}
                         </Typography>
                     </View>
-                    <View style={styles.bestScore}>
-                        <Typography variant="number" color="chartBottom">
-                            {bestWeek.score}
-                        </Typography>
-                    </View>
+                    <ScoreSquare value={bestWeek.score} fill="activeTab" color="chartBottom" />
                 </View>
             )}
             <ChartSlider

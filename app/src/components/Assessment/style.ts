@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, RADIUS, SPACING } from '../../theme';
+import { type Palette, SPACING } from '../../theme';
 
 export const OUTLOOK_CHART_HEIGHT = 176;
 
@@ -12,7 +12,6 @@ export function createStyles(palette: Palette) {
     return StyleSheet.create({
         fill: { flex: 1 },
         row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-        sectionTitle: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
         cardFooter: {
             marginBottom: -SPACING.sm,
             paddingTop: SPACING.sm,
@@ -56,21 +55,6 @@ export function createStyles(palette: Palette) {
 
         // The height of the outlook panel, so that the cards below do not jump when it appears.
         outlookPlaceholder: { height: 372 },
-        outlookChart: { height: OUTLOOK_CHART_HEIGHT, pointerEvents: 'box-only' },
-        bestScore: {
-            minWidth: 60,
-            alignItems: 'center',
-            padding: SPACING.sm,
-            borderRadius: RADIUS.card,
-            backgroundColor: palette.activeTab,
-        },
-        legend: {
-            flexDirection: 'row',
-            flexWrap: 'wrap',
-            justifyContent: 'center',
-            columnGap: SPACING.md,
-        },
-        legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
         typicalSwatch: { backgroundColor: palette.onControl, opacity: 0.55 },
         peakSwatch: { backgroundColor: palette.activeTab },
         forecastSwatch: {

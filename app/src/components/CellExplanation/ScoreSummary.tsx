@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { Typography } from '../Common';
+import { ScoreSquare, Typography } from '../Common';
 import { createStyles } from './style';
 
 interface ScoreSummaryProps {
@@ -14,18 +14,8 @@ export function ScoreSummary({ score, summary, caption }: ScoreSummaryProps) {
     return (
         <View style={styles.summary}>
             {score !== null && (
-                <View
-                    accessible
-                    role="img"
-                    aria-label={`Score ${score} of 100`}
-                    style={styles.scoreSquare}
-                >
-                    <Typography variant="number" color="onControl">
-                        {score}
-                    </Typography>
-                    <Typography variant="caption" color="onControl">
-                        of 100
-                    </Typography>
+                <View accessible role="img" aria-label={`Score ${score} of 100`}>
+                    <ScoreSquare value={score} caption="of 100" fill="control" />
                 </View>
             )}
             <View style={styles.fill}>

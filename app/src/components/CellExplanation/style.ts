@@ -1,18 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, RADIUS, SPACING } from '../../theme';
+import { type Palette, SPACING } from '../../theme';
 
 export function createStyles(palette: Palette) {
     return StyleSheet.create({
         summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-        scoreSquare: {
-            minWidth: 68,
-            minHeight: 68,
-            padding: SPACING.xs,
-            alignItems: 'center',
-            justifyContent: 'center',
-            borderRadius: RADIUS.card,
-            backgroundColor: palette.control,
-        },
         fill: { flex: 1 },
         factor: {
             gap: SPACING.xs,

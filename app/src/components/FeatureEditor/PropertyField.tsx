@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useProperties } from '../../hooks/useProperties';
 import { useStyles } from '../../theme';
-import { Icon, MenuRow, ModalCard, Touchable, Typography } from '../Common';
+import { MenuRow, ModalCard, SelectField } from '../Common';
 import { describeProperty } from '../Properties/describe-property';
 import { createStyles } from './style';
 
@@ -25,20 +25,13 @@ export function PropertyField({ value, onChange }: PropertyFieldProps) {
     }
 
     return (
-        <View style={styles.field}>
-            <Typography aria-hidden variant="label">
-                Property
-            </Typography>
-            <Touchable
-                aria-label={`Property: ${value.name}`}
+        <>
+            <SelectField
+                label="Property"
+                value={value.name}
                 onPress={() => setIsOpen(true)}
-                style={styles.propertyButton}
-            >
-                <Typography numberOfLines={1} style={styles.fill}>
-                    {value.name}
-                </Typography>
-                <Icon name="chevron-down" />
-            </Touchable>
+                style={styles.fill}
+            />
             <ModalCard title="Property" visible={isOpen} onClose={() => setIsOpen(false)}>
                 <View role="radiogroup" aria-label="Properties">
                     {properties.map((property) => (
@@ -52,6 +45,6 @@ export function PropertyField({ value, onChange }: PropertyFieldProps) {
                     ))}
                 </View>
             </ModalCard>
-        </View>
+        </>
     );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../theme';
+import { type Palette, RADIUS, SPACING, TEXT_STYLES } from '../../theme';
 
 export function createStyles(palette: Palette) {
     return StyleSheet.create({
@@ -22,18 +22,5 @@ export function createStyles(palette: Palette) {
         },
         selectedKindChip: { backgroundColor: palette.selectionFill },
         check: { position: 'absolute', top: 2, right: 2 },
-
-        field: { flex: 1, gap: 6 },
-        propertyButton: {
-            flexDirection: 'row',
-            alignItems: 'center',
-            minHeight: SIZE.field,
-            paddingLeft: SPACING.md,
-            paddingRight: SPACING.xs,
-            borderWidth: 1,
-            borderRadius: RADIUS.field,
-            borderColor: palette.border,
-            backgroundColor: palette.card,
-        },
     });
 }

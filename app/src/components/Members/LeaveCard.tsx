@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServerActions } from '../../hooks/useServerActions';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { Card, MenuRow, Notice, useConfirm } from '../Common';
+import { MenuCard, MenuRow, Notice, useConfirm } from '../Common';
 import { createStyles } from './style';
 
 export function LeaveCard({ property }: { property: Property }) {
@@ -31,7 +31,7 @@ export function LeaveCard({ property }: { property: Property }) {
     }
 
     return (
-        <Card style={styles.menu}>
+        <MenuCard>
             <MenuRow
                 destructive
                 icon="exit-run"
@@ -42,6 +42,6 @@ export function LeaveCard({ property }: { property: Property }) {
             {errorMessage ? (
                 <Notice tone="error" message={errorMessage} style={styles.rowNotice} />
             ) : null}
-        </Card>
+        </MenuCard>
     );
 }

@@ -1,12 +1,10 @@
 import type { Membership, Property } from '@leeside/core/model';
 import { formatCount } from '@leeside/core/units';
 import { useMemberships } from '../../hooks/useMemberships';
-import { useStyles } from '../../theme';
-import { Card, Notice, Screen, Typography } from '../Common';
+import { MenuCard, Notice, Screen, SectionTitle, Typography } from '../Common';
 import { InviteCard } from './InviteCard';
 import { LeaveCard } from './LeaveCard';
 import { MemberRow } from './MemberRow';
-import { createStyles } from './style';
 
 function compareMembers(first: Membership, second: Membership): number {
     return (
@@ -16,7 +14,6 @@ function compareMembers(first: Membership, second: Membership): number {
 }
 
 export function MembersTab({ property }: { property: Property }) {
-    const styles = useStyles(createStyles);
     const members = [...useMemberships(property.id)].sort(compareMembers);
     const { role, inviteCode } = property;
     return (
@@ -29,14 +26,12 @@ export function MembersTab({ property }: { property: Property }) {
                     message="You get an invite code once this property reaches the server."
                 />
             )}
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                {formatCount(members.length, 'hunter')}
-            </Typography>
-            <Card style={styles.menu}>
+            <SectionTitle>{formatCount(members.length, 'hunter')}</SectionTitle>
+            <MenuCard>
                 {members.map((member) => (
                     <MemberRow key={member.userId} property={property} member={member} />
                 ))}
-            </Card>
+            </MenuCard>
             <Typography variant="caption">
                 Members see everything, log sits, run scouting and draw trails and zones. Only the
                 owner changes stands and invites people.

@@ -12,8 +12,6 @@ export function createStyles(palette: Palette) {
         buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
         button: { flexGrow: 1, minWidth: '45%' },
         linkButton: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
-        sectionTitle: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
-        menu: { gap: 0, paddingVertical: SPACING.xs },
         rowNotice: { marginBottom: SPACING.md },
     });
 }

@@ -1,9 +1,7 @@
 import { findStateByCode, US_STATES } from '@leeside/core/region';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useStyles } from '../../theme';
-import { Icon, MenuRow, ModalCard, TextField, Touchable, Typography } from '../Common';
-import { createStyles } from './style';
+import { MenuRow, ModalCard, SelectField, TextField } from '../Common';
 
 interface StateFieldProps {
     /** A two-letter postal code. */
@@ -41,7 +39,6 @@ function StateList({ value, onChange }: StateFieldProps) {
 }
 
 export function StateField({ value, onChange }: StateFieldProps) {
-    const styles = useStyles(createStyles);
     const [isOpen, setIsOpen] = useState(false);
 
     function selectState(stateCode: string) {
@@ -50,21 +47,16 @@ export function StateField({ value, onChange }: StateFieldProps) {
     }
 
     return (
-        <View style={styles.stateField}>
-            <Typography aria-hidden variant="label">
-                State
-            </Typography>
-            <Touchable
-                aria-label={`State: ${findStateByCode(value ?? '')?.name ?? 'not chosen'}`}
+        <>
+            <SelectField
+                label="State"
+                value={value}
+                spokenValue={findStateByCode(value ?? '')?.name}
                 onPress={() => setIsOpen(true)}
-                style={styles.stateButton}
-            >
-                <Typography>{value}</Typography>
-                <Icon name="chevron-down" />
-            </Touchable>
+            />
             <ModalCard title="State" visible={isOpen} onClose={() => setIsOpen(false)}>
                 <StateList value={value} onChange={selectState} />
             </ModalCard>
-        </View>
+        </>
     );
 }

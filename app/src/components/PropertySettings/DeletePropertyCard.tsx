@@ -1,14 +1,11 @@
 import type { Property } from '@leeside/core/model';
 import { formatCount } from '@leeside/core/units';
-import { ActivityIndicator } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHunts } from '../../hooks/useHunts';
 import { useMemberships } from '../../hooks/useMemberships';
 import { useServerActions } from '../../hooks/useServerActions';
 import { useStands } from '../../hooks/useStands';
-import { usePalette, useStyles } from '../../theme';
-import { Card, MenuRow, Notice, useConfirm } from '../Common';
-import { createStyles } from './style';
+import { MenuCard, MenuRow, Notice, useConfirm } from '../Common';
 
 interface DeletePropertyCardProps {
     property: Property;
@@ -16,8 +13,6 @@ interface DeletePropertyCardProps {
 }
 
 export function DeletePropertyCard({ property, onDeleted }: DeletePropertyCardProps) {
-    const styles = useStyles(createStyles);
-    const palette = usePalette();
     const confirm = useConfirm();
     const { deleteProperty } = useServerActions();
     const { runAction, isRunning, errorMessage } = useAsyncAction();
@@ -45,15 +40,15 @@ export function DeletePropertyCard({ property, onDeleted }: DeletePropertyCardPr
     return (
         <>
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-            <Card style={styles.menu}>
+            <MenuCard>
                 <MenuRow
                     destructive
                     icon="trash-can-outline"
                     title="Delete property"
-                    trailing={isRunning ? <ActivityIndicator color={palette.danger} /> : undefined}
-                    onPress={isRunning ? undefined : () => void confirmAndDelete()}
+                    loading={isRunning}
+                    onPress={() => void confirmAndDelete()}
                 />
-            </Card>
+            </MenuCard>
         </>
     );
 }

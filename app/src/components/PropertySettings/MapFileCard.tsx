@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '../../navigation/routes';
-import { useStyles } from '../../theme';
-import { Card, MenuRow } from '../Common';
-import { createStyles } from './style';
+import { MenuCard, MenuRow } from '../Common';
 
 export function MapFileCard({ propertyId }: { propertyId: string }) {
-    const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     return (
-        <Card style={styles.menu}>
+        <MenuCard>
             <MenuRow
                 icon="file-import-outline"
                 title="Import a map"
@@ -21,6 +18,6 @@ export function MapFileCard({ propertyId }: { propertyId: string }) {
                 subtitle="The map as GPX, KML or GeoJSON, and sits as CSV"
                 onPress={() => navigation.navigate('MapExport', { propertyId })}
             />
-        </Card>
+        </MenuCard>
     );
 }

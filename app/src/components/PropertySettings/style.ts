@@ -6,6 +6,5 @@ export function createStyles() {
         fill: { flex: 1 },
         fieldRow: { flexDirection: 'row', gap: SPACING.md },
         identity: { paddingBottom: SPACING.sm },
-        menu: { gap: 0, paddingVertical: SPACING.xs },
     });
 }

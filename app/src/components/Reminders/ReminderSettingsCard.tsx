@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useStyles } from '../../theme';
-import { Card, ChipGroup, Notice, SwitchRow } from '../Common';
+import { ChipGroup, MenuCard, Notice, SwitchRow } from '../Common';
 import { ReminderNotice } from './ReminderNotice';
 import { createStyles } from './style';
 import { UnsupportedCard } from './UnsupportedCard';
@@ -33,7 +33,7 @@ export function ReminderSettingsCard() {
     }
 
     return (
-        <Card style={styles.menu}>
+        <MenuCard>
             <SwitchRow
                 icon="alarm"
                 title="Before a sit"
@@ -63,6 +63,6 @@ export function ReminderSettingsCard() {
             {errorMessage ? (
                 <Notice tone="error" message={errorMessage} style={styles.detail} />
             ) : null}
-        </Card>
+        </MenuCard>
     );
 }

@@ -11,7 +11,7 @@ import { usePlanClaims } from '../../hooks/usePlanClaims';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useStyles } from '../../theme';
-import { Card, MenuRow, Notice } from '../Common';
+import { MenuCard, MenuRow, Notice } from '../Common';
 import { ReminderNotice } from './ReminderNotice';
 import { SitReminderRow } from './SitReminderRow';
 import { createStyles } from './style';
@@ -73,7 +73,7 @@ export function SitReminderCard({ standId, hour, timeZone }: SitReminderCardProp
     const selectedId = getSitReminderId({ standId, startMs: hour.hourStartMs });
     const hasSelectedEntry = entries.some(({ sit }) => getSitReminderId(sit) === selectedId);
     return (
-        <Card style={styles.menu}>
+        <MenuCard>
             {!hasSelectedEntry && (
                 <MenuRow
                     icon="bell-off-outline"
@@ -98,6 +98,6 @@ export function SitReminderCard({ standId, hour, timeZone }: SitReminderCardProp
             {errorMessage ? (
                 <Notice tone="error" message={errorMessage} style={styles.detail} />
             ) : null}
-        </Card>
+        </MenuCard>
     );
 }

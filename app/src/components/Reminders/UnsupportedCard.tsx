@@ -1,16 +1,13 @@
-import { useStyles } from '../../theme';
-import { Card, MenuRow } from '../Common';
-import { createStyles } from './style';
+import { MenuCard, MenuRow } from '../Common';
 
 export function UnsupportedCard() {
-    const styles = useStyles(createStyles);
     return (
-        <Card style={styles.menu}>
+        <MenuCard>
             <MenuRow
                 icon="bell-outline"
                 title="Reminders need the phone app"
                 subtitle="Open Leeside on your phone to be reminded before a sit."
             />
-        </Card>
+        </MenuCard>
     );
 }

@@ -3,7 +3,6 @@ import { SPACING } from '../../theme';
 
 export function createStyles() {
     return StyleSheet.create({
-        menu: { gap: 0, paddingVertical: SPACING.xs },
         detail: { marginBottom: SPACING.md },
     });
 }

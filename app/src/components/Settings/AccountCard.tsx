@@ -3,14 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { RootNavigation } from '../../navigation/routes';
-import { useStyles } from '../../theme';
-import { Card, MenuRow, Notice } from '../Common';
+import { MenuCard, MenuRow, Notice } from '../Common';
 import { useSignOut } from '../Sync';
 import { DeleteAccountRow } from './DeleteAccountRow';
-import { createStyles } from './style';
 
 export function AccountCard() {
-    const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const { pendingCount, refusedCount } = useSyncStatus();
     const { runAction, errorMessage } = useAsyncAction();
@@ -18,7 +15,7 @@ export function AccountCard() {
     const unsentCount = pendingCount + refusedCount;
     return (
         <>
-            <Card style={styles.menu}>
+            <MenuCard>
                 <MenuRow
                     icon={unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'}
                     title="Unsent changes"
@@ -36,7 +33,7 @@ export function AccountCard() {
                     onPress={() => runAction(signOut)}
                 />
                 <DeleteAccountRow />
-            </Card>
+            </MenuCard>
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
         </>
     );

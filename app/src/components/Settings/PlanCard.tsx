@@ -5,7 +5,7 @@ import { useLimitUsage } from '../../hooks/useLimitUsage';
 import { useSession } from '../../hooks/useSession';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { Button, Card, FigureRow, MenuRow, Typography } from '../Common';
+import { Button, Card, FigureRow, MenuCard, MenuRow, Typography } from '../Common';
 import { createStyles } from './style';
 
 /** A subscription belongs to no property, so its date is in the phone's time zone. */
@@ -23,7 +23,7 @@ export function PlanCard() {
 
     if (runs.isPro) {
         return (
-            <Card style={styles.menu}>
+            <MenuCard>
                 <MenuRow
                     icon="check-decagram"
                     title="Leeside Pro"
@@ -33,7 +33,7 @@ export function PlanCard() {
                     Change or cancel it in your phone’s store. If it ends, you keep everything you
                     have added.
                 </Typography>
-            </Card>
+            </MenuCard>
         );
     }
     return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
-import { Avatar, Card, MenuRow, Screen, Typography } from '../Common';
+import { Avatar, Card, MenuCard, MenuRow, Screen, SectionTitle, Typography } from '../Common';
 import { ReminderSettingsCard } from '../Reminders';
 import { OfflineMapsRow } from '../OfflineMaps/OfflineMapsRow';
 import { AccountCard } from './AccountCard';
@@ -29,20 +29,14 @@ export function SettingsScreen() {
             )}
             <PlanCard />
 
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                Units
-            </Typography>
+            <SectionTitle>Units</SectionTitle>
             <UnitsCard />
 
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                Reminders
-            </Typography>
+            <SectionTitle>Reminders</SectionTitle>
             <ReminderSettingsCard />
 
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                Maps and data
-            </Typography>
-            <Card style={styles.menu}>
+            <SectionTitle>Maps and data</SectionTitle>
+            <MenuCard>
                 <OfflineMapsRow />
                 <MenuRow
                     icon="database-outline"
@@ -50,11 +44,9 @@ export function SettingsScreen() {
                     subtitle="Who supplies the weather and maps"
                     onPress={() => setAreSourcesVisible(true)}
                 />
-            </Card>
+            </MenuCard>
 
-            <Typography variant="sectionTitle" style={styles.sectionTitle}>
-                Account
-            </Typography>
+            <SectionTitle>Account</SectionTitle>
             <AccountCard />
 
             <Typography variant="caption" align="center">

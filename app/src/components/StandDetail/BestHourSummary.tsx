@@ -2,7 +2,7 @@ import type { BestHour } from '@leeside/core/score';
 import { formatRelativeDate, formatTimeRange, type LocalDate } from '@leeside/core/time';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { Typography } from '../Common';
+import { ScoreSquare, Typography } from '../Common';
 import { WindSummary } from '../Stands/WindSummary';
 import { createStyles } from './style';
 import type { ForecastDay } from './useStandForecast';
@@ -32,11 +32,11 @@ export function BestHourSummary(props: BestHourSummaryProps) {
     return (
         <>
             <View accessible style={styles.bestHour}>
-                <View style={[styles.scoreSquare, isRecommended && styles.recommendedSquare]}>
-                    <Typography variant="number" color={isRecommended ? 'onControl' : 'caption'}>
-                        {bestHour.score}
-                    </Typography>
-                </View>
+                <ScoreSquare
+                    value={bestHour.score}
+                    fill={isRecommended ? 'selectionFill' : 'divider'}
+                    color={isRecommended ? 'onControl' : 'caption'}
+                />
                 <View style={styles.fill}>
                     <Typography variant="caption">
                         {isRecommended ? 'Best hour' : 'Highest score'} {dayName}

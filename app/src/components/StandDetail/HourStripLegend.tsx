@@ -1,9 +1,7 @@
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { usePalette, useStyles } from '../../theme';
-import { Typography } from '../Common';
+import { usePalette } from '../../theme';
+import { ChartLegend } from '../Common';
 import { getBarAppearance } from './bar-appearance';
-import { createStyles } from './style';
 
 const ENTRIES = [
     { windMatch: 'good', label: 'Good wind' },
@@ -12,27 +10,21 @@ const ENTRIES = [
 ] as const;
 
 export function HourStripLegend() {
-    const styles = useStyles(createStyles);
     const palette = usePalette();
-    return (
-        <View aria-hidden style={styles.legend}>
-            {ENTRIES.map(({ windMatch, label }) => (
-                <View key={windMatch} style={styles.legendEntry}>
-                    <Svg width={10} height={14}>
-                        <Rect
-                            x={0.5}
-                            y={0.5}
-                            width={9}
-                            height={13}
-                            rx={2}
-                            {...getBarAppearance(windMatch, palette)}
-                        />
-                    </Svg>
-                    <Typography variant="caption" color="onControl">
-                        {label}
-                    </Typography>
-                </View>
-            ))}
-        </View>
-    );
+    const entries = ENTRIES.map(({ windMatch, label }) => ({
+        label,
+        swatch: (
+            <Svg width={10} height={14}>
+                <Rect
+                    x={0.5}
+                    y={0.5}
+                    width={9}
+                    height={13}
+                    rx={2}
+                    {...getBarAppearance(windMatch, palette)}
+                />
+            </Svg>
+        ),
+    }));
+    return <ChartLegend entries={entries} />;
 }

@@ -26,7 +26,9 @@ export function StandDetailScreen({ route }: Pick<RootScreenProps<'StandDetail'>
         <DetailLayout
             picture={<TerrainPicture property={property} focus={stand} />}
             actions={
-                canEdit && <SquareButton icon="pencil" label="Edit stand" onPress={editStand} />
+                canEdit && (
+                    <SquareButton icon="pencil-outline" label="Edit stand" onPress={editStand} />
+                )
             }
             footer={
                 !isArchived && (

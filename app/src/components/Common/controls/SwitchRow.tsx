@@ -25,7 +25,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
                 accessible={false}
                 tabIndex={-1}
                 onPress={() => onChange(!value)}
-                style={styles.switchRowText}
+                style={styles.fill}
             >
                 <MenuRow {...row} />
             </Touchable>

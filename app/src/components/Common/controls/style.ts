@@ -6,6 +6,7 @@ export function createStyles(palette: Palette) {
         pressed: { opacity: OPACITY.pressed },
         disabled: { opacity: OPACITY.disabled },
         shrink: { flexShrink: 1 },
+        fill: { flex: 1 },
 
         button: { minHeight: SIZE.field, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
         squareButton: {
@@ -70,6 +71,16 @@ export function createStyles(palette: Palette) {
         },
         multilineInput: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
         inputAccessory: { height: SIZE.squareButton, marginVertical: 0, paddingRight: 0 },
+        select: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            minWidth: 84,
+            paddingLeft: SPACING.md,
+            paddingRight: SPACING.xs,
+        },
+        stepper: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+        stepperButton: { width: 64, height: SIZE.field, borderRadius: RADIUS.field },
 
         menuRow: {
             minHeight: 56,
@@ -78,6 +89,5 @@ export function createStyles(palette: Palette) {
             backgroundColor: 'transparent',
         },
         switchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-        switchRowText: { flex: 1 },
     });
 }

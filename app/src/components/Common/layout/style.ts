@@ -38,6 +38,7 @@ export function createStyles(palette: Palette) {
         headerCover: { backgroundColor: palette.page },
 
         card: { ...surface, gap: SPACING.md, padding: SPACING.xl },
+        menuCard: { gap: 0, paddingVertical: SPACING.xs },
         rowCard: {
             ...surface,
             flexDirection: 'row',
