@@ -1,8 +1,9 @@
 import type { Feature, Property } from '@leeside/core/model';
 import { MAX_NAME_LENGTH, validateText } from '@leeside/core/validation';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useWrites } from '../../hooks/useWrites';
 import { getErrorMessage } from '../../services/errors';
@@ -14,6 +15,9 @@ import { PropertyField } from './PropertyField';
 import { ShapeSummary } from './ShapeSummary';
 import { createStyles } from './style';
 import type { FeatureFormState } from './useFeatureForm';
+
+/** In a shorter window, the name and property fields start collapsed to leave room for the map. */
+const MIN_EXPANDED_WINDOW_HEIGHT = 740;
 
 interface FeatureFormProps {
     /** The record as it was when the editor opened, or undefined for a new one. */
@@ -41,7 +45,10 @@ export function FeatureForm({
     const confirm = useConfirm();
     const { units } = usePreferences();
     const { createRecord, updateRecord, deleteRecord } = useWrites();
-    const { errors, isSubmitting } = useFormState({ control: form.control });
+    const { errors, isSubmitting, submitCount } = useFormState({ control: form.control });
+    const isWindowTall = useWindowDimensions().height >= MIN_EXPANDED_WINDOW_HEIGHT;
+    const [hasOpenedDetails, setHasOpenedDetails] = useState(false);
+    const isExpanded = isWindowTall || hasOpenedDetails || submitCount > 0;
     const errorMessage = errors.root?.message ?? draftError;
     const noun = kind === 'trail' ? 'trail' : 'zone';
     const remoteness = geometry && describeRemoteness(geometry, property.boundary, units);
@@ -84,23 +91,33 @@ export function FeatureForm({
         <>
             <ShapeSummary featureForm={featureForm} />
             <KindChips value={kind} onChange={(nextKind) => form.setValue('kind', nextKind)} />
-            <View style={styles.row}>
-                <FormTextField
-                    control={form.control}
-                    name="name"
-                    rules={{ validate: (name) => validateText(name, MAX_NAME_LENGTH) }}
-                    label="Name"
-                    placeholder={defaultName}
-                    autoCapitalize="words"
-                    returnKeyType="done"
-                    style={styles.fill}
-                />
-                <PropertyField value={property} onChange={onPropertyChange} />
-            </View>
+            {isExpanded && (
+                <View style={styles.row}>
+                    <FormTextField
+                        control={form.control}
+                        name="name"
+                        rules={{ validate: (name) => validateText(name, MAX_NAME_LENGTH) }}
+                        label="Name"
+                        placeholder={defaultName}
+                        autoCapitalize="words"
+                        returnKeyType="done"
+                        style={styles.fill}
+                    />
+                    <PropertyField value={property} onChange={onPropertyChange} />
+                </View>
+            )}
             {remoteness ? <Notice message={`${remoteness}, so scouting won’t use it.`} /> : null}
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
             <View style={styles.row}>
-                {feature && (
+                {!isExpanded && (
+                    <Button
+                        title="Details"
+                        icon="chevron-up"
+                        variant="secondary"
+                        onPress={() => setHasOpenedDetails(true)}
+                    />
+                )}
+                {isExpanded && feature && (
                     <Button
                         title="Delete"
                         icon="trash-can-outline"
