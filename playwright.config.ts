@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/chromium';
+import { findChromium } from './dev/src/chromium';
 import { TEST_SERVER_READY_PATTERN, USES_DEV_SERVER } from './test/support/urls';
 
 export default defineConfig({

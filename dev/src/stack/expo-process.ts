@@ -49,12 +49,18 @@ export async function startExpoProcess(
     await waitUntil('Expo is ready', isReady, supervisor.signal);
 }
 
+export interface ExportOptions {
+    isMinified: boolean;
+}
+
 export async function exportWebApp(
     supervisor: Supervisor,
     outputDirectory: string,
-    apiUrl: string
+    apiUrl: string,
+    { isMinified }: ExportOptions
 ): Promise<void> {
     await copyMapWorker(supervisor);
-    const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
+    const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+    if (!isMinified) args.push('--no-minify');
     await supervisor.runTask(createExpoCommand(args, { EXPO_PUBLIC_API_URL: apiUrl }));
 }

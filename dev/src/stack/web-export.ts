@@ -3,7 +3,7 @@ import path from 'node:path';
 import express from 'express';
 import { startHttpServer } from '../network';
 import { DEV_DIRECTORY } from '../paths';
-import { exportWebApp } from './expo-process';
+import { type ExportOptions, exportWebApp } from './expo-process';
 import type { Supervisor } from './supervisor';
 
 /**
@@ -27,14 +27,17 @@ async function replacePlaceholder(outputDirectory: string, apiUrl: string): Prom
 }
 
 /** Exports the development app for the web into a temporary directory, and serves it. */
-export async function serveWebExport(supervisor: Supervisor): Promise<WebExportServer> {
+export async function serveWebExport(
+    supervisor: Supervisor,
+    options: ExportOptions
+): Promise<WebExportServer> {
     const parentDirectory = path.join(DEV_DIRECTORY, '.expo');
     await mkdir(parentDirectory, { recursive: true });
     const outputDirectory = await mkdtemp(path.join(parentDirectory, 'export-'));
     supervisor.resources.add({
         close: () => rm(outputDirectory, { recursive: true, force: true }),
     });
-    await exportWebApp(supervisor, outputDirectory, API_URL_PLACEHOLDER);
+    await exportWebApp(supervisor, outputDirectory, API_URL_PLACEHOLDER, options);
 
     const server = await startHttpServer(express().use(express.static(outputDirectory)));
     supervisor.resources.add(server);
