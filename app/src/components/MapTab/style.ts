@@ -6,7 +6,7 @@ export const CONTROL_MARGIN = SPACING.md;
 export const TOP_CONTROLS_HEIGHT = CONTROL_MARGIN + SIZE.squareButton + SIZE.touchTarget;
 export const CAMERA_BUTTONS_HEIGHT = SIZE.squareButton + 2 * SPACING.sm;
 /** Frames the first camera position, before the bottom card has been measured. */
-export const TYPICAL_CARD_HEIGHT = 136;
+export const TYPICAL_CARD_HEIGHT = 144;
 export const SLIDER_THUMB_SIZE = 24;
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -88,9 +88,9 @@ export function createStyles(palette: Palette) {
         sliderDay: { borderLeftWidth: 1, borderLeftColor: palette.divider },
         sliderDayLabel: {
             color: palette.caption,
-            fontFamily: FONT_FAMILY.medium,
-            fontSize: 12,
-            lineHeight: 14,
+            fontFamily: FONT_FAMILY.semiBold,
+            fontSize: 14,
+            lineHeight: 16,
             textAlign: 'center',
         },
 

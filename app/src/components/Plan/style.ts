@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, RADIUS, SPACING } from '../../theme';
-
-const SCORE_BADGE_SIZE = 66;
+import { type Palette, SPACING } from '../../theme';
 
 export function createStyles(palette: Palette) {
     const row = { flexDirection: 'row', alignItems: 'center', gap: SPACING.md } as const;
@@ -23,14 +21,6 @@ export function createStyles(palette: Palette) {
         },
         stayOutCard: { gap: SPACING.sm, backgroundColor: palette.control },
 
-        scoreBadge: {
-            minWidth: SCORE_BADGE_SIZE,
-            minHeight: SCORE_BADGE_SIZE,
-            alignItems: 'center',
-            justifyContent: 'center',
-            padding: SPACING.xs,
-            borderRadius: RADIUS.card,
-        },
         summary: { gap: SPACING.xs },
         hourRow: {
             ...row,

@@ -9,7 +9,7 @@ import { useStands } from '../../hooks/useStands';
 import { useStandScorer } from '../../hooks/useStandScorer';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { Icon, Touchable, Typography } from '../Common';
+import { Icon, ScoreSquare, Touchable, Typography } from '../Common';
 import { createStyles } from './style';
 
 /** The property's top stand and hour. Renders nothing when no stand is recommended. */
@@ -34,11 +34,7 @@ export function BestSitRow({ property }: { property: Property }) {
             onPress={() => navigation.navigate('StandDetail', { standId: stand.id })}
             style={[styles.row, styles.bestSit]}
         >
-            <View style={styles.bestSitScore}>
-                <Typography variant="number" color="onControl">
-                    {bestHour.score}
-                </Typography>
-            </View>
+            <ScoreSquare value={bestHour.score} />
             <View style={styles.rowText}>
                 <Typography variant="cardTitle" numberOfLines={2}>
                     Sit {stand.name}

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useStyles } from '../../theme';
 import { LandscapePicture } from '../Artwork';
-import { Button, Card, EmptyState, Icon, Loading, Typography, type IconName } from '../Common';
+import { Button, Icon, type IconName, Typography, WelcomeCard } from '../Common';
+import { FirstSyncState } from '../Sync';
 import { createStyles } from './style';
 
 const FIRST_STEPS: readonly { icon: IconName; text: string }[] = [
@@ -20,52 +21,30 @@ interface EmptyPropertiesProps {
 /** An empty list means "no properties" only after the first sync; until then it is unknown. */
 export function EmptyProperties({ onCreate, onJoin, onImport }: EmptyPropertiesProps) {
     const styles = useStyles(createStyles);
-    const { hasSnapshot, connection, refresh } = useSyncStatus();
-
-    if (!hasSnapshot && connection !== 'connecting') {
-        return (
-            <EmptyState
-                icon="cloud-off-outline"
-                title="Can’t load your properties"
-                message="Leeside needs a signal once to put them on this phone. After that they open anywhere."
-                action={{ title: 'Try again', onPress: () => void refresh() }}
-            />
-        );
-    }
-    if (!hasSnapshot) return <Loading message="Loading your properties" />;
+    const { hasSnapshot } = useSyncStatus();
+    if (!hasSnapshot) return <FirstSyncState subject="your properties" />;
 
     return (
-        <View style={styles.welcomeCard}>
-            <View style={styles.welcomePicture}>
-                <LandscapePicture />
-            </View>
-            <Card>
-                <Typography variant="modalTitle">Draw your first property</Typography>
-                {FIRST_STEPS.map(({ icon, text }) => (
-                    <View key={icon} style={styles.row}>
-                        <Icon name={icon} color="selection" />
-                        <Typography style={styles.rowText}>{text}</Typography>
-                    </View>
-                ))}
-                <Button
-                    icon="plus"
-                    title="New property"
-                    onPress={onCreate}
-                    style={styles.welcomeButton}
-                />
-                <Button
-                    variant="secondary"
-                    icon="account-multiple-plus"
-                    title="Join with code"
-                    onPress={onJoin}
-                />
-                <Button
-                    variant="secondary"
-                    icon="file-import-outline"
-                    title="Import a map"
-                    onPress={onImport}
-                />
-            </Card>
-        </View>
+        <WelcomeCard picture={<LandscapePicture />} title="Draw your first property">
+            {FIRST_STEPS.map(({ icon, text }) => (
+                <View key={icon} style={styles.row}>
+                    <Icon name={icon} color="selection" />
+                    <Typography style={styles.rowText}>{text}</Typography>
+                </View>
+            ))}
+            <Button icon="plus" title="New property" onPress={onCreate} />
+            <Button
+                variant="secondary"
+                icon="account-multiple-plus"
+                title="Join with code"
+                onPress={onJoin}
+            />
+            <Button
+                variant="secondary"
+                icon="file-import-outline"
+                title="Import a map"
+                onPress={onImport}
+            />
+        </WelcomeCard>
     );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS, SPACING, type Palette } from '../../theme';
+import { SPACING, type Palette } from '../../theme';
 
 export function createStyles(palette: Palette) {
     return StyleSheet.create({
@@ -15,21 +15,5 @@ export function createStyles(palette: Palette) {
             borderTopWidth: 2,
             borderTopColor: palette.divider,
         },
-        bestSitScore: {
-            minWidth: 60,
-            minHeight: 60,
-            alignItems: 'center',
-            justifyContent: 'center',
-            padding: SPACING.xs,
-            borderRadius: RADIUS.card,
-            backgroundColor: palette.selectionFill,
-        },
-        welcomeCard: {
-            borderRadius: RADIUS.card,
-            backgroundColor: palette.card,
-            overflow: 'hidden',
-        },
-        welcomePicture: { width: '100%', aspectRatio: 1.5 },
-        welcomeButton: { marginTop: SPACING.sm },
     });
 }

@@ -12,9 +12,6 @@ export function createStyles(palette: Palette) {
     } as const;
     return StyleSheet.create({
         fill: { flex: 1 },
-        field: { gap: 6 },
-        stepper: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-        stepperButton: { width: SIZE.field, height: SIZE.field, borderRadius: RADIUS.field },
 
         actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
         listHeader: { gap: SPACING.sm, marginTop: -SPACING.md, marginBottom: -SPACING.xs },
@@ -66,9 +63,5 @@ export function createStyles(palette: Palette) {
             borderRadius: RADIUS.chip,
             backgroundColor: palette.control,
         },
-
-        welcomeCard: card,
-        welcomePicture: { width: '100%', aspectRatio: 1.5 },
-        welcomeButton: { marginTop: SPACING.sm },
     });
 }

@@ -35,7 +35,13 @@ export function HourSlider({ hour, timeZone }: { hour: MapHour; timeZone: string
                 onPress={() => selectHour(selectedIndex - 1)}
             />
             <View style={styles.fill}>
-                <Typography variant="chip" align="center" numberOfLines={1} aria-live="polite">
+                <Typography
+                    variant="cardTitle"
+                    align="center"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    aria-live="polite"
+                >
                     {label}
                 </Typography>
                 <Slider

@@ -39,7 +39,7 @@ export function LayerSummary({
                 >
                     <Icon name="radar" size={18} />
                     <View>
-                        <Typography variant="caption" color="heading" maxFontSizeMultiplier={1.2}>
+                        <Typography variant="chip" color="heading" maxFontSizeMultiplier={1.2}>
                             Run scouting
                         </Typography>
                         {runsLeftLabel !== undefined && (

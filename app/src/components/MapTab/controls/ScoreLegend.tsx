@@ -11,13 +11,13 @@ export function ScoreLegend({ bandMinimums }: { bandMinimums: number[] }) {
     const colors = SCORE_BAND_COLORS[theme].map(formatCssColor);
     return (
         <View style={styles.legend}>
-            <Typography variant="caption">{bandMinimums[0]}</Typography>
+            <Typography variant="chip">{bandMinimums[0]}</Typography>
             <View style={[styles.legendRamp, theme === 'dark' && styles.darkLegendRamp]}>
                 {colors.map((backgroundColor) => (
                     <View key={backgroundColor} style={[styles.fill, { backgroundColor }]} />
                 ))}
             </View>
-            <Typography variant="caption">{bandMinimums.at(-1)} best</Typography>
+            <Typography variant="chip">{bandMinimums.at(-1)} best</Typography>
         </View>
     );
 }

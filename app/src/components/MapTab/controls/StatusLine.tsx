@@ -9,7 +9,7 @@ export function StatusLine({ icon, message }: { icon: IconName; message: string 
     return (
         <View style={styles.row}>
             <Icon name={icon} size={18} color="warning" />
-            <Typography variant="caption" color="warning" style={styles.fill}>
+            <Typography variant="chip" color="warning" style={styles.fill}>
                 {message}
             </Typography>
         </View>
