@@ -1,6 +1,7 @@
 import {
     createRectangle,
     expandBounds,
+    findCellIndex,
     getBounds,
     getCellCenter,
     getCentroid,
@@ -8,8 +9,8 @@ import {
     toPosition,
 } from '../geo';
 import type { LatLon } from '../model';
-import type { TerrainFeature } from '../terrain';
-import { forEachCellInPolygon } from '../terrain/kernels/rasterize';
+import { CellStatus, type TerrainAnalysis, type TerrainFeature } from '../terrain';
+import { forEachCellInPolygon, forEachCellOnLine } from '../terrain/kernels/rasterize';
 import { isWalkable, type WalkGround } from './walk-ground';
 
 /** Parking on a road or in a yard may lie this far from walkable ground inside the boundary. */
@@ -27,6 +28,14 @@ export interface ParkingEndpoint extends Endpoint {
     parking: TerrainFeature;
 }
 
+/** Ignores the cell of `start`, since a point on a bank can lie in a cell of water. */
+function crossesWater({ spec, layers }: TerrainAnalysis, start: LatLon, end: LatLon): boolean {
+    const startCell = findCellIndex(spec, start);
+    const cells: number[] = [];
+    forEachCellOnLine(spec, [start, end].map(toPosition), (cell) => cells.push(cell));
+    return cells.some((cell) => cell !== startCell && layers.status[cell] === CellStatus.water);
+}
+
 function findEndpoint(ground: WalkGround, location: LatLon, maxGapM: number): Endpoint | null {
     const { spec } = ground.analysis;
     const searchArea = createRectangle(expandBounds(getBounds([toPosition(location)]), maxGapM));
@@ -34,8 +43,9 @@ function findEndpoint(ground: WalkGround, location: LatLon, maxGapM: number): En
     let minGapM = maxGapM;
     forEachCellInPolygon(spec, searchArea, (cell) => {
         if (!isWalkable(ground, cell)) return;
-        const gapM = getDistanceM(location, getCellCenter(spec, cell));
-        if (gapM >= minGapM) return;
+        const center = getCellCenter(spec, cell);
+        const gapM = getDistanceM(location, center);
+        if (gapM >= minGapM || crossesWater(ground.analysis, location, center)) return;
         minGapM = gapM;
         endpoint = { location, cell };
     });

@@ -1,11 +1,11 @@
 import { containsPoint, getDistanceM } from '../geo';
 import { findWeatherHour } from '../score';
-import { getHourConditions, type HourConditions } from '../terrain';
+import { CellFlag, getHourConditions, type HourConditions } from '../terrain';
 import type { CostPath } from '../terrain/kernels/path-finder';
 import { floorToHour, MINUTE_MS } from '../time';
 import { findStandEndpoint, listParkingEndpoints, type ParkingEndpoint } from './endpoints';
 import { LegRouter } from './leg-router';
-import type { WalkRequest, WalkResult } from './types';
+import { DEER_GROUNDS, type WalkRequest, type WalkResult } from './types';
 import { buildWalkGround } from './walk-ground';
 
 /** The time to climb into the stand and hang gear. */
@@ -44,7 +44,9 @@ export function* planWalk(request: WalkRequest): Generator<void, WalkResult> {
     const straightDistanceM = getDistanceM(trucks[0].location, stand.location);
     const halfDurationMs = (MINUTE_MS * straightDistanceM) / ESTIMATED_METERS_PER_MINUTE / 2;
     const arrivalMs = interval.startMs - STAND_SETUP_MS;
-    const routerIn = new LegRouter(ground, getConditions(request, arrivalMs - halfDurationMs));
+    const earliestDepartureMs = Math.min(request.nowMs, interval.endMs);
+    const timeInMs = Math.max(arrivalMs - halfDurationMs, earliestDepartureMs + halfDurationMs);
+    const routerIn = new LegRouter(ground, getConditions(request, timeInMs));
     const routerOut = new LegRouter(
         ground,
         getConditions(request, interval.endMs + halfDurationMs)
@@ -68,6 +70,7 @@ export function* planWalk(request: WalkRequest): Generator<void, WalkResult> {
     return {
         status: 'found',
         parking: bestTrip.truck.parking,
+        inferredGrounds: DEER_GROUNDS.filter((kind) => ground.inferredFlags & CellFlag[kind]),
         wayIn: { ...legIn, departureMs: arrivalMs - legIn.durationMs },
         wayOut: { ...legOut, departureMs: interval.endMs },
     };

@@ -80,12 +80,14 @@ function findShortcutEnd(
     return endIndex;
 }
 
-function measureLineCost(ground: WalkGround, getCellCost: CellCost, line: Position[]): number {
-    let costSum = 0;
-    let sampleCount = 0;
-    forEachCellOnLine(ground.analysis.spec, line, (cell) => {
-        costSum += getCellCost(cell);
-        sampleCount++;
+function measureLineCost(
+    ground: WalkGround,
+    getCellCost: CellCost,
+    segment: [Position, Position]
+): number {
+    let meanCost = 0;
+    forEachCellOnLine(ground.analysis.spec, segment, (cell, startShare, endShare) => {
+        meanCost += getCellCost(cell) * (endShare - startShare);
     });
-    return (getPathLengthM(line) * costSum) / sampleCount;
+    return meanCost * getPathLengthM(segment);
 }

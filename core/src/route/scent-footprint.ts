@@ -13,7 +13,7 @@ const HALF_ANGLE_DEG = SCENT_CONE_HALF_ANGLE_DEG + 7;
 /** The reach of scent in air that has no dependable direction. */
 const CIRCLE_RADIUS_CELLS = 4;
 /** Scent at the far end of a footprint counts for this share of scent at its origin. */
-const FAR_END_WEIGHT = 0.4;
+const FAR_END_WEIGHT = 0.6;
 
 /** The cells that scent from one cell reaches, nearest first. */
 export interface ScentFootprint {

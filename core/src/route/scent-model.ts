@@ -28,7 +28,7 @@ export class ScentModel {
         const isSunUp = getSunAltitudeDeg(getBoundsCenter(spec), conditions.timeMs) > 0;
         this.deerGround = isSunUp ? 'bedding' : 'food';
         this.deerFlag = CellFlag[this.deerGround];
-        this.isDeerGroundDrawn = (ground.drawnFlags & this.deerFlag) !== 0;
+        this.isDeerGroundDrawn = (ground.inferredFlags & this.deerFlag) === 0;
         this.air = resolveAmbientAir(spec, conditions);
         this.circle = createCircleFootprint(spec);
     }

@@ -18,8 +18,8 @@ export function locateTrailPoints(
     for (const { kind, geometry } of features) {
         if (kind !== 'trail') continue;
         const vertices = getVertices(geometry);
-        forEachCellOnLine(spec, vertices, (cell, offset) =>
-            pointByCell.set(cell, { vertices, offset })
+        forEachCellOnLine(spec, vertices, (cell, startOffset, endOffset) =>
+            pointByCell.set(cell, { vertices, offset: (startOffset + endOffset) / 2 })
         );
     }
     return pointByCell;

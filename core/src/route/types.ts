@@ -11,10 +11,13 @@ export interface WalkRequest {
     stand: LatLon;
     /** From the time to be settled in the stand to the end of the sit. */
     interval: TimeInterval;
+    /** A hunter who is already late gets the way in for this time. */
+    nowMs: number;
 }
 
 /** Where deer are: on food while the sun is down, and in bedding while it is up. */
-export type DeerGround = 'food' | 'bedding';
+export const DEER_GROUNDS = ['food', 'bedding'] as const;
+export type DeerGround = (typeof DEER_GROUNDS)[number];
 
 export interface WalkRisk {
     /** `crossing` walks through a zone, and `scent` passes upwind of one. */
@@ -48,6 +51,8 @@ export interface WalkLeg {
 export interface Walk {
     status: 'found';
     parking: TerrainFeature;
+    /** The kinds of deer ground that come from the scouting run, because none is drawn. */
+    inferredGrounds: DeerGround[];
     wayIn: WalkLeg;
     wayOut: WalkLeg;
 }

@@ -10,15 +10,15 @@ const OFF_TRAIL_COST = 2;
 const STEEP_COST = 30;
 const STEEP_START_DEG = 15;
 const STEEP_END_DEG = 45;
-/** Keeps the line a little way in from the boundary, unless a trail runs along it. */
-const BOUNDARY_COST = 1;
-const DRAWN_SCENT_COST = 20;
-const INFERRED_SCENT_COST = 10;
+/** A step through a cell on the boundary line can clip the neighbor's corner. */
+const BOUNDARY_COST = 30;
+/** The cost when all of a walker's scent lands on deer ground. */
+const SCENT_COST = 50;
 /** Deer see and hear a walker in the next cell, whatever the wind. */
 const ADJACENT_COST = 4;
-const INFERRED_CROSSING_COST = 12;
-const DRAWN_CROSSING_COST = 80;
-const SANCTUARY_COST = 400;
+const INFERRED_CROSSING_COST = 10;
+const DRAWN_CROSSING_COST = 120;
+const SANCTUARY_COST = 600;
 
 export type CellCost = (cell: number) => number;
 
@@ -27,10 +27,9 @@ export type CellCost = (cell: number) => number;
  * so the work grows with the length of the walk and not with the size of the property.
  */
 export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost {
-    const { analysis, flags, drawnFlags, boundaryCells, trailPointByCell } = ground;
+    const { analysis, flags, inferredFlags, boundaryCells, trailPointByCell } = ground;
     const neighborOffsets = getNeighborOffsets(analysis.spec);
     const avoidedFlags = CellFlag.bedding | scent.deerFlag;
-    const scentCost = scent.isDeerGroundDrawn ? DRAWN_SCENT_COST : INFERRED_SCENT_COST;
     // The search is narrowest when the cheapest cell costs exactly 1.
     const minCost = trailPointByCell.size > 0 ? TRAIL_COST : OFF_TRAIL_COST;
     const cachedCosts = new Float32Array(flags.length);
@@ -44,7 +43,7 @@ export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost 
 
     function getIntrusionCost(cell: number): number {
         if (flags[cell] & CellFlag.sanctuary) return SANCTUARY_COST;
-        if (flags[cell] & avoidedFlags & drawnFlags) return DRAWN_CROSSING_COST;
+        if (flags[cell] & avoidedFlags & ~inferredFlags) return DRAWN_CROSSING_COST;
         if (flags[cell] & avoidedFlags) return INFERRED_CROSSING_COST;
         for (let direction = 0; direction < neighborOffsets.length; direction++) {
             if (flags[cell + neighborOffsets[direction]] & avoidedFlags) return ADJACENT_COST;
@@ -54,8 +53,10 @@ export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost 
 
     function computeCost(cell: number): number {
         if (!isWalkable(ground, cell)) return Infinity;
-        // The square root makes the first trace of scent on a zone cost the most.
-        const exposureCost = scentCost * Math.sqrt(scent.measureExposure(cell));
+        const exposure = scent.measureExposure(cell);
+        // The square root makes even a trace of scent on a drawn zone worth a detour.
+        const exposureCost =
+            SCENT_COST * (scent.isDeerGroundDrawn ? Math.sqrt(exposure) : exposure);
         return (getFootingCost(cell) + getIntrusionCost(cell) + exposureCost) / minCost;
     }
 

@@ -15,8 +15,8 @@ export interface WalkGround {
     features: readonly TerrainFeature[];
     /** A union of `CellFlag` bits. */
     flags: Uint8Array;
-    /** The bits of `flags` that come from drawn zones. The others are inferred. */
-    drawnFlags: number;
+    /** The bits of `flags` that come from the scouting run instead of a drawn zone. */
+    inferredFlags: number;
     /** 1 where the cell's center, or the trail through the cell, is inside the boundary. */
     isInside: Uint8Array;
     /** The cells that the boundary line runs through. */
@@ -57,10 +57,12 @@ export function isWalkable(ground: WalkGround, cell: number): boolean {
 function mergeZones(analysis: TerrainAnalysis, features: readonly TerrainFeature[]) {
     const scoutedFlags = analysis.layers.flags;
     const { flags, drawnFlags } = rasterizeFeatures(analysis.spec, features);
-    const inferredFlags =
+    const availableFlags =
         (analysis.isFoodInferred ? CellFlag.food : 0) |
         (analysis.isBeddingInferred ? CellFlag.bedding : 0);
-    const keptFlags = inferredFlags & ~drawnFlags;
-    for (let cell = 0; cell < flags.length; cell++) flags[cell] |= scoutedFlags[cell] & keptFlags;
-    return { flags, drawnFlags };
+    const inferredFlags = availableFlags & ~drawnFlags;
+    for (let cell = 0; cell < flags.length; cell++) {
+        flags[cell] |= scoutedFlags[cell] & inferredFlags;
+    }
+    return { flags, inferredFlags };
 }

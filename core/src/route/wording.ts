@@ -1,8 +1,16 @@
 import type { UnitSystem } from '../model';
 import { isWindKnown } from '../terrain';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { formatDistance } from '../units';
 import { MAX_PARKING_GAP_M } from './endpoints';
 import type { RiskyStretch, WalkFailure, WalkLeg } from './types';
+
+/** "18 min", or "1 h 5 min" from an hour up. */
+export function formatWalkDuration(durationMs: number): string {
+    const hourCount = Math.floor(durationMs / HOUR_MS);
+    const minutes = `${Math.round((durationMs % HOUR_MS) / MINUTE_MS)} min`;
+    return hourCount === 0 ? minutes : `${hourCount} h ${minutes}`;
+}
 
 /** "Scent drifts into Bean Plot for 120 yd." */
 export function describeStretch(stretch: RiskyStretch, units: UnitSystem): string {
@@ -23,7 +31,7 @@ export function describeWalkFailure(status: WalkFailure['status'], units: UnitSy
         case 'noParking':
             return 'Draw where you leave the truck, and get a way in that keeps your scent off the deer.';
         case 'parkingTooFar':
-            return `Draw parking on the property, or within ${formatDistance(MAX_PARKING_GAP_M, units)} of its boundary.`;
+            return `Draw parking on the property, or within ${formatDistance(MAX_PARKING_GAP_M, units)} of its boundary with no water between.`;
         case 'standOutsideBoundary':
             return 'This stand is outside the boundary. Move the stand or redraw the boundary.';
         case 'standUnscouted':

@@ -7,7 +7,6 @@ export * from './conditions';
 export * from './explain';
 export * from './grid-builder';
 export { isFunnel } from './ground/funnels';
-export { completeTask } from './kernels/task';
 export * from './layers';
 export { scoreCell, scoreLayer } from './scoring/score';
 export * from './suggestions';

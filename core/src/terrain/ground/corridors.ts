@@ -1,8 +1,8 @@
 import type { GridSpec } from '../../geo';
+import { completeTask } from '../../task';
 import { createCurveTable, type Knots } from '../kernels/curve';
 import { getCellDistance, getTieBreakKey } from '../kernels/grid-size';
 import { PathFinder, type PathQuery } from '../kernels/path-finder';
-import { completeTask } from '../kernels/task';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
 import { type EndpointPair, getRelevance, getShare, listEndpointPairs } from './corridor-endpoints';

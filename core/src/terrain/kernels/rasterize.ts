@@ -1,7 +1,8 @@
 import { getCellCount, type GridSpec } from '../../geo';
 import type { LineString, Polygon, Position } from '../../model';
 
-const LINE_SAMPLES_PER_CELL = 3;
+/** A smaller piece of a segment is rounding error, where it passes through the corner of a cell. */
+const MIN_PIECE_SHARE = 1e-7;
 
 type CellVisitor = (cellIndex: number) => void;
 
@@ -56,27 +57,45 @@ export function rasterizePolygon(spec: GridSpec, polygon: Polygon): Uint8Array {
     return mask;
 }
 
+/** Lists the shares of the way from `start` to `end` at which an integer from 0 to `max` lies. */
+function listGridCrossings(start: number, end: number, max: number): number[] {
+    const shares: number[] = [];
+    const firstLine = Math.max(0, Math.floor(Math.min(start, end)) + 1);
+    const lastLine = Math.min(max, Math.ceil(Math.max(start, end)) - 1);
+    for (let line = firstLine; line <= lastLine; line++)
+        shares.push((line - start) / (end - start));
+    return shares;
+}
+
 /**
- * Visits the cell under each of several samples per cell of `line`. `lineOffset` is the sample's
- * position as a fractional vertex index.
+ * Cuts each segment of `line` at the cell edges, and visits the pieces in order. `startOffset` and
+ * `endOffset` are the ends of the piece, as fractional vertex indexes.
  */
 export function forEachCellOnLine(
     spec: GridSpec,
     line: Position[],
-    visit: (cellIndex: number, lineOffset: number) => void
+    visit: (cellIndex: number, startOffset: number, endOffset: number) => void
 ): void {
+    const { columnCount, rowCount } = spec;
     const points = line.map((position) => toGridPoint(spec, position));
-    for (let index = 1; index < points.length; index++) {
-        const start = points[index - 1];
-        const end = points[index];
-        const lengthCells = Math.hypot(end.x - start.x, end.y - start.y);
-        const stepCount = Math.max(1, Math.ceil(lengthCells * LINE_SAMPLES_PER_CELL));
-        for (let step = 0; step <= stepCount; step++) {
-            const column = Math.floor(start.x + ((end.x - start.x) * step) / stepCount);
-            const row = Math.floor(start.y + ((end.y - start.y) * step) / stepCount);
-            if (column >= 0 && column < spec.columnCount && row >= 0 && row < spec.rowCount) {
-                visit(row * spec.columnCount + column, index - 1 + step / stepCount);
+    for (let index = 0; index < points.length - 1; index++) {
+        const start = points[index];
+        const end = points[index + 1];
+        const endShares = [
+            ...listGridCrossings(start.x, end.x, columnCount),
+            ...listGridCrossings(start.y, end.y, rowCount),
+            1,
+        ].sort((first, second) => first - second);
+        let startShare = 0;
+        for (const endShare of endShares) {
+            if (endShare - startShare < MIN_PIECE_SHARE) continue;
+            const share = (startShare + endShare) / 2;
+            const column = Math.floor(start.x + (end.x - start.x) * share);
+            const row = Math.floor(start.y + (end.y - start.y) * share);
+            if (column >= 0 && column < columnCount && row >= 0 && row < rowCount) {
+                visit(row * columnCount + column, index + startShare, index + endShare);
             }
+            startShare = endShare;
         }
     }
 }

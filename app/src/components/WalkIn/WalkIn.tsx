@@ -1,0 +1,149 @@
+import type { Property, Stand } from '@leeside/core/model';
+import { findWeatherHour } from '@leeside/core/score';
+import type { TimeInterval } from '@leeside/core/time';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useFeatures } from '../../hooks/useFeatures';
+import { useForecast } from '../../hooks/useForecast';
+import { useNow } from '../../hooks/useNow';
+import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
+import { useStyles } from '../../theme';
+import { Card, FloatingHeader, SquareButton } from '../Common';
+import { FeatureLayer } from '../Features';
+import {
+    BaseMapButton,
+    BoundaryLayer,
+    DeviceLocationLayer,
+    LocateButton,
+    MapCanvas,
+    ReliefLayer,
+    StandMarker,
+} from '../Map';
+import { WindReadout } from '../MapTab/controls/WindReadout';
+import { FlowLayer } from '../MapTab/layers/FlowLayer';
+import { OutsideMask } from '../MapTab/layers/OutsideMask';
+import { useCardLayout } from '../MapTab/useCardLayout';
+import { InferredGroundLayer } from './InferredGroundLayer';
+import { MapKeyModal } from './MapKeyModal';
+import { NoWalkPanel } from './NoWalkPanel';
+import { RouteLayer } from './RouteLayer';
+import { createStyles, HEADER_HEIGHT } from './style';
+import { useWalk } from './useWalk';
+import { useWalkCamera } from './useWalkCamera';
+import { type LegName, WalkPanel } from './WalkPanel';
+
+interface WalkInProps {
+    property: Property;
+    stand: Stand;
+    interval: TimeInterval;
+}
+
+export function WalkIn({ property, stand, interval }: WalkInProps) {
+    const styles = useStyles(createStyles);
+    const insets = useSafeAreaInsets();
+    const features = useFeatures(property.id);
+    const analysis = useTerrainAnalysis(property.id);
+    const forecast = useForecast(property.id);
+    const device = useDeviceLocation();
+    const isSitEnding = useNow() > (interval.startMs + interval.endMs) / 2;
+    const [legName, setLegName] = useState<LegName>(isSitEnding ? 'wayOut' : 'wayIn');
+    const [isKeyOpen, setIsKeyOpen] = useState(false);
+
+    const result = useWalk(stand, interval);
+    const walk = result?.status === 'found' ? result : undefined;
+    const leg = walk?.[legName];
+    const { cardBottom, handleCardLayout, mapInsets } = useCardLayout();
+    const padding = { top: insets.top + HEADER_HEIGHT, bottom: mapInsets.padding.bottom };
+    const { mapRef, bounds, viewport, setViewport } = useWalkCamera(
+        leg?.path ?? property.boundary.coordinates[0],
+        padding.bottom
+    );
+    const showRoute = () => mapRef.current?.fitBounds(bounds);
+
+    return (
+        <View style={styles.fill}>
+            <MapCanvas
+                ref={mapRef}
+                initialBounds={bounds}
+                padding={padding}
+                bottomMargin={mapInsets.bottomMargin}
+                onViewportChange={setViewport}
+            >
+                {analysis && <ReliefLayer analysis={analysis} />}
+                <OutsideMask boundary={property.boundary} />
+                <BoundaryLayer boundary={property.boundary} />
+                <FeatureLayer features={features} />
+                {analysis && walk && leg && (
+                    <>
+                        <InferredGroundLayer analysis={analysis} walk={walk} leg={leg} />
+                        <RouteLayer leg={leg} parking={walk.parking} truck={walk.wayIn.path[0]} />
+                    </>
+                )}
+                {analysis && leg && viewport && (
+                    <FlowLayer
+                        analysis={analysis}
+                        conditions={leg.conditions}
+                        viewport={viewport}
+                    />
+                )}
+                <StandMarker location={stand} name={stand.name} />
+                {device.location && <DeviceLocationLayer location={device.location} />}
+            </MapCanvas>
+
+            <FloatingHeader
+                actions={
+                    <>
+                        {leg && (
+                            <WindReadout
+                                weather={findWeatherHour(forecast, leg.conditions.timeMs)}
+                                onPress={() => setIsKeyOpen(true)}
+                            />
+                        )}
+                        <BaseMapButton />
+                    </>
+                }
+            />
+
+            <View style={[styles.bottomControls, { bottom: cardBottom }]}>
+                <View style={styles.cameraButtons}>
+                    {leg && (
+                        <SquareButton
+                            icon="fit-to-screen-outline"
+                            label="Show the whole route"
+                            onPress={showRoute}
+                        />
+                    )}
+                    <LocateButton
+                        device={device}
+                        onLocated={(location) => mapRef.current?.flyTo(location)}
+                        onUnavailable={showRoute}
+                    />
+                </View>
+                <Card onLayout={handleCardLayout} style={styles.card}>
+                    <ScrollView contentContainerStyle={styles.cardContent}>
+                        {result?.status === 'found' ? (
+                            <WalkPanel
+                                property={property}
+                                walk={result}
+                                legName={legName}
+                                onChangeLeg={setLegName}
+                            />
+                        ) : (
+                            <NoWalkPanel
+                                propertyId={property.id}
+                                hasAnalysis={analysis !== undefined}
+                                failure={result}
+                            />
+                        )}
+                    </ScrollView>
+                </Card>
+            </View>
+
+            {isKeyOpen && leg && (
+                <MapKeyModal property={property} leg={leg} onClose={() => setIsKeyOpen(false)} />
+            )}
+        </View>
+    );
+}
