@@ -1,11 +1,11 @@
-import type { HourConditions } from '../terrain';
+import { CellFlag, type HourConditions } from '../terrain';
 import { type CostPath, PathFinder } from '../terrain/kernels/path-finder';
 import type { Endpoint } from './endpoints';
 import { listRiskyStretches } from './risks';
 import { traceRouteLine } from './route-line';
 import { ScentModel } from './scent-model';
 import { measureEffort, splitIntoSteps } from './steps';
-import type { WalkLeg } from './types';
+import { DEER_GROUNDS, type WalkLeg } from './types';
 import { type CellCost, createCellCost } from './walk-cost';
 import type { WalkGround } from './walk-ground';
 
@@ -34,11 +34,13 @@ export class LegRouter {
         const { ground, scent } = this;
         const path = traceRouteLine(ground, this.getCellCost, [start, goal], cells);
         const steps = splitIntoSteps(ground.analysis.spec, path);
+        const inferredFlags = ground.inferredFlags & scent.avoidedFlags;
         return {
             path,
             ...measureEffort(ground, steps),
             conditions: scent.conditions,
             deerGround: scent.deerGround,
+            inferredGrounds: DEER_GROUNDS.filter((kind) => inferredFlags & CellFlag[kind]),
             riskyStretches: listRiskyStretches(ground, scent, steps),
         };
     }

@@ -1,11 +1,11 @@
 import { containsPoint, getDistanceM } from '../geo';
 import { findWeatherHour } from '../score';
-import { CellFlag, getHourConditions, type HourConditions } from '../terrain';
+import { getHourConditions, type HourConditions } from '../terrain';
 import type { CostPath } from '../terrain/kernels/path-finder';
 import { floorToHour, MINUTE_MS } from '../time';
 import { findStandEndpoint, listParkingEndpoints, type ParkingEndpoint } from './endpoints';
 import { LegRouter } from './leg-router';
-import { DEER_GROUNDS, type WalkRequest, type WalkResult } from './types';
+import type { WalkRequest, WalkResult } from './types';
 import { buildWalkGround } from './walk-ground';
 
 /** The time to climb into the stand and hang gear. */
@@ -70,7 +70,6 @@ export function* planWalk(request: WalkRequest): Generator<void, WalkResult> {
     return {
         status: 'found',
         parking: bestTrip.truck.parking,
-        inferredGrounds: DEER_GROUNDS.filter((kind) => ground.inferredFlags & CellFlag[kind]),
         wayIn: { ...legIn, departureMs: arrivalMs - legIn.durationMs },
         wayOut: { ...legOut, departureMs: interval.endMs },
     };

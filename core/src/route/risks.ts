@@ -9,7 +9,7 @@ import type { WalkGround } from './walk-ground';
 
 const MIN_STEEP_SLOPE_DEG = 30;
 /** Inferred ground has no sharp outline, so this share of the scent must land on it. */
-const MIN_INFERRED_EXPOSURE = 0.15;
+const MIN_INFERRED_EXPOSURE = 0.1;
 /** A shorter stretch only clips the corner of a cell. */
 const MIN_STRETCH_LENGTH_M = 20;
 

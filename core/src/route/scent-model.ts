@@ -15,6 +15,8 @@ export class ScentModel {
     readonly deerGround: DeerGround;
     /** The `CellFlag` of `deerGround`. */
     readonly deerFlag: number;
+    /** The ground not to walk on: deer ground, and bedding at any hour. */
+    readonly avoidedFlags: number;
     readonly isDeerGroundDrawn: boolean;
     private readonly air: AmbientAir;
     private readonly circle: ScentFootprint;
@@ -28,6 +30,7 @@ export class ScentModel {
         const isSunUp = getSunAltitudeDeg(getBoundsCenter(spec), conditions.timeMs) > 0;
         this.deerGround = isSunUp ? 'bedding' : 'food';
         this.deerFlag = CellFlag[this.deerGround];
+        this.avoidedFlags = this.deerFlag | CellFlag.bedding;
         this.isDeerGroundDrawn = (ground.inferredFlags & this.deerFlag) === 0;
         this.air = resolveAmbientAir(spec, conditions);
         this.circle = createCircleFootprint(spec);

@@ -44,6 +44,8 @@ export interface WalkLeg {
     /** The time and forecast wind that the leg was routed for. */
     conditions: HourConditions;
     deerGround: DeerGround;
+    /** The ground that the leg avoids and that comes from the scouting run, as none is drawn. */
+    inferredGrounds: DeerGround[];
     /** In the order in which they are first met. */
     riskyStretches: RiskyStretch[];
 }
@@ -51,8 +53,6 @@ export interface WalkLeg {
 export interface Walk {
     status: 'found';
     parking: TerrainFeature;
-    /** The kinds of deer ground that come from the scouting run, because none is drawn. */
-    inferredGrounds: DeerGround[];
     wayIn: WalkLeg;
     wayOut: WalkLeg;
 }

@@ -16,7 +16,7 @@ const BOUNDARY_COST = 30;
 const SCENT_COST = 50;
 /** Deer see and hear a walker in the next cell, whatever the wind. */
 const ADJACENT_COST = 4;
-const INFERRED_CROSSING_COST = 10;
+const INFERRED_CROSSING_COST = 14;
 const DRAWN_CROSSING_COST = 120;
 const SANCTUARY_COST = 600;
 
@@ -29,7 +29,7 @@ export type CellCost = (cell: number) => number;
 export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost {
     const { analysis, flags, inferredFlags, boundaryCells, trailPointByCell } = ground;
     const neighborOffsets = getNeighborOffsets(analysis.spec);
-    const avoidedFlags = CellFlag.bedding | scent.deerFlag;
+    const { avoidedFlags } = scent;
     // The search is narrowest when the cheapest cell costs exactly 1.
     const minCost = trailPointByCell.size > 0 ? TRAIL_COST : OFF_TRAIL_COST;
     const cachedCosts = new Float32Array(flags.length);

@@ -19,11 +19,13 @@ export function describeStretch(stretch: RiskyStretch, units: UnitSystem): strin
 }
 
 /** Says where deer are during the leg, and whether the walker's scent stays off them. */
-export function describeDeerGround({ deerGround, conditions, riskyStretches }: WalkLeg): string {
+export function describeDeerGround(leg: WalkLeg): string {
+    const { deerGround, inferredGrounds, conditions, riskyStretches } = leg;
     const deer = deerGround === 'food' ? 'Deer are likely feeding.' : 'Deer are likely bedded.';
     if (!isWindKnown(conditions)) return `${deer} There is no wind forecast, so check it yourself.`;
-    const isClean = riskyStretches.every(({ kind }) => kind === 'steep');
-    return isClean ? `${deer} This way keeps your scent off the ${deerGround}.` : deer;
+    if (riskyStretches.some(({ kind }) => kind !== 'steep')) return deer;
+    const scent = inferredGrounds.includes(deerGround) ? 'most of your scent' : 'your scent';
+    return `${deer} This way keeps ${scent} off the ${deerGround}.`;
 }
 
 export function describeWalkFailure(status: WalkFailure['status'], units: UnitSystem): string {

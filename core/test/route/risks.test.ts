@@ -76,9 +76,15 @@ describe('risky stretches', () => {
 
 describe('describeDeerGround', () => {
     it('says that a clean route keeps scent off the deer', () => {
-        expect(describeDeerGround(findWalk({ interval: MORNING_SIT }).wayIn)).toBe(
+        const features = [SOUTH_PARKING, buildZone('food', 'Beans', 15, 0)];
+
+        expect(describeDeerGround(findWalk({ features, interval: MORNING_SIT }).wayIn)).toBe(
             'Deer are likely feeding. This way keeps your scent off the food.'
         );
+    });
+
+    it('promises less where the deer ground is inferred', () => {
+        expect(describeDeerGround(findWalk().wayIn)).toMatch(/keeps most of your scent/);
     });
 
     it('promises nothing when scent reaches them', () => {

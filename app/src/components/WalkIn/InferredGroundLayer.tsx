@@ -1,5 +1,5 @@
 import { encodePng, type Rgba, renderScores } from '@leeside/core/raster';
-import type { DeerGround, Walk, WalkLeg } from '@leeside/core/route';
+import type { DeerGround } from '@leeside/core/route';
 import { CellFlag, type TerrainAnalysis } from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { INFERRED_GROUND_COLORS } from '../../theme/map-colors';
@@ -12,23 +12,15 @@ function renderFlaggedCells({ spec, layers }: TerrainAnalysis, flag: number, col
     return encodePng({ ...image, palette: [image.palette[0], color] });
 }
 
-function GroundImage({ analysis, kind }: { analysis: TerrainAnalysis; kind: DeerGround }) {
+interface InferredGroundLayerProps {
+    analysis: TerrainAnalysis;
+    kind: DeerGround;
+}
+
+export function InferredGroundLayer({ analysis, kind }: InferredGroundLayerProps) {
     const png = useMemo(
         () => renderFlaggedCells(analysis, CellFlag[kind], INFERRED_GROUND_COLORS[kind]),
         [analysis, kind]
     );
     return <ImageLayer uri={usePngUri(png)} bounds={analysis.spec} level="scores" />;
-}
-
-interface InferredGroundLayerProps {
-    analysis: TerrainAnalysis;
-    walk: Walk;
-    leg: WalkLeg;
-}
-
-/** Shades the undrawn ground that the leg avoids: bedding always, and food while deer are on it. */
-export function InferredGroundLayer({ analysis, walk, leg }: InferredGroundLayerProps) {
-    return walk.inferredGrounds
-        .filter((kind) => kind === 'bedding' || kind === leg.deerGround)
-        .map((kind) => <GroundImage key={kind} analysis={analysis} kind={kind} />);
 }

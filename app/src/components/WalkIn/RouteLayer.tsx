@@ -1,21 +1,12 @@
 import { toLatLon } from '@leeside/core/geo';
-import type { LatLon, Position } from '@leeside/core/model';
+import type { LatLon } from '@leeside/core/model';
 import type { RiskyStretch, WalkLeg } from '@leeside/core/route';
-import type { TerrainFeature } from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { MAP_COLORS } from '../../theme/map-colors';
-import { FeatureBadge } from '../Features';
-import { CasedLine, MapMarker, NamedMarker } from '../Map';
+import { CasedLine, MapMarker } from '../Map';
 import { RiskBadge } from './RiskBadge';
 
 const ROUTE_WIDTH = 6;
-const PARKING_PIN_SIZE = 32;
-
-interface RouteLayerProps {
-    leg: WalkLeg;
-    parking: TerrainFeature;
-    truck: Position;
-}
 
 function getBadgeLocation({ paths }: RiskyStretch): LatLon {
     const longestPath = paths.reduce((longest, path) =>
@@ -24,7 +15,7 @@ function getBadgeLocation({ paths }: RiskyStretch): LatLon {
     return toLatLon(longestPath[Math.floor(longestPath.length / 2)]);
 }
 
-export function RouteLayer({ leg: { path, riskyStretches }, parking, truck }: RouteLayerProps) {
+export function RouteLayer({ leg: { path, riskyStretches } }: { leg: WalkLeg }) {
     const route = useMemo(() => ({ type: 'LineString' as const, coordinates: path }), [path]);
     const riskyLines = useMemo(
         () => ({
@@ -52,13 +43,6 @@ export function RouteLayer({ leg: { path, riskyStretches }, parking, truck }: Ro
                     <RiskBadge stretchIndex={index} />
                 </MapMarker>
             ))}
-            <NamedMarker
-                location={toLatLon(truck)}
-                name={parking.name}
-                accessibilityLabel={`Parking: ${parking.name}`}
-            >
-                <FeatureBadge kind="parking" size={PARKING_PIN_SIZE} />
-            </NamedMarker>
         </>
     );
 }

@@ -19,12 +19,12 @@ import {
     LocateButton,
     MapCanvas,
     ReliefLayer,
-    StandMarker,
 } from '../Map';
 import { WindReadout } from '../MapTab/controls/WindReadout';
 import { FlowLayer } from '../MapTab/layers/FlowLayer';
 import { OutsideMask } from '../MapTab/layers/OutsideMask';
 import { useCardLayout } from '../MapTab/useCardLayout';
+import { EndpointMarkers } from './EndpointMarkers';
 import { InferredGroundLayer } from './InferredGroundLayer';
 import { MapKeyModal } from './MapKeyModal';
 import { NoWalkPanel } from './NoWalkPanel';
@@ -75,10 +75,12 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                 <OutsideMask boundary={property.boundary} />
                 <BoundaryLayer boundary={property.boundary} />
                 <FeatureLayer features={features} />
-                {analysis && walk && leg && (
+                {analysis && leg && (
                     <>
-                        <InferredGroundLayer analysis={analysis} walk={walk} leg={leg} />
-                        <RouteLayer leg={leg} parking={walk.parking} truck={walk.wayIn.path[0]} />
+                        {leg.inferredGrounds.map((kind) => (
+                            <InferredGroundLayer key={kind} analysis={analysis} kind={kind} />
+                        ))}
+                        <RouteLayer leg={leg} />
                     </>
                 )}
                 {analysis && leg && viewport && (
@@ -88,7 +90,7 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                         viewport={viewport}
                     />
                 )}
-                <StandMarker location={stand} name={stand.name} />
+                <EndpointMarkers stand={stand} walk={walk} />
                 {device.location && <DeviceLocationLayer location={device.location} />}
             </MapCanvas>
 

@@ -42,7 +42,7 @@ function describeSchedule(walk: Walk, legName: LegName, nowMs: number, timeZone:
     const arrivalMs = Math.max(nowMs, departureMs) + durationMs;
     if (legName === 'wayOut') {
         return {
-            title: isLate ? 'Head out now' : `Head out at ${departure}`,
+            title: isLate ? 'Walk out now' : `Walk out at ${departure}`,
             subtitle: `Back at ${walk.parking.name} by ${formatClockTime(arrivalMs, timeZone)}`,
         };
     }
@@ -78,7 +78,9 @@ export function WalkPanel({ property, walk, legName, onChangeLeg }: WalkPanelPro
             />
             <View>
                 <Typography variant="modalTitle">{title}</Typography>
-                <Typography color="caption">{subtitle}</Typography>
+                <Typography variant="chip" color="caption">
+                    {subtitle}
+                </Typography>
             </View>
             <FigureRow figures={figures} />
             <View style={styles.reasons}>

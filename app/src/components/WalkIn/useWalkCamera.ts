@@ -5,7 +5,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import type { MapHandle, MapViewport } from '../Map';
 
 /** Leaves room for the names under the pins, and shows the ground that the route goes around. */
-const MARGIN_SHARE = 0.08;
+const MARGIN_SHARE = 0.1;
 const MIN_MARGIN_M = 50;
 
 /** Frames `positions` again whenever their extent, or the height that the card covers, changes. */
