@@ -2,7 +2,7 @@ import { BadRequestException, Injectable } from '@nestjs/common';
 import { getEditPermission } from '@leeside/core/access';
 import { MINUTE_MS } from '@leeside/core/time';
 import { validateSitEnd, validateSitStart } from '@leeside/core/validation';
-import { Any, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { AccessService } from '../access/access.service';
 import { assertValid } from '../record/record.exceptions';
 import { RecordService, type Scope } from '../record/record.service';
@@ -41,10 +41,11 @@ export class HuntService extends RecordService<HuntEntity, HuntInput, HuntDto> {
 
     /** Lists the newest first. The caller has checked access to `stands`. */
     async listByStands(manager: EntityManager, stands: StandDto[]): Promise<HuntDto[]> {
-        const hunts = await manager.find(HuntEntity, {
-            where: { standId: Any(stands.map((stand) => stand.id)) },
-            order: { start: 'DESC', id: 'ASC' },
-        });
+        // Raw rows, because hydrating entities is slow and this is a snapshot's longest list.
+        const hunts = await manager.query<HuntEntity[]>(
+            'SELECT * FROM hunts WHERE "standId" = ANY($1) ORDER BY start DESC, id',
+            [stands.map((stand) => stand.id)]
+        );
         return hunts.map((hunt) => new HuntDto(hunt));
     }
 

@@ -1,9 +1,10 @@
-import { createHash } from 'node:crypto';
 import { Controller, Get, HttpStatus, Req, Res } from '@nestjs/common';
 import { ApiNotModifiedResponse, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import type { AuthenticatedRequest } from '../auth/decorators';
 import { SyncService } from './sync.service';
+
+const ETAG_PATTERN = /^W\/"(.+)"$/;
 
 @Controller('sync')
 export class SyncController {
@@ -16,15 +17,16 @@ export class SyncController {
         @Req() request: AuthenticatedRequest,
         @Res() response: Response
     ): Promise<void> {
-        const body = JSON.stringify(await this.syncService.readSnapshot(request.user.id));
-        const etag = `W/"${createHash('sha256').update(body).digest('base64url')}"`;
-        response.setHeader('ETag', etag);
-        // Express skips its own comparison for `Cache-Control: no-cache`, which fetch adds to every
-        // request whose caller sets `If-None-Match`.
-        if (request.header('If-None-Match') === etag) {
-            response.status(HttpStatus.NOT_MODIFIED).end();
+        const knownDigest = request.header('If-None-Match')?.match(ETAG_PATTERN)?.[1];
+        const { digest, snapshot } = await this.syncService.readChanges(
+            request.user.id,
+            knownDigest
+        );
+        response.setHeader('ETag', `W/"${digest}"`);
+        if (snapshot) {
+            response.json(snapshot);
         } else {
-            response.type('json').send(body);
+            response.status(HttpStatus.NOT_MODIFIED).end();
         }
     }
 }
