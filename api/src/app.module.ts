@@ -8,6 +8,7 @@ import type { ReceiptVerifier } from './entitlement/receipt-verifier';
 import { ReceiptModule } from './entitlement/receipt.module';
 import { FeatureModule } from './feature/feature.module';
 import { HealthModule } from './health/health.module';
+import { ConnectionDrainer } from './http/connection-drainer';
 import { HuntModule } from './hunt/hunt.module';
 import { LoggingModule } from './logging/logging.module';
 import { MapModule } from './map/map.module';
@@ -58,6 +59,8 @@ export class AppModule {
                 SyncModule,
                 RetentionModule,
             ],
+            // Nest destroys the root module first, so requests end before any service stops.
+            providers: [ConnectionDrainer],
         };
     }
 }

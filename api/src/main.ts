@@ -7,7 +7,8 @@ import { readSettings } from './settings/read-settings';
 async function startApi(): Promise<void> {
     const app = await createApp({ environment: process.env });
     const { PORT, HOST } = readSettings(app.get(ConfigService), HTTP_SETTINGS_SCHEMA);
-    app.enableShutdownHooks();
+    // Exiting flushes the log and gives status 0. By default, Nest raises the signal again.
+    app.enableShutdownHooks([], { useProcessExit: true });
     await app.listen(PORT, HOST);
 }
 

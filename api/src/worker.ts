@@ -25,7 +25,7 @@ async function startWorker(): Promise<void> {
     });
     const logger = context.get(Logger);
     context.useLogger(logger);
-    context.enableShutdownHooks();
+    context.enableShutdownHooks([], { useProcessExit: true });
     logger.log('Worker started.');
 }
 

@@ -85,7 +85,7 @@ describe('three APIs started together on an empty database', () => {
 
         const response = await waitUntil(
             async () => http.get('/sync'),
-            ({ status }) => status !== 500
+            ({ status }) => status !== 503
         );
 
         expect(response.status).toBe(200);

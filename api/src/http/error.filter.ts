@@ -8,6 +8,7 @@ import {
 } from '@nestjs/common';
 import type { ErrorBody } from '@leeside/core/model';
 import type { Response } from 'express';
+import { isConnectionError } from '../database/connection-errors';
 import { ThrottledException } from '../throttle/throttled.exception';
 
 /** Gives every error response the shape of `ErrorBody`, and keeps internal details out of it. */
@@ -31,12 +32,18 @@ export class ErrorFilter implements ExceptionFilter {
 }
 
 function toErrorBody(error: unknown): ErrorBody {
-    if (!(error instanceof HttpException)) {
+    if (error instanceof HttpException) {
+        const { current, limit } = error.getResponse() as Partial<ErrorBody>;
+        return { statusCode: error.getStatus(), message: error.message, current, limit };
+    }
+    if (isConnectionError(error)) {
         return {
-            statusCode: HttpStatus.INTERNAL_SERVER_ERROR,
-            message: 'Something went wrong on our end. Try again in a moment.',
+            statusCode: HttpStatus.SERVICE_UNAVAILABLE,
+            message: 'Our server is not available right now. Try again in a moment.',
         };
     }
-    const { current, limit } = error.getResponse() as Partial<ErrorBody>;
-    return { statusCode: error.getStatus(), message: error.message, current, limit };
+    return {
+        statusCode: HttpStatus.INTERNAL_SERVER_ERROR,
+        message: 'Something went wrong on our end. Try again in a moment.',
+    };
 }

@@ -10,7 +10,7 @@ import type { AppOptions } from '../../src/app.module';
 import { createApp } from '../../src/create-app';
 
 export const TEST_PASSWORD = 'correct horse battery';
-const JWT_SECRET = randomBytes(32).toString('hex');
+export const JWT_SECRET = randomBytes(32).toString('hex');
 
 export type HttpClient = ReturnType<typeof supertest.agent>;
 

@@ -1,0 +1,15 @@
+import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
+
+/** The SQLSTATEs of a lost connection, a stopped backend and a full server, and socket errors. */
+const CODE_PATTERN = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND)$/;
+/** node-postgres gives these errors no code. */
+const MESSAGE_PATTERN = /Connection terminated|trying to connect|is not queryable/;
+
+/** Whether `error` means that the database was unreachable, so that a retry can succeed. */
+export function isConnectionError(error: unknown): boolean {
+    // TypeORM releases the query runner of a transaction whose connection fails.
+    if (error instanceof QueryRunnerAlreadyReleasedError) return true;
+    if (error instanceof QueryRunnerProviderAlreadyReleasedError) return true;
+    const { code = '', message = '' } = (error ?? {}) as Partial<NodeJS.ErrnoException>;
+    return CODE_PATTERN.test(code) || MESSAGE_PATTERN.test(message);
+}
