@@ -1,7 +1,7 @@
 import { findWeatherHour } from '@leeside/core/score';
 import { getHourConditions } from '@leeside/core/terrain';
 import { floorToHour } from '@leeside/core/time';
-import { Injectable } from '@nestjs/common';
+import { Injectable, NotFoundException } from '@nestjs/common';
 import type { RunCellDto } from './interfaces/run-cell.dto';
 import type { ListCellsInput } from './interfaces/run.input';
 import { EnginePool } from './engine-pool';
@@ -22,6 +22,8 @@ export class RunCellService {
         const hourStartMs = floorToHour(Date.parse(run.startedAt));
         const weatherHour = findWeatherHour(run.weatherSnapshot, hourStartMs);
         const conditions = getHourConditions(hourStartMs, weatherHour);
-        return this.enginePool.listCells({ ...input, bytes, conditions });
+        const cells = await this.enginePool.listCells({ ...input, bytes, conditions });
+        if (!cells) throw new NotFoundException('These results can’t be read. Run scouting again.');
+        return cells;
     }
 }

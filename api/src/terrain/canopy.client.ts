@@ -5,7 +5,8 @@ import { ConfigService } from '@nestjs/config';
 import Joi from 'joi';
 import { createJsonFormat, UpstreamClient } from '../upstream/upstream-client';
 import { type ProviderSettings, readUpstreamSettings } from '../upstream/upstream.settings';
-import { createExportImageRequest, fetchRaster, type SourcedRaster } from './raster-request';
+import { createExportImageRequest } from './export-image-request';
+import { RasterFetcher, type SourcedRaster } from './raster-fetcher';
 
 const DEFAULT_SETTINGS: ProviderSettings = {
     url: 'https://imagery.geoplatform.gov/iipp/rest/services/Vegetation/USFS_EDW_NLCD_TCC_CONUS/ImageServer',
@@ -34,7 +35,10 @@ const YEAR_PATTERN = /_(\d{4})0101_/;
 export class CanopyClient {
     private readonly client: UpstreamClient;
 
-    constructor(configService: ConfigService) {
+    constructor(
+        configService: ConfigService,
+        private readonly fetcher: RasterFetcher
+    ) {
         const settings = readUpstreamSettings(configService, 'CANOPY', DEFAULT_SETTINGS);
         this.client = new UpstreamClient('tree cover', settings);
     }
@@ -49,7 +53,12 @@ export class CanopyClient {
                 lockRasterIds: rasterIds,
             }),
         });
-        const raster = await fetchRaster(this.client, request, grid, RASTER_VALUE_RANGES.canopy);
+        const raster = await this.fetcher.fetchRaster(
+            this.client,
+            request,
+            grid,
+            RASTER_VALUE_RANGES.canopy
+        );
         return { raster, source: `${this.client.settings.name} (${year})` };
     }
 

@@ -4,7 +4,8 @@ import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { UpstreamClient } from '../upstream/upstream-client';
 import { type ProviderSettings, readUpstreamSettings } from '../upstream/upstream.settings';
-import { createExportImageRequest, fetchRaster, type SourcedRaster } from './raster-request';
+import { createExportImageRequest } from './export-image-request';
+import { RasterFetcher, type SourcedRaster } from './raster-fetcher';
 
 const DEFAULT_SETTINGS: ProviderSettings = {
     url: 'https://elevation.nationalmap.gov/arcgis/rest/services/3DEPElevation/ImageServer',
@@ -17,7 +18,10 @@ const DEFAULT_SETTINGS: ProviderSettings = {
 export class ElevationClient {
     private readonly client: UpstreamClient;
 
-    constructor(configService: ConfigService) {
+    constructor(
+        configService: ConfigService,
+        private readonly fetcher: RasterFetcher
+    ) {
         const settings = readUpstreamSettings(configService, 'ELEVATION', DEFAULT_SETTINGS);
         this.client = new UpstreamClient('elevation', settings);
     }
@@ -28,7 +32,12 @@ export class ElevationClient {
             noData: '-9999',
             interpolation: 'RSP_BilinearInterpolation',
         });
-        const raster = await fetchRaster(this.client, request, grid, RASTER_VALUE_RANGES.elevation);
+        const raster = await this.fetcher.fetchRaster(
+            this.client,
+            request,
+            grid,
+            RASTER_VALUE_RANGES.elevation
+        );
         return { raster, source: this.client.settings.name };
     }
 }

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { UpstreamClient } from '../upstream/upstream-client';
 import { type ProviderSettings, readUpstreamSettings } from '../upstream/upstream.settings';
-import { fetchRaster, type SourcedRaster } from './raster-request';
+import { RasterFetcher, type SourcedRaster } from './raster-fetcher';
 
 const DEFAULT_SETTINGS: ProviderSettings = {
     url: 'https://www.mrlc.gov/geoserver/ows',
@@ -23,7 +23,10 @@ const MARGIN_M = 3 * CELL_SIZE_M;
 export class LandCoverClient {
     private readonly client: UpstreamClient;
 
-    constructor(configService: ConfigService) {
+    constructor(
+        configService: ConfigService,
+        private readonly fetcher: RasterFetcher
+    ) {
         const settings = readUpstreamSettings(configService, 'LAND_COVER', DEFAULT_SETTINGS);
         this.client = new UpstreamClient('land cover', settings);
     }
@@ -53,7 +56,12 @@ export class LandCoverClient {
             ['subsettingCrs', EPSG_4326],
             ['outputCrs', EPSG_4326],
         ]);
-        const raster = await fetchRaster(this.client, { path: '', params }, bounds, range);
+        const raster = await this.fetcher.fetchRaster(
+            this.client,
+            { path: '', params },
+            bounds,
+            range
+        );
         return { raster, source: this.client.settings.name };
     }
 }

@@ -5,7 +5,7 @@ import { catchUpstreamError, UpstreamError } from '../upstream/upstream-error';
 import { CanopyClient } from './canopy.client';
 import { ElevationClient } from './elevation.client';
 import { LandCoverClient } from './land-cover.client';
-import type { SourcedRaster } from './raster-request';
+import type { SourcedRaster } from './raster-fetcher';
 
 const CANOPY_FALLBACK_NOTICE =
     'The newest tree cover was unavailable, so this run used the 2021 map.';

@@ -3,6 +3,7 @@ import type { ScoutingRun } from '@leeside/core/model';
 import { isRunOutdated } from '@leeside/core/run';
 import { decodeAnalysis, MODEL_IDS, type TerrainAnalysis } from '@leeside/core/terrain';
 import type { RunCellDto } from '../../src/run/interfaces/run-cell.dto';
+import { RunTerrainEntity } from '../../src/run/interfaces/run-terrain.entity';
 import { createFeature, getSnapshot, TRAIL_FIELDS } from '../support/records';
 import {
     createFarm,
@@ -164,4 +165,14 @@ describe('successive runs', () => {
         const expected = [failedRun, doneRun].map(({ weatherSnapshot, ...summary }) => summary);
         expect((await getSnapshot(farm.owner)).runs).toEqual(expected);
     });
+});
+
+it('asks for a new run when the cells of an unreadable binary are requested', async () => {
+    const farm = await createFarm(api);
+    const { id } = await scoutFarm(farm);
+    await api.dataSource.manager.update(RunTerrainEntity, id, { bytes: Buffer.from('damaged') });
+
+    const { body } = await farm.owner.http.get(`/runs/${id}/cells?model=bedding`);
+
+    expect(body).toEqual({ statusCode: 404, message: expect.stringContaining('scouting again') });
 });

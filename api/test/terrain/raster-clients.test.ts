@@ -1,8 +1,10 @@
 import { createGridSpec, createSquare, getCellCount } from '@leeside/core/geo';
 import { ConfigService } from '@nestjs/config';
 import { encodeGeoTiff } from '../../../dev/src/stand-ins/raster-export';
+import { EnginePool } from '../../src/run/engine-pool';
 import { CanopyClient } from '../../src/terrain/canopy.client';
 import { ElevationClient } from '../../src/terrain/elevation.client';
+import { RasterFetcher } from '../../src/terrain/raster-fetcher';
 import {
     respondWithBody,
     type ScriptedServer,
@@ -11,6 +13,8 @@ import {
 
 const GRID = createGridSpec(createSquare({ lat: 43.6, lon: -90.9 }, 10));
 
+const enginePool = new EnginePool(new ConfigService());
+const fetcher = new RasterFetcher(enginePool);
 let server: ScriptedServer;
 let config: ConfigService;
 
@@ -23,13 +27,14 @@ beforeEach(async () => {
     });
 });
 afterEach(() => server.close());
+afterAll(() => enginePool.onApplicationShutdown());
 
 function encodeUniformRaster(value: number, grid = GRID): Buffer {
     return encodeGeoTiff(grid, new Float32Array(getCellCount(grid)).fill(value));
 }
 
 describe('ElevationClient', () => {
-    const fetchElevation = () => new ElevationClient(config).fetchElevation(GRID);
+    const fetchElevation = () => new ElevationClient(config, fetcher).fetchElevation(GRID);
 
     it('takes the bounds from the response, which a server may widen', async () => {
         server.respond = respondWithBody(encodeUniformRaster(300, { ...GRID, west: -91 }));
@@ -52,7 +57,7 @@ describe('ElevationClient', () => {
 
     it('names an invalid setting', () => {
         const invalidConfig = new ConfigService({ ELEVATION_URL: 'not a URL' });
-        expect(() => new ElevationClient(invalidConfig)).toThrow('ELEVATION_URL');
+        expect(() => new ElevationClient(invalidConfig, fetcher)).toThrow('ELEVATION_URL');
     });
 });
 
@@ -65,7 +70,7 @@ describe('CanopyClient', () => {
                     ? JSON.stringify({ features })
                     : encodeUniformRaster(canopyPct)
             );
-        return new CanopyClient(config).fetchCanopy(GRID);
+        return new CanopyClient(config, fetcher).fetchCanopy(GRID);
     }
 
     it('locks the mosaic to every raster of the newest year', async () => {

@@ -8,7 +8,7 @@ import { RunChargeEntity } from '../interfaces/run-charge.entity';
 import { RunTerrainEntity } from '../interfaces/run-terrain.entity';
 import { RunEntity } from '../interfaces/run.entity';
 import { RunQueue } from '../run-queue';
-import { EnginePool } from '../engine-pool';
+import { EngineModule } from '../engine.module';
 import { RunExecutor } from './run-executor';
 import { RunLifecycle } from './run-lifecycle';
 import { RunWorker } from './run-worker';
@@ -23,10 +23,11 @@ import { RunWorker } from './run-worker';
             PropertyEntity,
             FeatureEntity,
         ]),
+        EngineModule,
         TerrainModule,
         WeatherModule,
     ],
-    providers: [RunQueue, RunLifecycle, RunExecutor, RunWorker, EnginePool],
-    exports: [RunQueue, RunWorker, EnginePool],
+    providers: [RunQueue, RunLifecycle, RunExecutor, RunWorker],
+    exports: [RunQueue, RunWorker, EngineModule],
 })
 export class RunProcessingModule {}
