@@ -123,3 +123,38 @@ describe('moving to another property', () => {
         expect(countByStatus(responses)).toEqual({ 200: 2 });
     });
 });
+
+describe('a property with 2,000 trails and zones', () => {
+    let lastTrail: Feature;
+
+    beforeEach(async () => {
+        await api.dataSource.query(
+            `INSERT INTO features (id, version, "propertyId", kind, name, geometry)
+             SELECT gen_random_uuid(), 1, $1, 'food', 'Plot', $2 FROM generate_series(1, 1999)`,
+            [property.id, ZONE]
+        );
+        lastTrail = await createFeature(owner, property.id);
+    });
+
+    test('refuses another', async () => {
+        const fields = { ...TRAIL_FIELDS, propertyId: property.id };
+
+        expect((await owner.http.post('/features').send(fields)).body).toEqual({
+            statusCode: 413,
+            message: 'A property can hold 2,000 trails and zones. Delete some first.',
+        });
+    });
+
+    test('refuses one that is moved to it', async () => {
+        const member = await createMember(api, property);
+        const trail = await createFeature(member, (await createProperty(member)).id);
+
+        expect((await putFeature(member, trail, { propertyId: property.id })).status).toBe(413);
+    });
+
+    test('accepts an edit of one', async () => {
+        expect((await putFeature(owner, lastTrail, { ...lastTrail, name: 'Lane' })).status).toBe(
+            200
+        );
+    });
+});

@@ -1,3 +1,4 @@
+import { THROTTLE_RULES } from '../src/throttle/throttle.rules';
 import { ThrottleService } from '../src/throttle/throttle.service';
 import { countByStatus, sendInParallel } from './support/concurrency';
 import { createOwner } from './support/records';
@@ -92,4 +93,20 @@ test('joining is refused after ten wrong codes', async () => {
     const response = await http.post('/properties/join').send({ code: property.inviteCode });
 
     expect(response.status).toBe(429);
+});
+
+test('successful registrations count toward the limit of their network address', async () => {
+    const registerUser = (email: string) =>
+        proxiedApi.http
+            .post('/auth/register')
+            .set(FORWARDED_HEADER)
+            .send({ email, password: TEST_PASSWORD, displayName: 'Pat' });
+    await api.dataSource.query('DELETE FROM throttles');
+    await registerUser('first@example.com').expect(201);
+    await api.dataSource.query(
+        `UPDATE throttles SET points = points * $1 WHERE key LIKE 'registrationByAddress:%'`,
+        [THROTTLE_RULES.registrationByAddress.maxCount]
+    );
+
+    expect((await registerUser('second@example.com')).status).toBe(429);
 });

@@ -20,8 +20,9 @@ export class AuthController {
     @Public()
     @Post('register')
     @ApiCreatedResponse({ type: AuthDto })
-    register(@Ip() address: string, @Body() input: RegisterInput): Promise<AuthDto> {
-        return this.throttleService.limitFailures({ registrationByAddress: address }, () =>
+    async register(@Ip() address: string, @Body() input: RegisterInput): Promise<AuthDto> {
+        await this.throttleService.countAttempt({ registrationByAddress: address });
+        return this.throttleService.limitFailures({ duplicateRegistrationByAddress: address }, () =>
             this.authService.register(input)
         );
     }

@@ -7,6 +7,7 @@ import type { WriteContext } from '../write/write-context';
 import { WriteService } from '../write/write.service';
 import type { RecordEntity } from './interfaces/record.entity';
 import type { CreateInput, UpdateInput } from './interfaces/record.input';
+import { assertWithinQuota } from './record-quotas';
 import { RecordNotFoundException, VersionConflictException } from './record.exceptions';
 
 /** The requesting user, and the manager through which the request must query. */
@@ -66,6 +67,7 @@ export abstract class RecordService<
         return this.writeRecord(context, async (scope) => {
             if (!(await this.isIdUsed(scope.manager, id))) {
                 const columns = await this.prepareInsert(scope, input);
+                await assertWithinQuota(scope.manager, this.tableName, columns);
                 await this.insertEntity(scope, { ...columns, id, version: 1 });
             }
             return id;
@@ -80,6 +82,7 @@ export abstract class RecordService<
                 throw new VersionConflictException(this.noun, current);
             }
             const columns = await this.prepareUpdate(scope, entity, input);
+            await assertWithinQuota(scope.manager, this.tableName, columns, entity);
             const version = entity.version + 1;
             await scope.manager.update<RecordEntity>(this.entityClass, id, { ...columns, version });
             return id;
@@ -110,12 +113,15 @@ export abstract class RecordService<
         return entity as Entity;
     }
 
+    private get tableName(): string {
+        return this.dataSource.getMetadata(this.entityClass).tableName;
+    }
+
     /** The record is checked before the tombstone, so that a concurrent delete shows in one. */
     private async isIdUsed(manager: EntityManager, id: string): Promise<boolean> {
-        const { tableName } = this.dataSource.getMetadata(this.entityClass);
         return (
             (await manager.existsBy<RecordEntity>(this.entityClass, { id })) ||
-            (await manager.existsBy(TombstoneEntity, { tableName, id }))
+            (await manager.existsBy(TombstoneEntity, { tableName: this.tableName, id }))
         );
     }
 
