@@ -96,8 +96,11 @@ describe('UpstreamClient', () => {
         expect(server.requests).toHaveLength(1);
     });
 
-    it('keeps coordinates out of the error message', async () => {
-        server.respond = respondWithStatus(503);
+    it.each([
+        ['an outage', respondWithStatus(503)],
+        ['malformed JSON', respondWithBody('{"lat":[43.61,x]}')],
+    ])('keeps coordinates out of the error message for %s', async (_, responder) => {
+        server.respond = responder;
         await expect(sendRequest()).rejects.toMatchObject({
             message: expect.not.stringContaining('43.61'),
         });

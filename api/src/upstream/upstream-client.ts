@@ -92,9 +92,14 @@ export class UpstreamClient {
             return await format.parse(response.data);
         } catch (error) {
             // The original error is not kept as a cause: its URL contains coordinates.
-            throw this.createError(classifyFailure(error, request), String(error));
+            throw this.createError(classifyFailure(error, request), describeError(error));
         }
     }
+}
+
+/** The message of a JSON syntax error quotes the body, which can contain coordinates. */
+function describeError(error: unknown): string {
+    return error instanceof SyntaxError ? 'The body is not valid JSON.' : String(error);
 }
 
 function isOversized(error: AxiosError): boolean {
