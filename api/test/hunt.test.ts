@@ -41,8 +41,13 @@ test('attributes a hunt log to the caller, whatever userId it carries', async ()
     expect(hunt.userId).toBe(member.id);
 });
 
-test('converts a time with an offset to UTC', async () => {
-    const hunt = await createHunt(owner, stand.id, { start: '2025-11-08T06:15-06:00' });
+test.each([
+    '2025-11-08T06:15-06:00',
+    '2025-11-08T06:15:00-0600',
+    '2025-11-08 06:15:00.000000-06',
+    ' 2025-11-08t12:15:00z ',
+])('converts the time "%s" to UTC', async (start) => {
+    const hunt = await createHunt(owner, stand.id, { start });
 
     expect(hunt.start).toBe('2025-11-08T12:15:00.000Z');
 });

@@ -35,7 +35,7 @@ const putStand = (changes: object) =>
 
 test('normalizes the type and winds as typed', async () => {
     const created = await createStand(owner, property.id, {
-        type: 'Hang-On ',
+        type: 'Hang on ',
         goodWinds: ['nw', ' N'],
     });
 

@@ -60,24 +60,33 @@ export function IdField(noun: string, options: FieldOptions = {}): PropertyDecor
     });
 }
 
+/** Also accepts lower case, a space in place of `T`, and an offset such as `-0600` or `-06`. */
+function parseTimestamp(value: unknown): Date | undefined {
+    if (typeof value !== 'string') return undefined;
+    const timestamp = value
+        .trim()
+        .toUpperCase()
+        .replace(' ', 'T')
+        .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`);
+    return isTimestamp(timestamp) ? new Date(timestamp) : undefined;
+}
+
 /** Declares a field that is sent as an ISO 8601 instant and parsed into a `Date`. */
 export function DateField(noun: string): PropertyDecorator {
     const rule: FieldRule = (value) =>
         value instanceof Date ? undefined : `The ${noun} must be a date and time with a time zone.`;
     return applyDecorators(
-        Transform(({ value }: { value: unknown }) =>
-            isTimestamp(value) ? new Date(value) : value
-        ),
+        Transform(({ value }: { value: unknown }) => parseTimestamp(value) ?? value),
         Field(rule, { schema: { type: Date } })
     );
 }
 
-/** Declares a field whose value is one of the lower-case `choices`. */
+/** Declares a field whose value is one of the kebab-case `choices`. */
 export function ChoiceField(noun: string, choices: readonly string[]): PropertyDecorator {
     const rule: FieldRule = (value) =>
         choices.includes(value as string) ? undefined : `Choose a ${noun}: ${choices.join(', ')}.`;
     return TextField(rule, {
-        normalize: (text) => text.trim().toLowerCase(),
+        normalize: (text) => text.trim().toLowerCase().replace(/[ _]/g, '-'),
         schema: { type: String, enum: [...choices] },
     });
 }

@@ -1,4 +1,4 @@
-import { BadRequestException, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { getAcres, getCentroid } from '@leeside/core/geo';
 import {
     DEFAULT_LIGHT_OFFSET_MINUTES,
@@ -13,6 +13,7 @@ import { generateCode } from '../auth/secrets';
 import { EntitlementService } from '../entitlement/entitlement.service';
 import { MembershipEntity } from '../membership/interfaces/membership.entity';
 import { CREATION_ORDER } from '../record/interfaces/record.entity';
+import { assertValid } from '../record/record.exceptions';
 import { RecordService, type Scope } from '../record/record.service';
 import { PropertyDto } from './interfaces/property.dto';
 import { PropertyEntity } from './interfaces/property.entity';
@@ -29,8 +30,7 @@ function deriveRutRegion(
     { state = current.state, rutRegion = current.rutRegion }: Partial<PropertyInput>
 ): string | null {
     if (rutRegion === current.rutRegion) return normalizeRutRegion(state, rutRegion);
-    const error = validateRutRegion(state, rutRegion);
-    if (error) throw new BadRequestException(error);
+    assertValid(validateRutRegion(state, rutRegion));
     return rutRegion;
 }
 

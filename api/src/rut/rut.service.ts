@@ -1,7 +1,8 @@
-import { BadRequestException, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { validateStateCode } from '@leeside/core/region';
 import { getNationalMedianPeak, listRutCalendars, RUT_CALENDARS } from '@leeside/core/rut';
 import { getLocalDate, type LocalDate } from '@leeside/core/time';
+import { assertValid } from '../record/record.exceptions';
 import { RutCalendarDto } from './interfaces/rut-calendar.dto';
 
 function getUtcDate(): LocalDate {
@@ -17,9 +18,7 @@ export class RutService {
 
     /** Lists the state's default calendar first. A state without one gets the national median. */
     listStateCalendars(state: string): RutCalendarDto[] {
-        const error = validateStateCode(state);
-        if (error) throw new BadRequestException(error);
-
+        assertValid(validateStateCode(state));
         const today = getUtcDate();
         const calendars = listRutCalendars(state);
         if (calendars.length > 0) {
