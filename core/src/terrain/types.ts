@@ -34,6 +34,8 @@ export interface Corridor {
     rank: number;
     /** Display text, such as "Corridor 1". */
     name: string;
+    /** Display text, such as "Saddle to Beans". Unlike `name`, it is not unique. */
+    title: string;
     /** From bedding to food. */
     path: Position[];
     lengthM: number;

@@ -12,6 +12,17 @@ import { BEDDING_KINDS } from './zones';
 /** A route runs along a landform or an edge if this share of its cells is on it. */
 const MIN_ALONG_SHARE = 0.4;
 
+const COURSES = {
+    saddle: { noun: 'Saddle', phrase: 'through a saddle' },
+    funnel: { noun: 'Funnel', phrase: 'through a funnel' },
+    bench: { noun: 'Bench', phrase: 'along a bench' },
+    draw: { noun: 'Draw', phrase: 'along a draw' },
+    ridge: { noun: 'Ridge', phrase: 'along a ridge' },
+    edge: { noun: 'Edge', phrase: 'along the edge of cover' },
+    open: { noun: 'Crossing', phrase: 'across the open' },
+    cover: { noun: 'Cover', phrase: 'through cover' },
+};
+
 export function describeCorridor(
     input: TerrainInput,
     layers: RoutingLayers,
@@ -27,12 +38,14 @@ export function describeCorridor(
     const direction = getDirectionName(
         getBearing(getCellCenter(spec, start), getCellCenter(spec, end))
     );
+    const course = COURSES[classifyCourse(layers, cells)];
     return {
         rank,
         name: `Corridor ${rank}`,
+        title: `${course.noun} to ${destination}`,
         path,
         lengthM: Math.round(getPathLengthM(path)),
-        description: `From ${origin}, ${direction} ${describeCourse(layers, cells)} to ${destination}.`,
+        description: `From ${origin}, ${direction} ${course.phrase} to ${destination}.`,
     };
 }
 
@@ -54,21 +67,19 @@ function describeInferredFood({ landClass, concealmentPct }: RoutingLayers, cell
     return concealmentPct[cell] >= MIN_COVER_PCT ? `likely feed in ${groundName}` : groundName;
 }
 
-function describeCourse(layers: RoutingLayers, cells: number[]): string {
+function classifyCourse(layers: RoutingLayers, cells: number[]): keyof typeof COURSES {
     const countCells = (predicate: (cell: number) => boolean) => cells.filter(predicate).length;
     const countLandform = (landform: number) =>
         countCells((cell) => layers.landform[cell] === landform);
     const minCount = MIN_ALONG_SHARE * cells.length;
-    if (countLandform(Landform.saddle) > 0) return 'through a saddle';
-    if (countCells((cell) => isFunnel(layers, cell)) > 1) return 'through a funnel';
-    if (countLandform(Landform.bench) > 2) return 'along a bench';
-    if (countLandform(Landform.draw) >= minCount) return 'along a draw';
-    if (countLandform(Landform.ridge) + countLandform(Landform.point) >= minCount)
-        return 'along a ridge';
-    if (countCells((cell) => layers.edgeDistance[cell] === 0) >= minCount)
-        return 'along the edge of cover';
+    if (countLandform(Landform.saddle) > 0) return 'saddle';
+    if (countCells((cell) => isFunnel(layers, cell)) > 1) return 'funnel';
+    if (countLandform(Landform.bench) > 2) return 'bench';
+    if (countLandform(Landform.draw) >= minCount) return 'draw';
+    if (countLandform(Landform.ridge) + countLandform(Landform.point) >= minCount) return 'ridge';
+    if (countCells((cell) => layers.edgeDistance[cell] === 0) >= minCount) return 'edge';
     const openCount = countCells((cell) => layers.concealmentPct[cell] < MIN_COVER_PCT);
-    return openCount >= minCount ? 'across the open' : 'through cover';
+    return openCount >= minCount ? 'open' : 'cover';
 }
 
 /** Rounds off the 45° steps of a grid path with a 1-2-1 filter, keeping both ends. */
