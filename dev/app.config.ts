@@ -14,8 +14,16 @@ const appConfig = createAppConfig('../app/assets');
 
 export default {
     ...appConfig,
+    name: 'Leeside Dev',
     slug: 'leeside-dev',
     scheme: 'leeside-dev',
-    ios: { ...appConfig.ios, bundleIdentifier: APPLICATION_ID },
+    ios: {
+        ...appConfig.ios,
+        bundleIdentifier: APPLICATION_ID,
+        infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+        // With no entitlements, a free Apple account can sign the build.
+        entitlements: {},
+    },
     android: { ...appConfig.android, package: APPLICATION_ID },
+    web: { ...appConfig.web, name: appConfig.name },
 } satisfies ExpoConfig;
