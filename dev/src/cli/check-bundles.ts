@@ -1,20 +1,18 @@
-/** Exports the production iOS and Android bundles, and fails if either contains a stand-in. */
+/** Exports the release iOS and Android bundles, and fails if either contains development code. */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
+import { assertReleaseModules } from '../bundle-modules';
+import { ROOT_DIRECTORY } from '../paths';
 
 const PLATFORMS = ['ios', 'android'];
-const APP_DIRECTORY = resolve(__dirname, '../../../app');
-/** Source maps list each module by its path from the repository root. */
-const ROOT_COMPONENT_PATH = '/app/App.tsx';
-const FORBIDDEN_PATH = /^\/(dev|api|test|(app|core)\/test)\//;
 
 function exportBundles(outputDirectory: string): void {
     const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
     const flags = [...platformFlags, '--source-maps', '--output-dir', outputDirectory];
     execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...flags], {
-        cwd: APP_DIRECTORY,
+        cwd: join(ROOT_DIRECTORY, 'app'),
         env: {
             EXPO_PUBLIC_API_URL: 'https://api.example.com',
             ...process.env,
@@ -37,16 +35,8 @@ function listBundledModules(outputDirectory: string, platform: string): string[]
 
 function checkBundle(outputDirectory: string, platform: string): void {
     const modulePaths = listBundledModules(outputDirectory, platform);
-    if (!modulePaths.includes(ROOT_COMPONENT_PATH)) {
-        throw new Error(`The ${platform} source map does not list ${ROOT_COMPONENT_PATH}`);
-    }
-    const forbiddenPaths = modulePaths.filter((path) => FORBIDDEN_PATH.test(path));
-    if (forbiddenPaths.length > 0) {
-        throw new Error(`The ${platform} bundle contains ${forbiddenPaths.join(', ')}`);
-    }
-    console.log(
-        `${platform}: ${modulePaths.length} modules, none from dev/, api/ or a test directory`
-    );
+    assertReleaseModules(modulePaths);
+    console.log(`${platform}: ${modulePaths.length} modules, all from the app and its libraries`);
 }
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'leeside-bundles-'));
