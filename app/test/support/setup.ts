@@ -11,3 +11,4 @@ jest.mock(
 jest.mock('@maplibre/maplibre-react-native', () => require('./maplibre'));
 jest.mock('@react-native-community/datetimepicker', () => require('./datetimepicker'));
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-location', () => require('./location'));
