@@ -9,6 +9,7 @@ export { OfflineManager, TransformRequestManager } from './offline-manager';
 
 export const setCameraStop = jest.fn(() => Promise.resolve());
 export const getViewState = jest.fn();
+export const refreshAnnotation = jest.fn();
 
 function createComponent(testID: string, methods: object = {}) {
     return function MapComponent({ ref, ...props }: PropsWithChildren<{ ref?: Ref<object> }>) {
@@ -25,4 +26,4 @@ export const ImageSource = createComponent('map-image-source');
 export const RasterSource = createComponent('map-raster-source');
 export const Layer = createComponent('map-layer');
 export const Marker = createComponent('map-marker');
-export const ViewAnnotation = createComponent('map-marker', { refresh: () => undefined });
+export const ViewAnnotation = createComponent('map-marker', { refresh: refreshAnnotation });

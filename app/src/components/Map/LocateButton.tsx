@@ -1,7 +1,16 @@
 import type { LatLon } from '@leeside/core/model';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { DeviceLocation } from '../../hooks/useDeviceLocation';
-import { ModalCard, SquareButton, Typography } from '../Common';
+import { getLocationPermission } from '../../services/location.service';
+import { type ConfirmOptions, SquareButton, useConfirm } from '../Common';
+
+/** A confirmation, because iOS cannot present a ModalCard over one opened during the wait. */
+const RETRY_CONFIRMATION: ConfirmOptions = {
+    title: 'No location yet',
+    message: 'Check that precise location is on, then try again under open sky.',
+    confirmLabel: 'Try again',
+};
 
 interface LocateButtonProps {
     device: DeviceLocation;
@@ -12,33 +21,30 @@ interface LocateButtonProps {
 
 /** Asks for permission only when it is pressed, and disappears once permission is denied. */
 export function LocateButton({ device, onLocated, onUnavailable }: LocateButtonProps) {
-    const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const [isLocating, setIsLocating] = useState(false);
 
-    async function locateDevice() {
-        setStatus('locating');
+    async function locateDevice(): Promise<void> {
+        setIsLocating(true);
         const location = device.location ?? (await device.requestLocation().catch(() => null));
-        setStatus(location ? 'idle' : 'failed');
-        if (location) onLocated(location);
-        else onUnavailable();
+        setIsLocating(false);
+        if (location) {
+            onLocated(location);
+            return;
+        }
+        onUnavailable();
+        const canRetry = (await getLocationPermission()) === 'granted' && navigation.isFocused();
+        if (canRetry && (await confirm(RETRY_CONFIRMATION))) await locateDevice();
     }
 
+    if (device.isDenied) return null;
     return (
-        <>
-            {!device.isDenied && (
-                <SquareButton
-                    icon="crosshairs-gps"
-                    label="My location"
-                    disabled={status === 'locating'}
-                    onPress={() => void locateDevice()}
-                />
-            )}
-            {status === 'failed' && !device.isDenied && (
-                <ModalCard title="No location yet" onClose={() => setStatus('idle')}>
-                    <Typography>
-                        Check that location is turned on, then try again under open sky.
-                    </Typography>
-                </ModalCard>
-            )}
-        </>
+        <SquareButton
+            icon="crosshairs-gps"
+            label="My location"
+            disabled={isLocating}
+            onPress={() => void locateDevice()}
+        />
     );
 }

@@ -1,11 +1,14 @@
 import { toLatLon, toPosition } from '@leeside/core/geo';
 import type { LatLon } from '@leeside/core/model';
 import { Marker, ViewAnnotation, type ViewAnnotationRef } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState } from 'react';
-import { type NativeSyntheticEvent, View } from 'react-native';
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { type NativeSyntheticEvent, Platform, View } from 'react-native';
 import { useStyles } from '../../theme';
 import { createStyles } from './style';
 import type { MapMarkerProps } from './types';
+
+/** Android runs a view command before the view updates of the same frame. */
+export const BITMAP_REFRESH_DELAY_MS = 50;
 
 export function MapMarker({
     location,
@@ -20,17 +23,20 @@ export function MapMarker({
     const annotationRef = useRef<ViewAnnotationRef>(null);
     // While dragging, the native view owns its position and `location` must not move it.
     const [dragOrigin, setDragOrigin] = useState<LatLon | null>(null);
-    // Remounting after a drag returns the marker to `location` when the caller rejects the drop.
-    const [dragCount, setDragCount] = useState(0);
+    const [annotationKey, remountAnnotation] = useReducer((key: number) => key + 1, 0);
 
     // Android draws an annotation from a bitmap, which goes stale when `children` change.
     useEffect(() => {
-        if (!dragOrigin) annotationRef.current?.refresh();
+        if (Platform.OS !== 'android' || !annotationRef.current || dragOrigin) return undefined;
+        const timer = setTimeout(() => annotationRef.current?.refresh(), BITMAP_REFRESH_DELAY_MS);
+        return () => clearTimeout(timer);
     }, [children, dragOrigin]);
 
     function handlePress(event: NativeSyntheticEvent<unknown>) {
         // The event would otherwise bubble to the map's own `onPress`.
         event.stopPropagation();
+        // iOS selects a pressed annotation, and reports any later deselection as a map press.
+        if (Platform.OS === 'ios') remountAnnotation();
         onPress?.();
     }
 
@@ -39,7 +45,6 @@ export function MapMarker({
             accessible
             accessibilityRole={onPress ? 'button' : 'image'}
             accessibilityLabel={accessibilityLabel}
-            onAccessibilityTap={onPress}
             collapsable={false}
             style={onDragEnd ? styles.dragTarget : styles.pressTarget}
         >
@@ -47,7 +52,8 @@ export function MapMarker({
         </View>
     );
 
-    if (!onDragEnd) {
+    // On Android a Marker is a live view, but it cannot be dragged.
+    if (Platform.OS === 'android' && !onDragEnd) {
         return (
             <Marker lngLat={toPosition(location)} offset={[0, offsetY]} onPress={handlePress}>
                 {content}
@@ -57,9 +63,11 @@ export function MapMarker({
 
     return (
         <ViewAnnotation
-            key={dragCount}
+            key={annotationKey}
             ref={annotationRef}
-            draggable
+            // VoiceOver reads an annotation's title, and not its children.
+            title={accessibilityLabel}
+            draggable={onDragEnd !== undefined}
             offset={[0, offsetY]}
             lngLat={toPosition(dragOrigin ?? location)}
             onPress={handlePress}
@@ -67,8 +75,9 @@ export function MapMarker({
             onDrag={(event) => onDrag?.(toLatLon(event.nativeEvent.lngLat))}
             onDragEnd={(event) => {
                 setDragOrigin(null);
-                setDragCount((count) => count + 1);
-                onDragEnd(toLatLon(event.nativeEvent.lngLat));
+                // Returns the marker to `location` when the caller rejects the drop.
+                remountAnnotation();
+                onDragEnd?.(toLatLon(event.nativeEvent.lngLat));
             }}
         >
             {content}

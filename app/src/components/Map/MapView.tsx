@@ -49,7 +49,10 @@ export function MapView({
         });
     }, [isLoaded, cameraStop]);
 
-    function reportViewport({ bounds: [west, south, east, north], zoom }: ViewState) {
+    /** Android omits these fields when it cannot compute the visible region. */
+    function reportViewport({ bounds, zoom }: Partial<ViewState>) {
+        if (!bounds || zoom === undefined) return;
+        const [west, south, east, north] = bounds;
         onViewportChange?.({ bounds: { west, south, east, north }, zoom });
     }
 
