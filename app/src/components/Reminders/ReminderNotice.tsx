@@ -2,9 +2,10 @@ import { Linking } from 'react-native';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useStyles } from '../../theme';
 import { Notice } from '../Common';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { createStyles } from './style';
 
-/** Says why reminders cannot be delivered. Renders nothing when they can. */
+/** Says why reminders cannot be delivered on time. Renders nothing when they can. */
 export function ReminderNotice() {
     const styles = useStyles(createStyles);
     const { permission, hasFailed, requestPermission } = useReminderStatus();
@@ -29,7 +30,7 @@ export function ReminderNotice() {
             />
         );
     }
-    if (!hasFailed) return null;
+    if (!hasFailed) return permission === 'granted' ? <ExactAlarmNotice /> : null;
     return (
         <Notice
             tone="error"

@@ -4,7 +4,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useStyles } from '../../theme';
-import { ChipGroup, MenuCard, Notice, SwitchRow } from '../Common';
+import { ChipGroup, MenuCard, Notice, MenuRow, SwitchRow } from '../Common';
+import { needsExactAlarmGrant, openExactAlarmSettings } from './exact-alarms';
 import { ReminderNotice } from './ReminderNotice';
 import { createStyles } from './style';
 import { UnsupportedCard } from './UnsupportedCard';
@@ -59,6 +60,14 @@ export function ReminderSettingsCard() {
                 value={areMorningAlertsEnabled}
                 onChange={(value) => setEnabled('areMorningAlertsEnabled', value)}
             />
+            {needsExactAlarmGrant() && (
+                <MenuRow
+                    icon="alarm-check"
+                    title="On-time reminders"
+                    subtitle="Allow alarms in your phone’s settings"
+                    onPress={() => void openExactAlarmSettings()}
+                />
+            )}
             {(areSitRemindersEnabled || areMorningAlertsEnabled) && <ReminderNotice />}
             {errorMessage ? (
                 <Notice tone="error" message={errorMessage} style={styles.detail} />

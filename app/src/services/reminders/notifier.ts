@@ -84,8 +84,11 @@ export const notifier: Notifier = {
                 await Notifications.cancelScheduledNotificationAsync(request.identifier);
             }
         }
+        // On Android a listed request can have no alarm, after a force stop, or an inexact one,
+        // from before exact alarms were allowed. Scheduling its identifier again replaces the alarm.
+        const currentRequests = Platform.OS === 'android' ? [] : requests;
         const missingReminders = reminders.filter(
-            (reminder) => !requests.some((request) => matchesReminder(request, reminder))
+            (reminder) => !currentRequests.some((request) => matchesReminder(request, reminder))
         );
         // In parallel, so that one rejected reminder does not hold back the others.
         await Promise.all(missingReminders.map(scheduleReminder));
