@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
 import { useEffect, useState } from 'react';
+import { writeTemporaryFile } from '../../storage/temporary-files';
 
 /**
  * Returns a URI for `png`, or null while there is none. The image goes through a cache file,
@@ -15,18 +15,18 @@ export function usePngUri(png: Uint8Array | undefined): string | null {
             setUri(null);
             return undefined;
         }
-        const file = new File(Paths.cache, `map-image-${randomUUID()}.png`);
         try {
-            file.write(png);
+            const file = writeTemporaryFile(`map-image-${randomUUID()}.png`, png);
             setUri(file.uri);
+            return () => {
+                if (file.exists) file.delete();
+            };
         } catch (error) {
             // With a full disk, no image is safer than the previous hour's image.
-            console.warn(`Could not write ${file.uri}.`, error);
+            console.warn('Could not write a map image.', error);
             setUri(null);
+            return undefined;
         }
-        return () => {
-            if (file.exists) file.delete();
-        };
     }, [png]);
 
     return uri;

@@ -1,0 +1,3 @@
+export function deleteTemporaryFiles(): void {
+    // A browser holds temporary content in memory, so there is nothing on disk to delete.
+}
