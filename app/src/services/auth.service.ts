@@ -46,9 +46,9 @@ export class AuthService {
 
     /** Opens the stored session, if any, without contacting the server. */
     async restoreSession(): Promise<void> {
-        const entry = await this.platform.secrets.getItem(this.sessionKey).catch(() => null);
-        if (entry === null) this.setState({ status: 'signedOut' });
-        else await this.openSession(JSON.parse(entry) as AuthResponse);
+        const session = await this.readStoredSession().catch(() => null);
+        if (session) await this.openSession(session);
+        else this.setState({ status: 'signedOut' });
     }
 
     /** Also renews an expired session, keeping its queue. */
@@ -87,6 +87,11 @@ export class AuthService {
         this.setState({ status: 'signedOut' });
         await userData.clearAllData();
     };
+
+    private async readStoredSession(): Promise<AuthResponse | null> {
+        const entry = await this.platform.secrets.getItem(this.sessionKey);
+        return entry === null ? null : (JSON.parse(entry) as AuthResponse);
+    }
 
     private async authenticate(path: string, body: object): Promise<void> {
         const { transport, secrets } = this.platform;
