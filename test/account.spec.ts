@@ -57,6 +57,7 @@ test('the return key moves to the password and then signs in', async ({ page, us
     await page.goto('/');
     await getField(page, 'E-mail').fill(user.email);
     await page.keyboard.press('Enter');
+    await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
     await page.keyboard.insertText(user.password);
     await page.keyboard.press('Enter');
     await expect(page.getByRole('heading', { name: 'Properties' })).toBeVisible();
