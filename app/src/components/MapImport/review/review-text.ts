@@ -40,7 +40,7 @@ export function describeShape(item: MapItem, { kind }: ItemChoice, units: UnitSy
 
 export function getSaveTitle({ stands, features }: ImportPlan, isNewProperty: boolean): string {
     const itemCount = stands.length + features.length;
-    if (itemCount === 0) return isNewProperty ? 'Import the boundary' : 'Nothing new: open the map';
+    if (itemCount === 0) return isNewProperty ? 'Import the boundary' : 'Finish without importing';
     const items = formatCount(itemCount, 'item');
     return stands.some(({ goodWinds }) => goodWinds.length === 0)
         ? `Confirm winds and import ${items}`
