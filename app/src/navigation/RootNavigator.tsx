@@ -23,6 +23,7 @@ import { StandDetailScreen } from '../components/StandDetail/StandDetailScreen';
 import { StandEditorScreen } from '../components/StandEditor/StandEditorScreen';
 import { ChangesScreen } from '../components/Sync';
 import { TapeSheetScreen } from '../components/TapeSheet/TapeSheetScreen';
+import { WalkInScreen } from '../components/WalkIn/WalkInScreen';
 import { useSession } from '../hooks/useSession';
 import { createNavigationTheme, usePalette } from '../theme';
 import { loadMapExportScreen, loadMapImportScreen } from './lazy-screens';
@@ -64,6 +65,7 @@ export function RootNavigator() {
                         <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
                         <Stack.Screen name="StandEditor" component={StandEditorScreen} />
                         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
+                        <Stack.Screen name="WalkIn" component={WalkInScreen} />
                         <Stack.Screen name="SitEditor" component={SitEditorScreen} />
                         <Stack.Screen name="BuckEditor" component={BuckEditorScreen} />
                         <Stack.Screen name="BuckDetail" component={BuckDetailScreen} />
