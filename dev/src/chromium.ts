@@ -1,7 +1,14 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+/** The headless shell comes first because it needs far less CPU than the full browser. */
+const EXECUTABLE_NAMES = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+    'chrome.exe',
+];
 
 export function findChromium(): string {
     const directories = (process.env.PATH ?? '').split(path.delimiter);
