@@ -43,7 +43,7 @@ export function CorridorList({ propertyId }: { propertyId: string }) {
 
     return (
         <>
-            {analysis.corridors.map(({ rank, name, description, lengthM }) => (
+            {analysis.corridors.map(({ rank, name, title, description, lengthM }) => (
                 <RowCard
                     key={rank}
                     square={
@@ -56,7 +56,7 @@ export function CorridorList({ propertyId }: { propertyId: string }) {
                             </Typography>
                         </>
                     }
-                    title={name}
+                    title={title}
                     subtitle={description}
                     accessibilityLabel={`${name}, ${formatDistance(lengthM, units)}. ${description}`}
                     onPress={() => showOnMap(propertyId, { corridorRank: rank })}
@@ -64,7 +64,7 @@ export function CorridorList({ propertyId }: { propertyId: string }) {
             ))}
             <Typography variant="caption">
                 {describeInference(analysis)}
-                {doneRun && ` Sources: ${doneRun.sources.join(', ')}.`}
+                {doneRun && ` Data: ${doneRun.sources.join(', ')}.`}
             </Typography>
         </>
     );

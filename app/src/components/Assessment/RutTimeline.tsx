@@ -8,7 +8,7 @@ import {
 import { countDaysBetween, type LocalDate } from '@leeside/core/time';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { Tag, Typography } from '../Common';
+import { Typography } from '../Common';
 import { PHASE_LABELS } from './rut-text';
 import { createStyles } from './style';
 
@@ -47,15 +47,11 @@ export function RutTimeline({ season, today }: { season: RutSeason; today: Local
                         accessible
                         role="group"
                         aria-label={`${label}, ${dates}${isCurrent ? ', today' : ''}`}
-                        style={styles.phaseRow}
+                        style={[styles.phaseRow, isCurrent && styles.currentPhaseRow]}
                     >
                         <View style={[styles.swatch, styles[`${phase}Fill`]]} />
                         <Typography variant={isCurrent ? 'label' : 'body'}>{label}</Typography>
-                        {isCurrent && (
-                            <View>
-                                <Tag label="Today" />
-                            </View>
-                        )}
+
                         <Typography
                             align="right"
                             color={isCurrent ? 'text' : 'caption'}

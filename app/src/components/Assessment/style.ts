@@ -49,8 +49,11 @@ export function createStyles(palette: Palette) {
             flexWrap: 'wrap',
             alignItems: 'center',
             columnGap: SPACING.sm,
+            marginHorizontal: -SPACING.sm,
+            paddingHorizontal: SPACING.sm,
             paddingVertical: SPACING.xs,
         },
+        currentPhaseRow: { borderRadius: RADIUS.field, backgroundColor: palette.infoFill },
         phaseDates: { flexGrow: 1 },
 
         // The height of the outlook panel, so that the cards below do not jump when it appears.
