@@ -1,5 +1,5 @@
 /** Runs the whole product against loopback stand-ins, with a test login and a sample farm. */
-import { SAMPLE_LOGIN } from '../sample/sample-farm';
+import { SAMPLE_LOGIN, SAMPLE_MEMBER_LOGIN } from '../sample/sample-farm';
 import { seedSampleData } from '../sample/seed';
 import { checkPorts, loadConfiguredSites } from '../stack/preflight';
 import { startProduct } from '../stack/product';
@@ -33,7 +33,7 @@ void supervisor.runUntilStopped(async () => {
 Leeside is ready. Press Ctrl-C to stop.
 
   App       ${appUrl}
-  E-mail    ${SAMPLE_LOGIN.email}
+  E-mail    ${SAMPLE_LOGIN.email} (owner) or ${SAMPLE_MEMBER_LOGIN.email} (member)
   Password  ${SAMPLE_LOGIN.password}
 
   API       ${apiUrl} (reference at /docs)

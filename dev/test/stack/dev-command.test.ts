@@ -3,6 +3,8 @@ import { ApiClient } from '../../src/api-client';
 import { dropDatabase } from '../../src/database';
 import { probePort } from '../../src/network';
 import { SAMPLE_LOGIN, SAMPLE_PROPERTY, SAMPLE_STANDS } from '../../src/sample/sample-farm';
+import { SAMPLE_FEATURES } from '../../src/sample/sample-features';
+import { MEMBER_SITS, OWNER_SITS } from '../../src/sample/sample-sits';
 import { seedSampleData } from '../../src/sample/seed';
 import { createDevEnvironment, PORT_NAMES, startDevCommand } from '../support/dev-command';
 
@@ -50,6 +52,14 @@ describe('on its first start', () => {
         expect(properties).toMatchObject([{ name: SAMPLE_PROPERTY.name }]);
         expect(stands).toHaveLength(SAMPLE_STANDS.length);
         expect(runs).toMatchObject([{ status: 'done', notices: [] }]);
+    });
+
+    test('seeds zones, sits and a member with a claim', async () => {
+        const { features, hunts, memberships, claims } = await getSampleSnapshot();
+        const member = memberships.find(({ role }) => role === 'member');
+        expect(features).toHaveLength(SAMPLE_FEATURES.length);
+        expect(hunts).toHaveLength(OWNER_SITS.length + MEMBER_SITS.length);
+        expect(claims).toMatchObject([{ userId: member?.userId }]);
     });
 
     test('names every source of the run as generated', async () => {
