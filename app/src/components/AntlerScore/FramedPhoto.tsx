@@ -49,6 +49,8 @@ export function FramedPhoto({ photo, frame }: { photo: PickedPhoto; frame?: Fram
             <Image
                 source={{ uri: photo.uri }}
                 accessibilityLabel=""
+                // The default disk cache would keep the photo after sign-out.
+                cachePolicy="memory"
                 contentFit="contain"
                 style={styles.fill}
             />

@@ -9,7 +9,7 @@ import type { FeatureFormState } from './useFeatureForm';
 function getHint({ kind, geometry }: FeatureFormState): string {
     const vertexNoun = kind === 'trail' ? 'point' : 'corner';
     if (geometry) {
-        return `Tap the map to add a ${vertexNoun}, drag one to move it, or tap one to remove it.`;
+        return `Tap the map to add a ${vertexNoun}. Hold and drag one to move it, or tap to remove it.`;
     }
     const step =
         kind === 'trail'

@@ -18,7 +18,7 @@ export function BoundarySummary({ vertices, error }: BoundarySummaryProps) {
     const { units } = usePreferences();
     const hasArea = vertices.length >= 3;
     const hint = hasArea
-        ? `${formatCount(vertices.length, 'corner')}. Tap the map to add one, drag one to move it, or tap one to remove it.`
+        ? `${formatCount(vertices.length, 'corner')}. Tap the map to add one. Hold and drag to move it, or tap to remove it.`
         : 'Tap each corner of your land in order, all the way around.';
     return (
         <View aria-live="polite">
