@@ -1,5 +1,6 @@
 import { createSquare, getDestination, getVertices, toLatLon, toPosition } from '@leeside/core/geo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { FeatureEditorScreen } from '../../src/components/FeatureEditor/FeatureEditorScreen';
 import { buildFeature, buildProperty, PROPERTY_CENTER, PROPERTY_ID } from '../support/builders';
 import { PROPERTY_VIEWPORT } from '../support/map-fixtures';
@@ -187,5 +188,20 @@ describe('moving to another property', () => {
             name: 'PropertyHome',
             params: { propertyId: REMOTE_PROPERTY.id, params: { focus: { featureId: TRAIL.id } } },
         });
+    });
+});
+
+describe('on a short phone', () => {
+    const defaultWindow = Dimensions.get('window');
+    beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 640 } }));
+    afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+    it('shows the name field only after "Details" is pressed', async () => {
+        await renderEditor();
+        expect(screen.queryByLabelText('Name')).toBeNull();
+
+        await pressControl('Details');
+
+        expect(screen.getByLabelText('Name')).toBeOnTheScreen();
     });
 });

@@ -205,7 +205,7 @@ describe('the cell explanation', () => {
         expect(screen.getByLabelText(`Score ${expected.score} of 100`)).toBeOnTheScreen();
         for (const { label, points, sentence, value } of expected.factors) {
             const row = within(screen.getAllByLabelText(label)[0]);
-            expect(row.getByText(`+${points} pts`)).toBeOnTheScreen();
+            expect(row.getByText(`+${points}`)).toBeOnTheScreen();
             expect(row.getByText(sentence)).toBeOnTheScreen();
             expect(row.getByRole('progressbar')).toHaveAccessibilityValue({
                 now: Math.round(value),

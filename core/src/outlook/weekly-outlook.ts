@@ -10,7 +10,10 @@ const WEEK_DAY_COUNT = 7;
 
 /** Monday to Sunday. */
 export interface OutlookWeek extends DateRange {
-    /** The mean daily peak in fair weather over all 16 winds, with the rut boost. */
+    /**
+     * The mean daily peak in fair weather over all 16 winds, with the rut boost. It can exceed 100,
+     * because a cap would hide the rut on a property with good stands.
+     */
     score: number;
     /** The number of its days that fall in peak rut. */
     peakDayCount: number;

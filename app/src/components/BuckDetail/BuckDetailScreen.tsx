@@ -26,7 +26,7 @@ export function BuckDetailScreen({ route, navigation }: RootScreenProps<'BuckDet
     return (
         <DetailLayout
             picture={<CoverPicture photoId={coverId} />}
-            actions={<SquareButton icon="pencil" label="Edit buck" onPress={editBuck} />}
+            actions={<SquareButton icon="pencil-outline" label="Edit buck" onPress={editBuck} />}
             footer={<BuckActions buckId={buckId} />}
         >
             {coverId && <CoverButton onPress={() => openPhoto(coverId)} />}

@@ -17,7 +17,7 @@ export function FactorRow({ factor }: { factor: FactorExplanation }) {
                     </Typography>
                 </View>
                 <Typography variant="label" color="heading">
-                    +{factor.points} pts
+                    +{factor.points}
                 </Typography>
             </View>
             <View style={styles.factorLine}>

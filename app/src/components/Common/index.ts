@@ -1,5 +1,6 @@
 export * from './content/Avatar';
 export * from './content/ChartLegend';
+export { CompactText } from './content/CompactText';
 export * from './content/FigureRow';
 export * from './content/Icon';
 export * from './content/Meter';

@@ -51,6 +51,7 @@ export function InviteCard({ property, inviteCode }: { property: Property; invit
             <View style={styles.codeFrame}>
                 <Typography
                     selectable
+                    maxFontSizeMultiplier={1.2}
                     variant="pageTitle"
                     color="heading"
                     align="center"

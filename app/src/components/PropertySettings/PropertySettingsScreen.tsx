@@ -16,6 +16,7 @@ import { useStyles } from '../../theme';
 import {
     Button,
     Card,
+    CompactText,
     FormTextField,
     MenuRow,
     MissingRecordScreen,
@@ -80,18 +81,20 @@ function PropertySettings({ property }: { property: Property }) {
     return (
         <Screen showBack title="Edit property" subtitle={property.name} footer={footer}>
             <Card style={styles.identity}>
-                <View style={styles.fieldRow}>
-                    <FormTextField
-                        control={control}
-                        name="name"
-                        rules={{ validate: validateName }}
-                        label="Property name"
-                        autoCapitalize="words"
-                        returnKeyType="done"
-                        style={styles.fill}
-                    />
-                    <StateField value={state} onChange={changeState} />
-                </View>
+                <CompactText>
+                    <View style={styles.fieldRow}>
+                        <FormTextField
+                            control={control}
+                            name="name"
+                            rules={{ validate: validateName }}
+                            label="Property name"
+                            autoCapitalize="words"
+                            returnKeyType="done"
+                            style={styles.fill}
+                        />
+                        <StateField value={state} onChange={changeState} />
+                    </View>
+                </CompactText>
                 <MenuRow
                     icon="vector-polygon"
                     title="Boundary"

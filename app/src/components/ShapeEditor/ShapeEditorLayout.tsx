@@ -4,7 +4,7 @@ import { type ReactNode, type RefObject, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING, useStyles } from '../../theme';
-import { FloatingHeader, KeyboardAvoider, SquareButton, Typography } from '../Common';
+import { CompactText, FloatingHeader, KeyboardAvoider, SquareButton, Typography } from '../Common';
 import { BaseMapButton, MapCanvas, type MapHandle, type MapViewport } from '../Map';
 import { EditableShape, listHandleIndexes } from './EditableShape';
 import { createStyles } from './style';
@@ -99,7 +99,7 @@ export function ShapeEditorLayout({
                             Zoom in to drag or remove a point.
                         </Typography>
                     )}
-                    {children}
+                    <CompactText>{children}</CompactText>
                 </ScrollView>
             </View>
         </KeyboardAvoider>

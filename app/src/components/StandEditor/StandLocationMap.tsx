@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { useFeatures } from '../../hooks/useFeatures';
 import { useStyles } from '../../theme';
-import { Notice, SquareButton, Tag } from '../Common';
+import { CompactText, Notice, SquareButton, Tag } from '../Common';
 import { FeatureLayer } from '../Features';
 import { BoundaryLayer, MapCanvas, type MapHandle, PropertyRelief, StandMarker } from '../Map';
 import { createStyles } from './style';
@@ -38,7 +38,7 @@ export function StandLocationMap({ property, location, error, onChange }: StandL
         onChange(point);
     }
 
-    const placementHint = location ? 'Tap or drag to move it' : 'Tap the map to place the stand';
+    const placementHint = location ? 'Tap the map to move it' : 'Tap the map to place the stand';
     const errorMessage = device.error ?? error;
     return (
         <View style={styles.mapSection}>
@@ -50,11 +50,13 @@ export function StandLocationMap({ property, location, error, onChange }: StandL
                     {location && <StandMarker location={location} onDragEnd={moveStand} />}
                 </MapCanvas>
                 <View style={styles.mapHint}>
-                    <Tag
-                        icon="gesture-tap"
-                        tone={location ? 'neutral' : 'selection'}
-                        label={device.isLocating ? 'Finding your location…' : placementHint}
-                    />
+                    <CompactText>
+                        <Tag
+                            icon="gesture-tap"
+                            tone={location ? 'neutral' : 'selection'}
+                            label={device.isLocating ? 'Finding your location…' : placementHint}
+                        />
+                    </CompactText>
                 </View>
                 {!device.isDenied && (
                     <SquareButton

@@ -54,12 +54,12 @@ export function describeWrite(
         units,
         timeZone: findTimeZone(view, collection, write.record as ServerRecord),
     };
-    const describe = (record: AnyRecord) =>
+    const describeCopy = (record: AnyRecord) =>
         describeRecord(collection, record as ServerRecord, context);
 
     const serverRecord = getConflictingRecord(write);
     // Keeping the user's copy sends only the changed fields, so the others keep the server's values.
-    const { icon, noun, name, details } = describe(
+    const { icon, noun, name, details } = describeCopy(
         serverRecord
             ? predictUpdate(collection, serverRecord, fields, serverRecord.version)
             : write.record
@@ -74,7 +74,7 @@ export function describeWrite(
             caption: parentName ? `${summary} · ${parentName}` : summary,
         },
         details,
-        serverDetails: serverRecord && describe(serverRecord).details,
+        serverDetails: serverRecord && describeCopy(serverRecord).details,
         isOrphan: COLLECTIONS[collection].parent !== undefined && !parent,
     };
 }

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_STYLES, usePalette, type ColorName, type TextVariant } from '../../../theme';
+import { MaxFontScaleContext } from './CompactText';
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
     sectionTitle: 'heading',
@@ -9,7 +11,6 @@ const HEADING_VARIANTS: readonly TextVariant[] = ['pageTitle', 'modalTitle', 'se
 
 /** Text follows the system text size up to this many points, so a title word fits one line. */
 const MAX_SCALED_FONT_SIZE = 46;
-const MAX_FONT_SCALE = 2;
 
 export interface TypographyProps extends TextProps {
     variant?: TextVariant;
@@ -19,8 +20,9 @@ export interface TypographyProps extends TextProps {
 
 export function Typography({ variant = 'body', color, align, style, ...props }: TypographyProps) {
     const palette = usePalette();
+    const maxFontScale = useContext(MaxFontScaleContext);
     const textStyle = TEXT_STYLES[variant];
-    const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textStyle.fontSize);
+    const maxScale = Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / textStyle.fontSize);
     const textColor = palette[color ?? DEFAULT_COLORS[variant] ?? 'text'];
     return (
         <Text

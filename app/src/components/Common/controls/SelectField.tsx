@@ -33,7 +33,7 @@ export function SelectField({
                 onPress={() => onPress()}
                 style={[styles.inputFrame, styles.select]}
             >
-                <Typography numberOfLines={1} style={styles.shrink}>
+                <Typography variant="label" numberOfLines={1} style={styles.selectValue}>
                     {value}
                 </Typography>
                 <Icon name="chevron-down" />

@@ -79,6 +79,7 @@ export function createStyles(palette: Palette) {
             paddingLeft: SPACING.md,
             paddingRight: SPACING.xs,
         },
+        selectValue: { flexShrink: 1, fontFamily: FONT_FAMILY.medium },
         stepper: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
         stepperButton: { width: 64, height: SIZE.field, borderRadius: RADIUS.field },
 

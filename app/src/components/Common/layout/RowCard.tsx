@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette, useStyles, type ColorName } from '../../../theme';
+import { CompactText } from '../content/CompactText';
 import { Icon } from '../content/Icon';
 import { Typography } from '../content/Typography';
 import { Touchable } from '../controls/Touchable';
@@ -30,7 +31,7 @@ export function RowCard({
     return (
         <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.rowCard}>
             <View style={[styles.rowCardSquare, { backgroundColor: palette[squareColor] }]}>
-                {square}
+                <CompactText>{square}</CompactText>
             </View>
             <View style={styles.rowCardBody}>
                 <Typography variant="cardTitle" numberOfLines={2}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../../theme';
+import { CompactText } from '../content/CompactText';
 import { Typography } from '../content/Typography';
 import { BackButton } from '../controls/BackButton';
 import { createStyles } from './style';
@@ -19,17 +20,19 @@ export function ScreenHeader({ title, subtitle, showBack = false, actions }: Scr
     return (
         <View style={[styles.column, styles.header]}>
             {showBack && <BackButton />}
-            <View style={styles.fill}>
-                <Typography variant={showBack ? 'modalTitle' : 'pageTitle'} numberOfLines={1}>
-                    {title}
-                </Typography>
-                {subtitle ? (
-                    <Typography variant="caption" numberOfLines={1}>
-                        {subtitle}
+            <CompactText>
+                <View style={styles.fill}>
+                    <Typography variant={showBack ? 'modalTitle' : 'pageTitle'} numberOfLines={1}>
+                        {title}
                     </Typography>
-                ) : null}
-            </View>
-            {actions}
+                    {subtitle ? (
+                        <Typography variant="caption" numberOfLines={1}>
+                            {subtitle}
+                        </Typography>
+                    ) : null}
+                </View>
+                {actions}
+            </CompactText>
         </View>
     );
 }
