@@ -8,5 +8,5 @@ export * from './plan/placement';
 export * from './plan/plan-import';
 export * from './plan/winds';
 export * from './read-map-file';
-export { completeTask, type Task } from './task';
+export { type Task } from './task';
 export * from './types';

@@ -30,10 +30,3 @@ export function* mapSubtasks<Input, Result>(
     }
     return results;
 }
-
-/** Runs `task` without interruption. */
-export function completeTask<Result>(task: Task<Result>): Result {
-    let step = task.next();
-    while (!step.done) step = task.next();
-    return step.value;
-}

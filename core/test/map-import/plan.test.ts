@@ -1,7 +1,6 @@
 import { containsPoint, createPolygon, toLatLon } from '../../src/geo';
 import {
     type ChoiceOverrides,
-    completeTask,
     createBoxBoundary,
     createWindSuggester,
     type Destination,
@@ -11,6 +10,7 @@ import {
     placeItems,
     planImport,
 } from '../../src/map-import';
+import { completeTask } from '../../src/task';
 import { suggestWinds } from '../../src/terrain';
 import { analyzeGround, getLocation, RIDGE } from '../support/built-ground';
 import {

@@ -1,5 +1,6 @@
 import { getDestination, toPosition } from '../../src/geo';
-import { completeTask, type MapFile, readMapFile } from '../../src/map-import';
+import { type MapFile, readMapFile } from '../../src/map-import';
+import { completeTask } from '../../src/task';
 import type { Position } from '../../src/model';
 
 const FARM_CENTER = { lat: 43.6, lon: -90.8 };

@@ -1,12 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
-import {
-    assertFileSize,
-    completeTask,
-    MapFileError,
-    type MapItem,
-    readMapFile,
-} from '@leeside/core/map-import';
+import { assertFileSize, MapFileError, type MapItem, readMapFile } from '@leeside/core/map-import';
+import { completeTask } from '@leeside/core/task';
 
 const SHAPE_NAMES = { Point: 'point', LineString: 'line', Polygon: 'area' };
 
