@@ -1,9 +1,7 @@
 import type { UnitSystem } from '@leeside/core/model';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useStyles } from '../../theme';
-import { Card, MenuRow, Notice } from '../Common';
-import { createStyles } from './style';
+import { MenuCard, MenuRow, Notice } from '../Common';
 
 const UNIT_OPTIONS: readonly { value: UnitSystem; title: string; examples: string }[] = [
     { value: 'imperial', title: 'Imperial', examples: 'Acres, yards, mph, °F' },
@@ -11,12 +9,11 @@ const UNIT_OPTIONS: readonly { value: UnitSystem; title: string; examples: strin
 ];
 
 export function UnitsCard() {
-    const styles = useStyles(createStyles);
     const { units, setUnits } = usePreferences();
     const { runAction, errorMessage } = useAsyncAction();
     return (
         <>
-            <Card role="radiogroup" aria-label="Units" style={styles.menu}>
+            <MenuCard role="radiogroup" aria-label="Units">
                 {UNIT_OPTIONS.map(({ value, title, examples }) => (
                     <MenuRow
                         key={value}
@@ -26,7 +23,7 @@ export function UnitsCard() {
                         onPress={() => runAction(() => setUnits(value))}
                     />
                 ))}
-            </Card>
+            </MenuCard>
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
         </>
     );
