@@ -8,7 +8,6 @@ import { MapService } from './map.service';
 
 const MAX_AGE_SECONDS = 3600;
 
-/** Cache-Control is set after a style is built, because `@Header` would also cache a refusal. */
 @Controller('map/styles')
 export class MapController {
     constructor(private readonly mapService: MapService) {}
@@ -21,19 +20,17 @@ export class MapController {
         @Res({ passthrough: true }) response: Response
     ): MapStyleDto {
         const style = this.mapService.getTopoStyle(theme);
+        // `@Header` would also make a refusal cacheable.
         response.set('Cache-Control', `public, max-age=${MAX_AGE_SECONDS}`);
         return style;
     }
 
     @Get('satellite')
     @ApiOkResponse({ type: MapStyleDto })
-    async getSatelliteStyle(
+    getSatelliteStyle(
         @CurrentUser() user: AuthenticatedUser,
-        @Query() { theme }: MapStyleInput,
-        @Res({ passthrough: true }) response: Response
+        @Query() { theme }: MapStyleInput
     ): Promise<MapStyleDto> {
-        const style = await this.mapService.getSatelliteStyle(user.id, theme);
-        response.set('Cache-Control', `private, max-age=${MAX_AGE_SECONDS}`).vary('Authorization');
-        return style;
+        return this.mapService.getSatelliteStyle(user.id, theme);
     }
 }

@@ -1,6 +1,5 @@
-import { Body, Controller, Get, Post, Query, Res } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query, StreamableFile } from '@nestjs/common';
 import { ApiBody, ApiCreatedResponse, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
-import type { Response } from 'express';
 import { type AuthenticatedUser, CurrentUser } from '../auth/decorators';
 import { IdParam } from '../http/id-param';
 import { CurrentWrite, type WriteContext } from '../write/write-context';
@@ -49,18 +48,12 @@ export class RunController {
     @Get('runs/:id/terrain')
     @ApiProduces(BINARY_MEDIA_TYPE)
     @ApiOkResponse({ schema: { type: 'string', format: 'binary' } })
-    async sendTerrain(
+    async getTerrain(
         @CurrentUser() user: AuthenticatedUser,
-        @IdParam() id: string,
-        @Res() response: Response
-    ): Promise<void> {
+        @IdParam() id: string
+    ): Promise<StreamableFile> {
         const run = await this.runService.getRun(user.id, id);
         const bytes = await this.runService.getTerrainBytes(run);
-        // A run's binary never changes. Express answers 304 when If-None-Match has this ETag.
-        response
-            .type(BINARY_MEDIA_TYPE)
-            .set({ ETag: `W/"${id}"`, 'Cache-Control': 'private, max-age=31536000, immutable' })
-            .vary('Authorization')
-            .send(bytes);
+        return new StreamableFile(bytes, { type: BINARY_MEDIA_TYPE });
     }
 }

@@ -91,13 +91,8 @@ describe('a finished run', () => {
         expect((await getAnalysis()).features).toMatchObject([{ name: TRAIL_FIELDS.name }]);
     });
 
-    it('lets only private caches keep the binary', async () => {
-        await requestTerrain().expect('Cache-Control', /^private,.*immutable$/);
-    });
-
-    it('answers 304 for a binary that the client has', async () => {
-        const { headers } = await requestTerrain();
-        await requestTerrain().set('If-None-Match', headers.etag).expect(304);
+    it('keeps the binary out of HTTP caches', async () => {
+        await requestTerrain().expect('Cache-Control', 'no-store');
     });
 
     it.each(MODEL_IDS)(
