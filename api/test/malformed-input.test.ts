@@ -125,3 +125,19 @@ test.each([
 test.each(['', 'garbage', 'a.b.c'])('the token "%s" gets 401', async (token) => {
     expect((await api.createClient(token).get('/sync')).status).toBe(401);
 });
+
+test.each([
+    'multipart/mixed; boundary=a',
+    'multipart/form-data',
+    'multipart/form-data; boundary=a',
+])('a photo in a malformed "%s" body gets 400', async (contentType) => {
+    const response = await user.http.post('/photos').type(contentType).send('not a form');
+
+    expect(response.status).toBe(400);
+});
+
+test('a form field with a deeply nested name gets 400', async () => {
+    const response = await user.http.post('/photos').field(`a${'[a]'.repeat(4000)}`, '1');
+
+    expect(response.status).toBe(400);
+});

@@ -1,4 +1,5 @@
 import {
+    BadRequestException,
     type CallHandler,
     type ExecutionContext,
     PayloadTooLargeException,
@@ -10,7 +11,14 @@ import type { Request } from 'express';
 const MAX_UPLOAD_MEGABYTES = 20;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 
-const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+const LIMITS = {
+    fileSize: MAX_UPLOAD_BYTES,
+    files: 1,
+    fields: 10,
+    fieldSize: 1024,
+    // multer expands a name such as `a[b][c]` into objects, into which validation recurses.
+    fieldNestingDepth: 0,
+};
 
 /** Reads the `file` part into memory, so an upload that is cut off leaves nothing on disk. */
 export class UploadInterceptor extends FileInterceptor('file', { limits: LIMITS }) {
@@ -25,7 +33,8 @@ export class UploadInterceptor extends FileInterceptor('file', { limits: LIMITS 
             }
             // A phone that loses its signal is not a server error.
             const { socket } = context.switchToHttp().getRequest<Request>();
-            throw socket.destroyed ? new RequestTimeoutException('The upload was cut off.') : error;
+            if (socket.destroyed) throw new RequestTimeoutException('The upload was cut off.');
+            throw new BadRequestException('Send one photo as the "file" part of a form.');
         }
     }
 }
