@@ -12,6 +12,7 @@ describe('settings', () => {
         [{ JWT_SECRET: 'secret'.repeat(10) }, '"JWT_SECRET" must be set to a random value'],
         [{ DATABASE_URL: '' }, '"DATABASE_URL" is required'],
         [{ DATABASE_URL: 'leeside' }, '"DATABASE_URL" must start with postgres://'],
+        [{ PHOTO_DIR: __filename }, 'Cannot write to "PHOTO_DIR"'],
         [{ PORT: 'http' }, '"PORT" must be a number'],
         [{ MAIL_FROM: '' }, '"SMTP_URL" missing required peer "MAIL_FROM"'],
     ])('start-up fails with %j', async (overrides, expectedMessage) => {

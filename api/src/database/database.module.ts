@@ -4,7 +4,7 @@ import { TypeOrmModule, type TypeOrmModuleOptions } from '@nestjs/typeorm';
 import Joi from 'joi';
 import { DataSource, type DataSourceOptions, MigrationExecutor } from 'typeorm';
 import { MIGRATIONS } from '../../migrations';
-import { readSettings } from '../settings/read-settings';
+import { readSettings, SettingsError } from '../settings/read-settings';
 import { runWithSchemaLock } from './schema-lock';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
@@ -33,8 +33,13 @@ function createOptions(config: ConfigService): TypeOrmModuleOptions {
     };
 }
 
+/** A refused connection to a host name with several addresses has a code but no message. */
+function throwConnectionFailure({ message, code }: NodeJS.ErrnoException): never {
+    throw new SettingsError(`Cannot connect to "DATABASE_URL": ${message || code}`);
+}
+
 async function createDataSource(options: DataSourceOptions): Promise<DataSource> {
-    const dataSource = await new DataSource(options).initialize();
+    const dataSource = await new DataSource(options).initialize().catch(throwConnectionFailure);
     try {
         await runWithSchemaLock(dataSource, ({ queryRunner }) =>
             new MigrationExecutor(dataSource, queryRunner).executePendingMigrations()

@@ -32,7 +32,8 @@ export const COLLECTIONS: CollectionCase[] = [
         textField: 'name',
         createFields: async () => ({
             ...PROPERTY_FIELDS,
-            rutRegion: 'North',
+            state: 'AR',
+            rutRegion: 'North Arkansas',
             rutPeakDate: '11-12',
             minutesBeforeSunrise: 30,
             minutesAfterSunset: 20,

@@ -4,6 +4,7 @@ import type { AuthResponse } from '@leeside/core/model';
 import supertest from 'supertest';
 import { DataSource } from 'typeorm';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/src/database';
+import { ResourceStack } from '../../../dev/src/resource-stack';
 import { type StandIns, startStandIns } from '../../../dev/src/stand-ins';
 import { createTemporaryDirectory } from '../../../dev/src/temporary-directory';
 import type { AppOptions } from '../../src/app.module';
@@ -44,12 +45,13 @@ export interface TestApi {
 export async function startTestApi(options: Partial<AppOptions> = {}): Promise<TestApi> {
     const sharedDatabaseUrl = options.environment?.DATABASE_URL;
     const databaseUrl = sharedDatabaseUrl ?? (await createTemporaryDatabase());
-    const standIns = await startStandIns();
-    const photoDirectory = await createTemporaryDirectory('photos');
-    const releaseResources = async () => {
-        await standIns.close();
-        await photoDirectory.close();
-        if (sharedDatabaseUrl === undefined) await dropDatabase(databaseUrl);
+    const resources = new ResourceStack();
+    if (sharedDatabaseUrl === undefined) resources.add({ close: () => dropDatabase(databaseUrl) });
+    const standIns = resources.add(await startStandIns());
+    const photoDirectory = resources.add(await createTemporaryDirectory('photos'));
+    const closeAndRethrow = async (error: unknown) => {
+        await resources.close();
+        throw error;
     };
     const environment = {
         ...standIns.environment,
@@ -59,11 +61,9 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
         LOG_LEVEL: 'error',
         ...options.environment,
     };
-    const app = await createApp({ ...options, environment }).catch(async (error: unknown) => {
-        await releaseResources();
-        throw error;
-    });
-    await app.listen(0, '127.0.0.1');
+    const app = await createApp({ ...options, environment }).catch(closeAndRethrow);
+    resources.add(app);
+    await app.listen(0, '127.0.0.1').catch(closeAndRethrow);
     const url = await app.getUrl();
     const http = supertest.agent(url);
     const createClient = (token: string) => supertest.agent(url).auth(token, { type: 'bearer' });
@@ -86,9 +86,6 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
             const { token, user } = response.body as AuthResponse;
             return { id: user.id, email, token, http: createClient(token) };
         },
-        async stop() {
-            await app.close();
-            await releaseResources();
-        },
+        stop: () => resources.close(),
     };
 }
