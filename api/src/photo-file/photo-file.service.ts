@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@leeside/core/time';
 import { Any, DataSource, type EntityManager, Raw } from 'typeorm';
-import { PollingLoop } from '../run/processing/polling-loop';
+import { PollingLoop } from '../polling/polling-loop';
 import { FileDeletionEntity } from './interfaces/file-deletion.entity';
 import { PhotoDirectory, type PhotoImages } from './photo-directory';
 

@@ -1,6 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { HOUR_MS } from '@leeside/core/time';
 import { DataSource } from 'typeorm';
+import { PollingLoop } from '../polling/polling-loop';
 
 const DELETE_STATEMENTS = [
     `DELETE FROM sessions WHERE "expiresAt" < now()`,
@@ -16,18 +17,20 @@ const DELETE_STATEMENTS = [
 @Injectable()
 export class RetentionService implements OnModuleInit, OnModuleDestroy {
     private readonly logger = new Logger(RetentionService.name);
-    private timer?: NodeJS.Timeout;
+    private readonly deletionLoop = new PollingLoop(
+        HOUR_MS,
+        () => this.deleteExpiredRows(),
+        (error) => this.logger.error(error)
+    );
 
     constructor(private readonly dataSource: DataSource) {}
 
     onModuleInit(): void {
-        this.timer = setInterval(() => {
-            this.deleteExpiredRows().catch((error: unknown) => this.logger.error(error));
-        }, HOUR_MS).unref();
+        this.deletionLoop.start();
     }
 
-    onModuleDestroy(): void {
-        clearInterval(this.timer);
+    onModuleDestroy(): Promise<void> {
+        return this.deletionLoop.stop();
     }
 
     async deleteExpiredRows(): Promise<void> {

@@ -6,9 +6,9 @@ import {
     type OnModuleDestroy,
 } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
+import { PollingLoop } from '../../polling/polling-loop';
 import { readSettings } from '../../settings/read-settings';
 import { UpstreamError } from '../../upstream/upstream-error';
-import { PollingLoop } from './polling-loop';
 import { PROCESSING_SETTINGS_SCHEMA, type ProcessingSettings } from './processing.settings';
 import { RunExecutor } from './run-executor';
 import { type RunClaim, RunLifecycle } from './run-lifecycle';
