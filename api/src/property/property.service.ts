@@ -7,7 +7,6 @@ import {
 } from '@leeside/core/model';
 import { normalizeRutRegion, validateRutRegion } from '@leeside/core/rut';
 import { find as findTimeZones } from 'geo-tz';
-import { Any } from 'typeorm';
 import { AccessService } from '../access/access.service';
 import { generateCode } from '../auth/secrets';
 import { EntitlementService } from '../entitlement/entitlement.service';
@@ -47,11 +46,12 @@ export class PropertyService extends RecordService<PropertyEntity, PropertyInput
         userId: string,
         manager = this.dataSource.manager
     ): Promise<PropertyDto[]> {
-        const ids = await this.accessService.listReadablePropertyIds(manager, userId);
-        const properties = await manager.find(PropertyEntity, {
-            where: { id: Any(ids) },
-            order: CREATION_ORDER,
-        });
+        const properties = await manager
+            .createQueryBuilder(PropertyEntity, 'property')
+            .innerJoin(MembershipEntity, 'membership', 'membership.propertyId = property.id')
+            .where('membership.userId = :userId', { userId })
+            .setFindOptions({ order: CREATION_ORDER })
+            .getMany();
         return properties.map(
             (property) =>
                 new PropertyDto(property, property.ownerId === userId ? 'owner' : 'member')

@@ -1,3 +1,4 @@
+import { createSecretKey } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { PassportStrategy } from '@nestjs/passport';
@@ -13,9 +14,12 @@ export class JwtStrategy extends PassportStrategy(Strategy) {
         config: ConfigService,
         private readonly sessionService: SessionService
     ) {
+        const { JWT_SECRET } = readSettings(config, AUTH_SETTINGS_SCHEMA);
         super({
             jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
-            secretOrKey: readSettings(config, AUTH_SETTINGS_SCHEMA).JWT_SECRET,
+            // jsonwebtoken tries to parse a string as a public key on every request, which is slow.
+            // It accepts a KeyObject, although the types of passport-jwt do not.
+            secretOrKey: createSecretKey(JWT_SECRET, 'utf8') as unknown as Buffer,
             algorithms: ['HS256'],
         });
     }
