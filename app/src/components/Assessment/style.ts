@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, SPACING } from '../../theme';
+import { type Palette, RADIUS, SPACING } from '../../theme';
 
 export const OUTLOOK_CHART_HEIGHT = 176;
 
