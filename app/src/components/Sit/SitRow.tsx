@@ -12,7 +12,7 @@ import { useSession } from '../../hooks/useSession';
 import type { RootNavigation } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/sync/overlay';
 import { useStyles } from '../../theme';
-import { Icon, Touchable, Typography } from '../Common';
+import { Icon, ScoreSquare, Touchable, Typography } from '../Common';
 import { SyncMarker } from '../Sync';
 import { createStyles } from './style';
 
@@ -36,12 +36,7 @@ export function SitRow({ property, sit }: { property: Property; sit: LocalRecord
 
     const content = (
         <>
-            <View style={styles.deerCount}>
-                <Typography variant="cardTitle" color="heading">
-                    {sit.deerSeen}
-                </Typography>
-                <Typography variant="caption">deer</Typography>
-            </View>
+            <ScoreSquare value={sit.deerSeen} caption="deer" fill="divider" color="heading" />
             <View style={styles.fill}>
                 <Typography variant="label">
                     {formatRelativeDate(getLocalDate(interval.startMs, timeZone), today)}

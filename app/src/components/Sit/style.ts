@@ -22,13 +22,6 @@ export function createStyles(palette: Palette) {
             alignItems: 'flex-start',
             gap: SPACING.md,
         },
-        deerCount: {
-            minWidth: 60,
-            alignItems: 'center',
-            padding: SPACING.sm,
-            borderRadius: RADIUS.card,
-            backgroundColor: palette.divider,
-        },
         chevron: { alignSelf: 'center' },
 
         field: { gap: 6 },
@@ -42,8 +35,6 @@ export function createStyles(palette: Palette) {
         },
         invalidInput: { borderColor: palette.danger },
         wheels: { alignSelf: 'center' },
-        counter: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-        counterButton: { width: 72, height: SIZE.field, borderRadius: RADIUS.field },
     });
 }
 
