@@ -10,8 +10,12 @@ export const MapSource = memo(function MapSource({
     level,
     onPress,
 }: MapSourceProps) {
+    // A native layer keeps a style property that is omitted later, so it has to be replaced.
+    const layersKey = layers
+        .map(({ type, paint, layout }) => [type, ...Object.keys({ ...paint, ...layout })])
+        .join();
     const children = layers.map((layer, index) => (
-        <Layer key={`${index}-${layer.type}`} {...layer} beforeId={getAnchorLayerId(level)} />
+        <Layer key={`${index}-${layersKey}`} {...layer} beforeId={getAnchorLayerId(level)} />
     ));
 
     switch (source.type) {

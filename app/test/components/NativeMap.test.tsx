@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { LocateButton, MapCanvas, StandMarker } from '../../src/components/Map';
+import { LocateButton, MapCanvas, ShapeLayer, StandMarker } from '../../src/components/Map';
 import { BITMAP_REFRESH_DELAY_MS } from '../../src/components/Map/MapMarker';
-import { PROPERTY_CENTER } from '../support/builders';
+import { buildProperty, PROPERTY_CENTER } from '../support/builders';
 import { buildPermission, getForegroundPermissionsAsync } from '../support/location';
 import { refreshAnnotation } from '../support/maplibre';
 import { pressMarker } from '../support/maplibre-actions';
@@ -41,6 +41,21 @@ describe('MapMarker', () => {
 
         expect(refreshAnnotation).toHaveBeenCalledTimes(1);
     });
+});
+
+test.each([
+    ['is replaced when a paint property is omitted', {}, false],
+    ['is kept when a paint value changes', { 'line-opacity': 1 }, true],
+])('a native layer %s', async (_name, nextPaint, isKept) => {
+    const { boundary } = buildProperty();
+    await renderWithProviders(
+        <ShapeLayer shape={boundary} layers={[{ type: 'line', paint: { 'line-opacity': 0.5 } }]} />
+    );
+    const firstLayer = screen.getByTestId('map-layer');
+
+    screen.rerender(<ShapeLayer shape={boundary} layers={[{ type: 'line', paint: nextPaint }]} />);
+
+    expect(screen.getByTestId('map-layer') === firstLayer).toBe(isKept);
 });
 
 test('a region change without bounds is not reported', async () => {
