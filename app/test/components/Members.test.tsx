@@ -12,10 +12,6 @@ import { unreachableTransport } from '../support/test-device';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-location', () => ({
-    ...jest.requireActual('expo-location'),
-    getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
-}));
 // Lists update on timers, which would otherwise fire outside `act`.
 jest.useFakeTimers();
 

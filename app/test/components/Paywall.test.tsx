@@ -8,10 +8,6 @@ import { createInMemoryApi, registerDevice } from '../support/online';
 import { pressButton, pressTab, renderApp } from '../support/render-app';
 import { unreachableTransport } from '../support/test-device';
 
-jest.mock('expo-location', () => ({
-    ...jest.requireActual('expo-location'),
-    getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
-}));
 // Lists update on timers, which would otherwise fire outside `act`.
 jest.useFakeTimers();
 

@@ -6,12 +6,6 @@ import { buildProperty, buildStand } from '../support/builders';
 import { dragMarker, loadMap, pressMap, pressMarker } from '../support/maplibre-actions';
 import { renderOnDevice, renderWithProviders } from '../support/render';
 
-jest.mock('expo-location', () => ({
-    Accuracy: { High: 4 },
-    getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
-    requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
-}));
-
 const CENTER = { lat: 43.55, lon: -90.9 };
 const BOUNDARY = createSquare(CENTER, 160);
 const CORNERS = getVertices(BOUNDARY).map(toLatLon);

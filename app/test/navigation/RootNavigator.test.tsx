@@ -5,11 +5,6 @@ import { createInMemoryApi, createSharedProperty, registerDevice } from '../supp
 import { getTab, pressButton, pressTab, renderApp } from '../support/render-app';
 import { TestDevice } from '../support/test-device';
 
-jest.mock('expo-location', () => ({
-    ...jest.requireActual('expo-location'),
-    getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
-}));
-
 // Lists and tab bars update on timers, which would otherwise fire outside `act`.
 jest.useFakeTimers();
 
