@@ -42,8 +42,17 @@ export function formatTimeRange({ startMs, endMs }: TimeInterval, timeZone: stri
     return `${start}–${formatClockTime(endMs, timeZone)}`;
 }
 
+/** A grid formats the same few dates once for each of its cells. */
+const formattedDates = new Map<string, string>();
+
 export function formatDate(date: LocalDate, style: DateStyle = 'weekdayMonthDay'): string {
-    return DateTime.fromISO(date, UTC_OPTIONS).toFormat(DATE_PATTERNS[style]);
+    const key = `${date} ${style}`;
+    let text = formattedDates.get(key);
+    if (text === undefined) {
+        text = DateTime.fromISO(date, UTC_OPTIONS).toFormat(DATE_PATTERNS[style]);
+        formattedDates.set(key, text);
+    }
+    return text;
 }
 
 /** "Yesterday", "Today", "Tomorrow", or the date, with its year when that differs from `today`. */

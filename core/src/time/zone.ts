@@ -1,19 +1,28 @@
 import { type DateTimeJSOptions, IANAZone } from 'luxon';
-import { floorToHour } from './instant';
+import { DAY_MS, floorToHour } from './instant';
+
+/** Shorter than the time between any two offset changes of a US zone. */
+const OFFSET_PERIOD_MS = 14 * DAY_MS;
 
 /**
- * Luxon resolves each UTC offset through `Intl`, which is a slow native call on Hermes. US offsets
- * change only on the hour, so one lookup per hour is exact.
+ * Luxon resolves each UTC offset through `Intl`, which is a slow native call on Hermes. A period
+ * with equal offsets at both ends needs no other lookup, and US offsets change only on the hour.
  */
 class CachedZone extends IANAZone {
-    private readonly offsetByHour = new Map<number, number>();
+    private readonly offsetByTime = new Map<number, number>();
 
     override offset(timeMs: number): number {
-        const hourStartMs = floorToHour(timeMs);
-        let offsetMinutes = this.offsetByHour.get(hourStartMs);
+        const periodStartMs = Math.floor(timeMs / OFFSET_PERIOD_MS) * OFFSET_PERIOD_MS;
+        const startOffset = this.lookUpOffset(periodStartMs);
+        const isConstant = startOffset === this.lookUpOffset(periodStartMs + OFFSET_PERIOD_MS);
+        return isConstant ? startOffset : this.lookUpOffset(floorToHour(timeMs));
+    }
+
+    private lookUpOffset(timeMs: number): number {
+        let offsetMinutes = this.offsetByTime.get(timeMs);
         if (offsetMinutes === undefined) {
-            offsetMinutes = super.offset(hourStartMs);
-            this.offsetByHour.set(hourStartMs, offsetMinutes);
+            offsetMinutes = super.offset(timeMs);
+            this.offsetByTime.set(timeMs, offsetMinutes);
         }
         return offsetMinutes;
     }

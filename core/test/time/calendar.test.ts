@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { Settings } from 'luxon';
+import { DateTime, Settings } from 'luxon';
 import {
     addDays,
     countDaysBetween,
@@ -125,4 +125,15 @@ describe('on a device set to Tokyo and Arabic', () => {
     test('the clock time is that of the property', () => {
         expect(formatClockTime(timeMs, CHICAGO)).toBe('5:15 PM');
     });
+});
+
+test('cached offsets give the same clock time as Luxon’s own zones', () => {
+    const anyInstant = fc.integer({ min: Date.parse('2000-01-01'), max: Date.parse('2040-01-01') });
+    fc.assert(
+        fc.property(anyInstant, fc.constantFrom(...US_ZONES), (timeMs, zone) => {
+            const expected = DateTime.fromMillis(timeMs, { zone }).toFormat('HH:mm');
+            expect(getLocalTime(timeMs, zone)).toBe(expected);
+        }),
+        { seed: 1, numRuns: 1000 }
+    );
 });
