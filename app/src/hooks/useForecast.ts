@@ -7,8 +7,3 @@ export function useForecast(propertyId: string | undefined): Forecast | undefine
         propertyId === undefined ? undefined : state.downloads.forecasts[propertyId]
     );
 }
-
-/** Returns every stored forecast, by property id. */
-export function useForecasts(): Partial<Record<string, Forecast>> {
-    return useAppSelector((state) => state.downloads.forecasts);
-}

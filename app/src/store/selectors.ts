@@ -1,4 +1,5 @@
 import type { RunSummary } from '@leeside/core/model';
+import { createSelector } from '@reduxjs/toolkit';
 import type { CollectionName } from '../services/sync/collections';
 import type { LocalCollections, LocalRecord } from '../services/sync/overlay';
 import type { RootState } from './store';
@@ -20,6 +21,23 @@ export function selectRecord<Name extends CollectionName>(
 ): LocalRecord<Name> | undefined {
     return selectRecords(state, collection).find((record) => record.id === id);
 }
+
+/** Lists every member's hunt logs on the property, newest first. */
+export const selectPropertyHunts = createSelector(
+    (state: RootState) => selectRecords(state, 'stands'),
+    (state: RootState) => selectRecords(state, 'hunts'),
+    (_state: RootState, propertyId: string | undefined) => propertyId,
+    (stands, hunts, propertyId) => {
+        const standIds = new Set(
+            stands.filter((stand) => stand.propertyId === propertyId).map((stand) => stand.id)
+        );
+        return hunts
+            .filter((hunt) => standIds.has(hunt.standId))
+            .map((hunt) => ({ hunt, startMs: Date.parse(hunt.start) }))
+            .sort((first, second) => second.startMs - first.startMs)
+            .map(({ hunt }) => hunt);
+    }
+);
 
 /** Lists a property's runs, newest first. An unsent run is the newest whatever the device clock. */
 export function selectPropertyRuns(state: RootState, propertyId: string): LocalRecord<'runs'>[] {

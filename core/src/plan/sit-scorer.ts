@@ -4,6 +4,7 @@ import {
     type HourScore,
     listForecastDates,
     matchWind,
+    sortByName,
     type StandScorer,
     WIND_FACTORS,
 } from '../score';
@@ -52,7 +53,7 @@ export function getPrimeHour({ hours, interval, period }: ScoredSit): HourScore 
  * Create a new instance when an input changes.
  */
 export class SitScorer {
-    /** Without the archived ones. */
+    /** In name order, without the archived ones. */
     readonly stands: readonly Stand[];
     private readonly sitByKey = new Map<string, ScoredSit | null>();
     private readonly plumeByHour = new WeakMap<HourScore, ScentPlume | null>();
@@ -61,7 +62,7 @@ export class SitScorer {
         readonly standScorer: StandScorer,
         stands: readonly Stand[]
     ) {
-        this.stands = stands.filter((stand) => stand.archivedAt === null);
+        this.stands = sortByName(stands.filter((stand) => stand.archivedAt === null));
     }
 
     /** Lists the days of the forecast week, starting with today at the property. */

@@ -9,6 +9,7 @@ import {
     MINUTE_MS,
     type TimeInterval,
 } from '../time';
+import { sortByName } from './name-order';
 import type { HourScore, ScorableStand, StandScorer } from './stand-scorer';
 
 const MIN_LEGAL_DURATION_MS = 30 * MINUTE_MS;
@@ -100,12 +101,7 @@ export function rankStands<StandRecord extends Stand>(
     stands: readonly StandRecord[],
     nowMs: number
 ): RankedStand<StandRecord>[] {
-    const collator = new Intl.Collator('en-US');
-    return stands
+    return sortByName(stands)
         .map((stand) => ({ stand, bestHour: findBestHour(scorer, stand, nowMs) }))
-        .sort(
-            (first, second) =>
-                compareHours(first.bestHour, second.bestHour) ||
-                collator.compare(first.stand.name, second.stand.name)
-        );
+        .sort((first, second) => compareHours(first.bestHour, second.bestHour));
 }

@@ -2,6 +2,7 @@ export * from './best-hour';
 export * from './explanation';
 export * from './forecast';
 export * from './formula';
+export * from './name-order';
 export * from './notices';
 export * from './stand-scorer';
 export * from './weather-factor';

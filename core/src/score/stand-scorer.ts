@@ -31,7 +31,7 @@ export interface ScoreInputs {
     forecast: Forecast | undefined;
     /** Undefined before the property's first scouting run. */
     analysis: TerrainAnalysis | undefined;
-    /** Every member's sits on the property. */
+    /** Every member's sits. Those at other properties' stands are ignored. */
     hunts: readonly Pick<HuntLog, 'id' | 'standId' | 'start'>[];
 }
 

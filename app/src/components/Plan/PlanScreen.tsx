@@ -2,8 +2,7 @@ import type { AssessedSit } from '@leeside/core/plan';
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { SectionList } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStyles } from '../../theme';
 import { Screen, Typography, useContentStyle } from '../Common';
 import { ConnectionBanner } from '../Sync';
@@ -27,8 +26,7 @@ export function PlanScreen() {
     const contentStyle = useContentStyle();
     const plan = usePlan();
     const sections = useWeekSections(plan);
-    const { refresh } = useSyncStatus();
-    const { runAction, isRunning: isRefreshing } = useAsyncAction();
+    const refreshProps = usePullToRefresh();
     const [selection, setSelection] = useState<SitSelection>();
     const listRef = useRef(null);
     useScrollToTop(listRef);
@@ -84,10 +82,9 @@ export function PlanScreen() {
                 stickySectionHeadersEnabled
                 // The answer fills the first screen, so the rows can follow in later frames.
                 initialNumToRender={3}
-                maxToRenderPerBatch={3}
-                windowSize={5}
-                refreshing={isRefreshing}
-                onRefresh={() => runAction(refresh)}
+                maxToRenderPerBatch={2}
+                windowSize={3}
+                {...refreshProps}
                 contentContainerStyle={[contentStyle, styles.list]}
             />
             {selection && (

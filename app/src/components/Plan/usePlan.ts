@@ -3,7 +3,8 @@ import type { PlanInputs } from '@leeside/core/plan';
 import { useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { usePlanClaims } from '../../hooks/usePlanClaims';
-import { type PlanProperty, usePlanProperties } from '../../hooks/usePlanProperties';
+import { usePlanProperties } from '../../hooks/usePlanProperties';
+import type { PlanProperty } from '../../store/score-selectors';
 
 export interface Plan extends PlanInputs {
     properties: PlanProperty[];

@@ -3,6 +3,7 @@ import type { CompassPoint } from '../../model';
 import { getSunAltitudeDeg } from '../../sun';
 import { isWindKnown } from '../conditions';
 import { smoothstep } from '../kernels/curve';
+import { memoizeWeakly } from '../kernels/memoize';
 import type { HourConditions } from '../types';
 
 /** Slopes drain until the sun is up, and draw air uphill fully once it reaches this altitude. */
@@ -60,11 +61,24 @@ export function createTypicalAir(wind: CompassPoint): AmbientAir {
     return createAmbientAir(getCompassBearing(wind), TYPICAL_WIND_MPH, 0);
 }
 
+const getHeatingCache = memoizeWeakly<GridSpec, Map<number, number>>(() => new Map());
+
+/** Cached because the sun's position costs more than a cell's score, and every stand shares it. */
+function getHeating(spec: GridSpec, timeMs: number): number {
+    const heatingByTime = getHeatingCache(spec);
+    let heating = heatingByTime.get(timeMs);
+    if (heating === undefined) {
+        const sunAltitudeDeg = getSunAltitudeDeg(getBoundsCenter(spec), timeMs);
+        heating = 2 * smoothstep(0, FULL_HEATING_ALTITUDE_DEG, sunAltitudeDeg) - 1;
+        heatingByTime.set(timeMs, heating);
+    }
+    return heating;
+}
+
 export function resolveAmbientAir(spec: GridSpec, conditions: HourConditions): AmbientAir {
     assertConditionsAreValid(conditions);
     const { timeMs, windFromDeg, windMph } = conditions;
-    const sunAltitudeDeg = getSunAltitudeDeg(getBoundsCenter(spec), timeMs);
-    const heating = 2 * smoothstep(0, FULL_HEATING_ALTITUDE_DEG, sunAltitudeDeg) - 1;
+    const heating = getHeating(spec, timeMs);
     if (!isWindKnown(conditions)) return { ...createAmbientAir(0, 0, heating), isWindKnown: false };
     return createAmbientAir(windFromDeg ?? 0, windMph ?? 0, heating);
 }
