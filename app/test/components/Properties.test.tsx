@@ -1,9 +1,11 @@
-import { HOUR_MS } from '@leeside/core/time';
+import { HOUR_MS, toTimestamp } from '@leeside/core/time';
 import { screen } from '@testing-library/react-native';
 import { PropertiesScreen } from '../../src/components/Properties/PropertiesScreen';
 import type { Transport } from '../../src/services/http.service';
 import {
+    buildClaim,
     buildForecast,
+    buildMembership,
     buildProperty,
     buildStand,
     NOW_MS,
@@ -11,6 +13,7 @@ import {
     STAND_ID,
 } from '../support/builders';
 import { createInMemoryApi, TEST_PASSWORD } from '../support/online';
+import { CREEK_BLIND, MORNING_INTERVAL, PARTNER_ID } from '../support/plan-fixtures';
 import { renderOnDevice, renderWithProviders, type RenderOptions } from '../support/render';
 import { pressButton } from '../support/render-app';
 import { TestDevice, unreachableTransport } from '../support/test-device';
@@ -65,11 +68,11 @@ describe('a property card', () => {
 });
 
 describe('the best sit', () => {
-    test('names the top stand with its score and hour', async () => {
+    test('names the plan’s stand with its score, rating and time', async () => {
         const wrongWindStand = buildStand({ id: 'other', name: 'Alder', goodWinds: ['SE'] });
         await renderList({ snapshot: { stands: [wrongWindStand, buildStand()] } });
         expect(screen.getByRole('button', { name: /^Sit / })).toHaveTextContent(
-            /83.*Sit Oak Saddle.*Today 4:00–5:00 PM/
+            /83.*Good.*Sit Oak Saddle.*This morning, 6:2\d–9:00 AM/
         );
     });
 
@@ -84,6 +87,24 @@ describe('the best sit', () => {
     test('is absent when every stand has the wrong wind', async () => {
         await renderList({ snapshot: { stands: [buildStand({ goodWinds: ['SE'] })] } });
         expect(screen.queryByText(/Oak Saddle/)).toBeNull();
+    });
+
+    test('passes over a stand that a partner has claimed', async () => {
+        const spareStand = { ...CREEK_BLIND, name: 'Spare', goodWinds: buildStand().goodWinds };
+        await renderList({
+            snapshot: {
+                stands: [buildStand(), spareStand],
+                memberships: [buildMembership(), buildMembership({ userId: PARTNER_ID })],
+                claims: [
+                    buildClaim({
+                        userId: PARTNER_ID,
+                        start: toTimestamp(MORNING_INTERVAL.startMs),
+                        end: toTimestamp(MORNING_INTERVAL.endMs),
+                    }),
+                ],
+            },
+        });
+        expect(screen.getByText(/^Sit /)).toHaveTextContent('Sit Spare');
     });
 
     test('gives the time of stale weather', async () => {

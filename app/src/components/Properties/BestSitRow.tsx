@@ -1,46 +1,60 @@
 import type { Property } from '@leeside/core/model';
-import { getWeatherNotice, rankStands } from '@leeside/core/score';
-import { formatRelativeDate, formatTimeRange, getLocalDate } from '@leeside/core/time';
+import { formatSitName, recommendSit } from '@leeside/core/plan';
+import { getWeatherNotice } from '@leeside/core/score';
+import { formatTimeRange } from '@leeside/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useForecast } from '../../hooks/useForecast';
 import { useNow } from '../../hooks/useNow';
-import { useStands } from '../../hooks/useStands';
-import { useStandScorer } from '../../hooks/useStandScorer';
+import { usePlanClaims } from '../../hooks/usePlanClaims';
+import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
+import { selectPlanProperty } from '../../store/score-selectors';
 import { useStyles } from '../../theme';
-import { Icon, ScoreSquare, Touchable, Typography } from '../Common';
+import { Icon, Touchable, Typography } from '../Common';
+import { ScoreBadge } from '../Plan/sit/ScoreBadge';
 import { createStyles } from './style';
 
-/** The property's top stand and hour. Renders nothing when no stand is recommended. */
+/** Undefined while a stored run is being read, because its terrain can change the answer. */
+function useLoadedScorer(property: Property) {
+    const analysis = useTerrainAnalysis(property.id);
+    return useAppSelector((state) => {
+        const isLoading = !analysis && property.id in state.downloads.terrainFiles;
+        return isLoading ? undefined : selectPlanProperty(state, property, analysis).scorer;
+    });
+}
+
+/** The plan's answer for one property. Renders nothing when no stand is recommended. */
 export function BestSitRow({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
-    const stands = useStands(property.id);
-    const scorer = useStandScorer(property);
+    const scorer = useLoadedScorer(property);
+    const forecast = useForecast(property.id);
+    const claims = usePlanClaims();
     const nowMs = useNow();
-    const topStand = useMemo(
-        () => rankStands(scorer, stands, nowMs).at(0),
-        [scorer, stands, nowMs]
+    const recommendation = useMemo(
+        () => scorer && recommendSit({ scorers: [scorer], claims, nowMs }),
+        [scorer, claims, nowMs]
     );
-    if (!topStand?.bestHour?.isRecommended) return null;
+    if (recommendation?.verdict !== 'sit') return null;
 
-    const { stand, bestHour } = topStand;
-    const { timeZone } = property;
-    const day = formatRelativeDate(bestHour.date, getLocalDate(nowMs, timeZone));
-    const weatherNotice = getWeatherNotice(scorer.inputs.forecast, nowMs, timeZone);
+    const { sit } = recommendation;
+    const { stand, interval, timeZone } = sit;
+    const weatherNotice = getWeatherNotice(forecast, nowMs, timeZone);
     return (
         <Touchable
             onPress={() => navigation.navigate('StandDetail', { standId: stand.id })}
             style={[styles.row, styles.bestSit]}
         >
-            <ScoreSquare value={bestHour.score} />
+            <ScoreBadge sit={sit} />
             <View style={styles.rowText}>
                 <Typography variant="cardTitle" numberOfLines={2}>
                     Sit {stand.name}
                 </Typography>
                 <Typography color="caption">
-                    {day} {formatTimeRange(bestHour.legalInterval, timeZone)}
+                    {formatSitName(sit, nowMs)}, {formatTimeRange(interval, timeZone)}
                 </Typography>
                 {weatherNotice ? (
                     <Typography variant="caption" color="warning">

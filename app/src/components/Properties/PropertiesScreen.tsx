@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useLimitGate } from '../../hooks/useLimitGate';
 import { useProperties } from '../../hooks/useProperties';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { InlineAction, Screen, useContentStyle } from '../Common';
@@ -18,19 +17,13 @@ export function PropertiesScreen() {
     const navigation = useNavigation<RootNavigation>();
     const properties = useProperties();
     const checkLimit = useLimitGate();
-    const { refresh } = useSyncStatus();
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshProps = usePullToRefresh();
 
     const openEditor = async () => {
         if (await checkLimit('properties')) navigation.navigate('PropertyEditor');
     };
     const openJoinForm = () => navigation.navigate('Join');
     const openImport = () => navigation.navigate('MapImport');
-
-    const refreshProperties = () => {
-        setIsRefreshing(true);
-        void refresh().finally(() => setIsRefreshing(false));
-    };
 
     const actions = (
         <View style={styles.actions}>
@@ -82,8 +75,7 @@ export function PropertiesScreen() {
                         onImport={openImport}
                     />
                 }
-                refreshing={isRefreshing}
-                onRefresh={refreshProperties}
+                {...refreshProps}
                 contentContainerStyle={contentStyle}
             />
         </Screen>
