@@ -11,6 +11,9 @@ import { type RenderOptions, renderWithProviders } from '../support/render';
 const SIZE = { width: 300, height: 200 };
 const SCOUTED = { analyses: { [PROPERTY_ID]: RIDGE_ANALYSIS } };
 
+// Contours are traced on a timer.
+jest.useFakeTimers();
+
 async function renderPicture(
     props: Partial<ComponentProps<typeof TerrainPicture>>,
     options?: RenderOptions
@@ -18,6 +21,7 @@ async function renderPicture(
     await renderWithProviders(<TerrainPicture property={buildProperty()} {...props} />, options);
     const container = screen.UNSAFE_getByType(TerrainPicture).findByType(View);
     await act(async () => container.props.onLayout({ nativeEvent: { layout: SIZE } }));
+    await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 describe('TerrainPicture', () => {

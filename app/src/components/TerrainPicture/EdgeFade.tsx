@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '../../theme';
 import { PICTURE_COLORS } from '../../theme/map-colors';
-import { type Frame, projectPosition } from './frame';
+import { type Frame, projectBounds } from './frame';
 
 const FADE_WIDTH = 40;
 /** Covers the contour lines that close along the edge. */
@@ -13,13 +13,12 @@ const OVERHANG = 2;
 export function EdgeFade({ bounds, frame }: { bounds: Bounds; frame: Frame }) {
     const id = useId();
     const { ground } = PICTURE_COLORS[usePalette().scheme];
-    const [left, top] = projectPosition(frame, [bounds.west, bounds.north]);
-    const [right, bottom] = projectPosition(frame, [bounds.east, bounds.south]);
+    const { x, y, width, height } = projectBounds(frame, bounds);
     const area = {
-        x: left - OVERHANG,
-        y: top - OVERHANG,
-        width: right - left + 2 * OVERHANG,
-        height: bottom - top + 2 * OVERHANG,
+        x: x - OVERHANG,
+        y: y - OVERHANG,
+        width: width + 2 * OVERHANG,
+        height: height + 2 * OVERHANG,
     };
     const gradients = [
         { id: `${id}-x`, x2: 1, y2: 0, fraction: FADE_WIDTH / area.width },

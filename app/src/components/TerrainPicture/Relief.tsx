@@ -2,13 +2,12 @@ import { CELL_SIZE_M, expandBounds } from '@leeside/core/geo';
 import { encodePng, renderRelief, sampleReliefGrid } from '@leeside/core/raster';
 import type { TerrainAnalysis } from '@leeside/core/terrain';
 import { useMemo } from 'react';
-import { G, Image, Path } from 'react-native-svg';
+import { Image } from 'react-native-svg';
 import { usePalette } from '../../theme';
-import { PICTURE_COLORS } from '../../theme/map-colors';
 import { usePngUri } from '../Map/usePngUri';
-import { traceContourPaths } from './contour-paths';
+import { Contours } from './Contours';
 import { EdgeFade } from './EdgeFade';
-import { type Frame, projectPosition } from './frame';
+import { type Frame, projectBounds } from './frame';
 
 const MAX_SIDE_CELLS = 110;
 
@@ -20,13 +19,9 @@ export function Relief({ analysis, frame }: { analysis: TerrainAnalysis; frame: 
         () => sampleReliefGrid(analysis, expandBounds(frame, CELL_SIZE_M), MAX_SIDE_CELLS),
         [analysis, frame]
     );
-    const contourPaths = useMemo(() => traceContourPaths(grid), [grid]);
     const uri = usePngUri(useMemo(() => encodePng(renderRelief(grid, scheme)), [grid, scheme]));
 
     const { spec } = grid;
-    const [left, top] = projectPosition(frame, [spec.west, spec.north]);
-    const [right, bottom] = projectPosition(frame, [spec.east, spec.south]);
-    const pointsPerCell = (right - left) / spec.columnCount;
     // Sampled cells are larger than the run's, so they can overhang its east and south edges.
     const scoutedBounds = {
         ...analysis.spec,
@@ -37,28 +32,9 @@ export function Relief({ analysis, frame }: { analysis: TerrainAnalysis; frame: 
     return (
         <>
             {uri && (
-                <Image
-                    href={{ uri }}
-                    x={left}
-                    y={top}
-                    width={right - left}
-                    height={bottom - top}
-                    preserveAspectRatio="none"
-                />
+                <Image href={{ uri }} {...projectBounds(frame, spec)} preserveAspectRatio="none" />
             )}
-            <G
-                transform={`translate(${left} ${top}) scale(${pointsPerCell})`}
-                fill="none"
-                stroke={PICTURE_COLORS[scheme].contour}
-            >
-                {contourPaths.map(({ elevationM, isIndex, pathData }) => (
-                    <Path
-                        key={elevationM}
-                        d={pathData}
-                        strokeWidth={(isIndex ? 1.3 : 0.6) / pointsPerCell}
-                    />
-                ))}
-            </G>
+            <Contours grid={grid} frame={frame} />
             <EdgeFade bounds={scoutedBounds} frame={frame} />
         </>
     );

@@ -1,6 +1,6 @@
 import { findCellIndex, getBoundsCenter, getVertices, toPosition } from '@leeside/core/geo';
 import type { LatLon, Polygon as GeoPolygon, Property } from '@leeside/core/model';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import Svg, { Circle, G, Polygon } from 'react-native-svg';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
@@ -41,7 +41,8 @@ function FocusMark({ center: [cx, cy] }: { center: [number, number] }) {
     );
 }
 
-function Drawing({ property, focus, scent, width, height }: TerrainPictureProps & Size) {
+const Drawing = memo(function Drawing(props: TerrainPictureProps & Size) {
+    const { property, focus, scent, width, height } = props;
     const { id, boundary } = property;
     // Deferred, so that the screen appears before the relief is computed.
     const analysis = useDeferredValue(useTerrainAnalysis(id) ?? null, null);
@@ -81,7 +82,7 @@ function Drawing({ property, focus, scent, width, height }: TerrainPictureProps 
             {focus && <FocusMark center={projectPosition(frame, toPosition(focus))} />}
         </Svg>
     );
-}
+});
 
 /** A still, decorative picture of a property's ground, which fills its parent. */
 export function TerrainPicture(props: TerrainPictureProps) {

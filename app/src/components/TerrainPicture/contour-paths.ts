@@ -7,16 +7,22 @@ const MAX_CONTOUR_COUNT = 24;
 /** As on a topo sheet, every fifth contour is an index contour, which is drawn heavier. */
 const INDEX_CONTOUR_STEP = 5;
 
+/** Path coordinates are integers, which are shorter and far faster to format than decimals. */
+export const PATH_UNITS_PER_CELL = 100;
+
 export interface ContourPath {
     elevationM: number;
     isIndex: boolean;
-    /** SVG path data in cell units. */
+    /** SVG path data, in units of `1 / PATH_UNITS_PER_CELL` cell. */
     pathData: string;
+}
+
+function formatPoint(x: number, y: number): string {
+    return `${Math.round(x * PATH_UNITS_PER_CELL)} ${Math.round(y * PATH_UNITS_PER_CELL)}`;
 }
 
 /** Rounds the corners of a closed ring by curving between the midpoints of its edges. */
 function formatSmoothRing(ring: number[][]): string {
-    const formatPoint = (x: number, y: number) => `${x.toFixed(2)} ${y.toFixed(2)}`;
     const vertexCount = ring.length - 1;
     const commands = ring.map(([x, y], index) => {
         const [nextX, nextY] = ring[(index + 1) % vertexCount];
@@ -26,7 +32,11 @@ function formatSmoothRing(ring: number[][]): string {
     return commands.join('');
 }
 
-export function traceContourPaths({ spec, elevationM }: ReliefGrid): ContourPath[] {
+/** Yields after each contour, so that the caller can spread the work over several frames. */
+export function* traceContourPaths({
+    spec,
+    elevationM,
+}: ReliefGrid): Generator<void, ContourPath[]> {
     let minM = Infinity;
     let maxM = -Infinity;
     for (const value of elevationM) {
@@ -48,6 +58,7 @@ export function traceContourPaths({ spec, elevationM }: ReliefGrid): ContourPath
             isIndex: step % INDEX_CONTOUR_STEP === 0,
             pathData: rings.map(formatSmoothRing).join(''),
         });
+        yield;
     }
     return paths;
 }

@@ -73,3 +73,9 @@ export function projectPosition(frame: Frame, [lon, lat]: Position): [x: number,
         ((frame.north - lat) / (frame.north - frame.south)) * frame.height,
     ];
 }
+
+export function projectBounds(frame: Frame, { west, south, east, north }: Bounds) {
+    const [left, top] = projectPosition(frame, [west, north]);
+    const [right, bottom] = projectPosition(frame, [east, south]);
+    return { x: left, y: top, width: right - left, height: bottom - top };
+}
