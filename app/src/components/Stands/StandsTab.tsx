@@ -2,7 +2,7 @@ import { hasPermission } from '@leeside/core/access';
 import type { Property } from '@leeside/core/model';
 import { rankStands } from '@leeside/core/score';
 import { getLocalDate } from '@leeside/core/time';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
@@ -16,7 +16,7 @@ import { StandRow } from './StandRow';
 import { createStyles } from './style';
 import { useScoreNotices } from './useScoreNotices';
 
-export function StandsTab({ property }: { property: Property }) {
+export const StandsTab = memo(function StandsTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
     const stands = useStands(property.id);
     const scorer = useStandScorer(property);
@@ -46,6 +46,9 @@ export function StandsTab({ property }: { property: Property }) {
                         timeZone={property.timeZone}
                     />
                 )}
+                initialNumToRender={6}
+                maxToRenderPerBatch={4}
+                windowSize={5}
                 ListHeaderComponent={hasNotices ? <ScoreNotices notices={notices} /> : null}
                 ListEmptyComponent={
                     <EmptyState
@@ -72,4 +75,4 @@ export function StandsTab({ property }: { property: Property }) {
             />
         </Screen>
     );
-}
+});

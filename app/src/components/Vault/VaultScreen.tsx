@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RootNavigation } from '../../navigation/routes';
 import { SIZE, useStyles } from '../../theme';
 import { InlineAction, Screen, useContentStyle } from '../Common';
@@ -17,15 +16,10 @@ export function VaultScreen() {
     const navigation = useNavigation<RootNavigation>();
     const newestBucksFirst = [...useRecords('bucks')].reverse();
     const columnCount = useWindowDimensions().width < SIZE.maxContentWidth ? 2 : 3;
-    const { refresh } = useSyncStatus();
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshProps = usePullToRefresh();
 
     const addBuck = () => navigation.navigate('BuckEditor');
     const scorePhoto = () => navigation.navigate('AntlerScore');
-    const refreshVault = () => {
-        setIsRefreshing(true);
-        void refresh().finally(() => setIsRefreshing(false));
-    };
 
     return (
         <Screen title="Vault" scrollable={false}>
@@ -39,8 +33,10 @@ export function VaultScreen() {
                         <BuckCard buck={item} />
                     </View>
                 )}
+                // Three rows fill the screen, and each has up to 12 photos.
                 initialNumToRender={3}
-                windowSize={5}
+                maxToRenderPerBatch={2}
+                windowSize={3}
                 ListHeaderComponent={
                     <>
                         {newestBucksFirst.length > 0 && (
@@ -62,8 +58,7 @@ export function VaultScreen() {
                 }
                 ListHeaderComponentStyle={styles.listHeader}
                 ListEmptyComponent={<EmptyVault onAdd={addBuck} onScore={scorePhoto} />}
-                refreshing={isRefreshing}
-                onRefresh={refreshVault}
+                {...refreshProps}
                 columnWrapperStyle={styles.gridRow}
                 contentContainerStyle={contentStyle}
             />

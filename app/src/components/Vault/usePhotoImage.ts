@@ -7,15 +7,14 @@ import { useUserData } from '../../hooks/useUserData';
 export function usePhotoImage(photoId: string, size: PhotoSize) {
     const { photos } = useUserData();
     const isOnline = useAppSelector((state) => state.sync.connection === 'online');
-    const { subscribe } = photos.images;
-    const findImage = () => photos.findBestImage(photoId, size);
-    const uri = useSyncExternalStore(subscribe, () => findImage()?.uri);
-    const loadedSize = useSyncExternalStore(subscribe, () => findImage()?.size);
+    const image = useSyncExternalStore(photos.images.subscribe, () =>
+        photos.findBestImage(photoId, size)
+    );
 
     useEffect(() => {
         // A failed load leaves the other size or a placeholder, and is retried on reconnection.
         photos.loadPhoto(photoId, size).catch(() => undefined);
     }, [photos, photoId, size, isOnline]);
 
-    return { uri, loadedSize, isOnline };
+    return { uri: image?.uri, loadedSize: image?.size, isOnline };
 }
