@@ -165,10 +165,11 @@ describe('flow marks', () => {
 });
 
 describe('suggested sites', () => {
-    const [{ location, name, reason, goodWinds }] = suggestStands(analysis);
+    const [{ location, name, reason, goodWinds }, secondSite] = suggestStands(analysis);
 
     it('gives the reason, then opens the Stand editor filled in', async () => {
         const { navigationActions } = await renderScoutedMapTab({ stands: [] });
+        await screen.findByLabelText(`Suggested site: ${name}`);
 
         pressMarker(`Suggested site: ${name}`);
         expect(screen.getByText(reason)).toBeOnTheScreen();
@@ -182,6 +183,7 @@ describe('suggested sites', () => {
 
     it('omits a site that already has a stand', async () => {
         await renderScoutedMapTab({ stands: [buildStand(location)] });
+        await screen.findByLabelText(`Suggested site: ${secondSite.name}`);
 
         expect(screen.queryByLabelText(`Suggested site: ${name}`)).toBeNull();
     });

@@ -7,6 +7,7 @@ import {
     getDistanceM,
 } from '../geo';
 import { COMPASS_POINTS, type CompassPoint, type LatLon } from '../model';
+import { completeTask } from '../task';
 import { measureCellAir } from './air/airflow';
 import { createTypicalAir } from './air/ambient-air';
 import { tracePlumeInAir } from './air/scent-plume';
@@ -85,9 +86,19 @@ function blendMargins(margins: number[]): number[] {
 
 /** Returns up to five well-spaced stand sites inside the boundary, best first. */
 export function suggestStands(analysis: TerrainAnalysis): StandSuggestion[] {
-    const suggestions = selectVariedCells(analysis)
-        .map((cellIndex) => createSuggestion(analysis, cellIndex))
-        .sort((first, second) => second.score - first.score);
+    return completeTask(computeStandSuggestions(analysis));
+}
+
+/** `suggestStands` as a task that yields before each site, so that it can span several frames. */
+export function* computeStandSuggestions(
+    analysis: TerrainAnalysis
+): Generator<void, StandSuggestion[]> {
+    const suggestions: StandSuggestion[] = [];
+    for (const cellIndex of selectVariedCells(analysis)) {
+        yield;
+        suggestions.push(createSuggestion(analysis, cellIndex));
+    }
+    suggestions.sort((first, second) => second.score - first.score);
     const names = suggestions.map(({ name }) => name);
     return suggestions.map((suggestion, index) => {
         const repeatCount = countEarlierRepeats(names, index);

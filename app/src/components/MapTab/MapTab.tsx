@@ -1,6 +1,6 @@
 import type { Property, StandFields } from '@leeside/core/model';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
@@ -10,37 +10,24 @@ import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Card, SquareButton } from '../Common';
-import { FeatureLayer } from '../Features';
-import {
-    BoundaryLayer,
-    DeviceLocationLayer,
-    LocateButton,
-    MapCanvas,
-    ScentConeLayer,
-} from '../Map';
+import { DeviceLocationLayer, LocateButton, MapCanvas } from '../Map';
 import { HourSlider } from './controls/HourSlider';
 import { ScentAlert } from './controls/ScentAlert';
 import { ScoutingPanel } from './controls/ScoutingPanel';
 import { SelectionPanel } from './controls/SelectionPanel';
 import { WeatherStatus } from './controls/WeatherStatus';
 import { WindReadout } from './controls/WindReadout';
-import { AnalysisLayers } from './layers/AnalysisLayers';
-import { FeatureMarkers } from './layers/FeatureMarkers';
-import { OutsideMask } from './layers/OutsideMask';
-import { SelectionLayer } from './layers/SelectionLayer';
-import { StandLayer } from './layers/StandLayer';
+import { PropertyLayers } from './layers/PropertyLayers';
 import { type MapModal, MapModals } from './modals/MapModals';
-import { traceStandScents } from './stand-scent';
-import { selectDetailedStands, selectPinnedStands } from './stand-selection';
 import { createStyles } from './style';
 import { useCardLayout } from './useCardLayout';
 import { useLayerSettings } from './useLayerSettings';
+import { useMapContent } from './useMapContent';
 import { useMapHour } from './useMapHour';
 import { useMapSelection } from './useMapSelection';
 import { usePropertyCamera } from './usePropertyCamera';
-import { useScoreImage } from './useScoreImage';
 
-export function MapTab({ property }: { property: Property }) {
+export const MapTab = memo(function MapTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
     const navigation = useNavigation<RootNavigation>();
     const checkLimit = useLimitGate();
@@ -56,29 +43,18 @@ export function MapTab({ property }: { property: Property }) {
     const { selection, setFocus } = useMapSelection({ features, corridors, mapRef });
     const [modal, setModal] = useState<MapModal | null>(null);
     const { cardBottom, handleCardLayout, mapInsets } = useCardLayout();
-
-    // Deferred, so that the slider answers at once and a fast drag skips the hours in between.
-    const conditions = useDeferredValue(hour.conditions);
-    const scoreImage = useScoreImage(analysis, settings.modelId, conditions);
-    const detailedStands = useMemo(
-        () => selectDetailedStands(stands, viewport),
-        [stands, viewport]
-    );
-    const pinnedStands = selectPinnedStands(detailedStands, viewport);
-    const scents = useMemo(
-        () => (analysis ? traceStandScents(analysis, conditions, detailedStands) : []),
-        [analysis, conditions, detailedStands]
-    );
+    const content = useMapContent({
+        analysis,
+        conditions: hour.conditions,
+        settings,
+        stands,
+        viewport,
+    });
 
     const openLayers = () => setModal({ kind: 'layers' });
     const openScent = () => setModal({ kind: 'scent' });
     const showProperty = () => mapRef.current?.fitBounds(camera.bounds);
     const clearSelection = () => setFocus(undefined);
-    const selectFeature = useCallback((featureId: string) => setFocus({ featureId }), [setFocus]);
-    const openStand = useCallback(
-        (standId: string) => navigation.navigate('StandDetail', { standId }),
-        [navigation]
-    );
 
     function openStandEditor(initialValues?: Partial<StandFields>) {
         setModal(null);
@@ -98,39 +74,15 @@ export function MapTab({ property }: { property: Property }) {
                 onLongPress={(location) => setModal({ kind: 'cell', location })}
                 onViewportChange={camera.setViewport}
             >
-                <OutsideMask boundary={property.boundary} />
-                <BoundaryLayer boundary={property.boundary} />
-                {selection && <SelectionLayer selection={selection} />}
-                <FeatureLayer features={features} onPress={selectFeature} />
-                {viewport && (
-                    <FeatureMarkers
-                        features={features}
-                        selectedId={selection?.feature?.id}
-                        pinnedStands={pinnedStands}
-                        viewport={viewport}
-                        onPress={selectFeature}
-                    />
-                )}
-                {analysis && (
-                    <AnalysisLayers
-                        analysis={analysis}
-                        conditions={conditions}
-                        scoreImageUri={scoreImage.uri}
-                        overlayIds={settings.overlayIds}
-                        stands={stands}
-                        scents={scents}
-                        viewport={viewport}
-                        selectedCorridor={selection?.corridor}
-                        onSelectCorridor={({ rank }) => setFocus({ corridorRank: rank })}
-                        onOpenModal={setModal}
-                    />
-                )}
-                <ScentConeLayer origins={stands} windFromDeg={conditions.windFromDeg} />
-                <StandLayer
+                <PropertyLayers
+                    boundary={property.boundary}
                     stands={stands}
-                    pinnedStands={pinnedStands}
-                    windFromDeg={conditions.windFromDeg}
-                    onPress={openStand}
+                    features={features}
+                    content={content}
+                    viewport={viewport}
+                    selection={selection}
+                    onFocus={setFocus}
+                    onOpenModal={setModal}
                 />
                 {device.location && <DeviceLocationLayer location={device.location} />}
             </MapCanvas>
@@ -153,7 +105,7 @@ export function MapTab({ property }: { property: Property }) {
                     )}
                 </View>
                 {settings.overlayIds.includes('plumes') && (
-                    <ScentAlert scents={scents} onPress={openScent} />
+                    <ScentAlert scents={content.scents} onPress={openScent} />
                 )}
             </View>
 
@@ -185,7 +137,7 @@ export function MapTab({ property }: { property: Property }) {
                                 propertyId={property.id}
                                 hasAnalysis={analysis !== undefined}
                                 modelId={settings.modelId}
-                                bandMinimums={scoreImage.bandMinimums}
+                                bandMinimums={content.bandMinimums}
                                 onOpenLayers={openLayers}
                             />
                             {hour.hourStarts.length > 1 && (
@@ -204,11 +156,11 @@ export function MapTab({ property }: { property: Property }) {
                     analysis={analysis}
                     hour={hour}
                     settings={settings}
-                    scents={scents}
+                    scents={content.scents}
                     onPlaceStand={openStandEditor}
                     onClose={() => setModal(null)}
                 />
             )}
         </View>
     );
-}
+});

@@ -22,7 +22,7 @@ export function useScoreTheme(): RasterTheme {
 
 /** Scores a model for one hour, and returns its image and the scores that its legend shows. */
 export function useScoreImage(
-    analysis: TerrainAnalysis | undefined,
+    analysis: TerrainAnalysis | null,
     modelId: ModelId | null,
     conditions: HourConditions
 ) {

@@ -1,6 +1,6 @@
 import { getDistanceM } from '@leeside/core/geo';
 import type { Stand } from '@leeside/core/model';
-import { type StandSuggestion, suggestStands, type TerrainAnalysis } from '@leeside/core/terrain';
+import type { StandSuggestion, TerrainAnalysis } from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../../theme';
@@ -8,6 +8,7 @@ import { Icon } from '../../Common';
 import { MapMarker, type MapViewport } from '../../Map';
 import { selectSpacedPoints } from '../marker-spacing';
 import { createStyles } from '../style';
+import { useStandSuggestions } from '../useStandSuggestions';
 
 /** A site this close to a stand is already hunted. */
 const OCCUPIED_RADIUS_M = 100;
@@ -23,7 +24,7 @@ interface SuggestionMarkersProps {
 
 export function SuggestionMarkers({ analysis, stands, viewport, onPress }: SuggestionMarkersProps) {
     const styles = useStyles(createStyles);
-    const suggestions = useMemo(() => suggestStands(analysis), [analysis]);
+    const suggestions = useStandSuggestions(analysis);
     const unoccupiedSuggestions = useMemo(
         () =>
             suggestions.filter(({ location }) =>
