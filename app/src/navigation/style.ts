@@ -15,7 +15,12 @@ export function createStyles(palette: Palette) {
         topBar: { flexGrow: 0, flexShrink: 0 },
         topTabs: { flexGrow: 1, flexDirection: 'row' },
         topTab: { flexGrow: 1 },
-        topTabLabel: { padding: SPACING.md, fontFamily: FONT_FAMILY.bold, textAlign: 'center' },
+        topTabLabel: {
+            paddingVertical: SPACING.md,
+            paddingHorizontal: SPACING.xs,
+            fontFamily: FONT_FAMILY.bold,
+            textAlign: 'center',
+        },
         indicator: { height: 5, backgroundColor: palette.selection },
         indicatorTrack: { backgroundColor: palette.border, opacity: 0.25 },
     });

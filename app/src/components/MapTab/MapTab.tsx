@@ -9,7 +9,7 @@ import { useStands } from '../../hooks/useStands';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { Card, SquareButton } from '../Common';
+import { Card, CompactText, SquareButton } from '../Common';
 import { DeviceLocationLayer, LocateButton, MapCanvas } from '../Map';
 import { HourSlider } from './controls/HourSlider';
 import { ScentAlert } from './controls/ScentAlert';
@@ -87,67 +87,71 @@ export const MapTab = memo(function MapTab({ property }: { property: Property })
                 {device.location && <DeviceLocationLayer location={device.location} />}
             </MapCanvas>
 
-            <View style={styles.topControls}>
-                <View style={styles.topRow}>
-                    <WindReadout weather={hour.weather} onPress={openScent} />
-                    <SquareButton icon="layers" label="Layers" onPress={openLayers} />
-                    <SquareButton
-                        icon="draw"
-                        label="Trails and zones"
-                        onPress={() => navigation.navigate('Features', { propertyId: property.id })}
-                    />
-                    {property.role === 'owner' && (
+            <CompactText>
+                <View style={styles.topControls}>
+                    <View style={styles.topRow}>
+                        <WindReadout weather={hour.weather} onPress={openScent} />
+                        <SquareButton icon="layers" label="Layers" onPress={openLayers} />
                         <SquareButton
-                            icon="map-marker-plus"
-                            label="Add a stand"
-                            onPress={openStandEditor}
+                            icon="draw"
+                            label="Trails and zones"
+                            onPress={() =>
+                                navigation.navigate('Features', { propertyId: property.id })
+                            }
                         />
-                    )}
-                </View>
-                {settings.overlayIds.includes('plumes') && (
-                    <ScentAlert scents={content.scents} onPress={openScent} />
-                )}
-            </View>
-
-            <View style={[styles.bottomControls, { bottom: cardBottom }]}>
-                <View style={styles.cameraButtons}>
-                    {!camera.isPropertyFramed && (
-                        <SquareButton
-                            icon="fit-to-screen-outline"
-                            label="Show the whole property"
-                            onPress={showProperty}
-                        />
-                    )}
-                    <LocateButton
-                        device={device}
-                        onLocated={(location) => mapRef.current?.flyTo(location)}
-                        onUnavailable={showProperty}
-                    />
-                </View>
-                <Card onLayout={handleCardLayout} style={styles.card}>
-                    {selection ? (
-                        <SelectionPanel
-                            property={property}
-                            selection={selection}
-                            onClose={clearSelection}
-                        />
-                    ) : (
-                        <>
-                            <ScoutingPanel
-                                propertyId={property.id}
-                                hasAnalysis={analysis !== undefined}
-                                modelId={settings.modelId}
-                                bandMinimums={content.bandMinimums}
-                                onOpenLayers={openLayers}
+                        {property.role === 'owner' && (
+                            <SquareButton
+                                icon="map-marker-plus"
+                                label="Add a stand"
+                                onPress={openStandEditor}
                             />
-                            {hour.hourStarts.length > 1 && (
-                                <HourSlider hour={hour} timeZone={property.timeZone} />
-                            )}
-                            <WeatherStatus property={property} />
-                        </>
+                        )}
+                    </View>
+                    {settings.overlayIds.includes('plumes') && (
+                        <ScentAlert scents={content.scents} onPress={openScent} />
                     )}
-                </Card>
-            </View>
+                </View>
+
+                <View style={[styles.bottomControls, { bottom: cardBottom }]}>
+                    <View style={styles.cameraButtons}>
+                        {!camera.isPropertyFramed && (
+                            <SquareButton
+                                icon="fit-to-screen-outline"
+                                label="Show the whole property"
+                                onPress={showProperty}
+                            />
+                        )}
+                        <LocateButton
+                            device={device}
+                            onLocated={(location) => mapRef.current?.flyTo(location)}
+                            onUnavailable={showProperty}
+                        />
+                    </View>
+                    <Card onLayout={handleCardLayout} style={styles.card}>
+                        {selection ? (
+                            <SelectionPanel
+                                property={property}
+                                selection={selection}
+                                onClose={clearSelection}
+                            />
+                        ) : (
+                            <>
+                                <ScoutingPanel
+                                    propertyId={property.id}
+                                    hasAnalysis={analysis !== undefined}
+                                    modelId={settings.modelId}
+                                    bandMinimums={content.bandMinimums}
+                                    onOpenLayers={openLayers}
+                                />
+                                {hour.hourStarts.length > 1 && (
+                                    <HourSlider hour={hour} timeZone={property.timeZone} />
+                                )}
+                                <WeatherStatus property={property} />
+                            </>
+                        )}
+                    </Card>
+                </View>
+            </CompactText>
 
             {modal && (
                 <MapModals
