@@ -44,6 +44,9 @@ import {
 } from '../support/maplibre-actions';
 import { pressButton } from '../support/render-app';
 
+// Stand sites are found on a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 function getConditions(timeMs = NOW_MS, forecast = buildForecast()) {
     return getHourConditions(floorToHour(timeMs), findWeatherHour(forecast, timeMs));
 }

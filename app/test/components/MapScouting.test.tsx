@@ -4,9 +4,10 @@ import type { Transport } from '../../src/services/http.service';
 import { buildFeature, buildRun, PROPERTY_ID } from '../support/builders';
 import { DONE_RUN, renderMapTab, renderScoutedMapTab } from '../support/map-fixtures';
 
-const unansweredTransport: Transport = () => new Promise(() => undefined);
+// Stand sites are found on a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
 
-afterEach(() => jest.useRealTimers());
+const unansweredTransport: Transport = () => new Promise(() => undefined);
 
 describe('scouting on the Map tab', () => {
     it('queues a run that is started offline', async () => {
@@ -35,7 +36,6 @@ describe('scouting on the Map tab', () => {
     });
 
     it('offers another run when the results do not load', async () => {
-        jest.useFakeTimers();
         await renderMapTab({ runs: [DONE_RUN] }, { transport: unansweredTransport });
         expect(screen.queryByRole('button', { name: 'Run scouting' })).toBeNull();
 
