@@ -65,7 +65,7 @@ export const StandsTab = memo(function StandsTab({ property }: { property: Prope
                     <>
                         {!canAddStands && stands.length > 0 && (
                             <Typography variant="caption" align="center">
-                                The owner adds stands, under the owner’s plan.
+                                Only the owner adds stands, as many as the owner’s plan allows.
                             </Typography>
                         )}
                         <ArchivedStands propertyId={property.id} />

@@ -32,7 +32,11 @@ export function WindReadout({ weather, onPress }: WindReadoutProps) {
                 </View>
             )}
             <View style={styles.shrink}>
-                <Typography variant="label" numberOfLines={1} adjustsFontSizeToFit>
+                <Typography
+                    variant="label"
+                    numberOfLines={windFromDeg === null ? 2 : 1}
+                    adjustsFontSizeToFit
+                >
                     {windText}
                 </Typography>
                 {temperatureF !== null && (
