@@ -51,10 +51,12 @@ export function listRefusedWrites(queue: Queue): QueuedWrite[] {
     return queue.filter((write) => write.status === 'refused');
 }
 
-/** Lists the pending writes that no refused write blocks, in sending order. */
-export function listSendableWrites(queue: Queue): QueuedWrite[] {
+/** Lists the pending writes that no refused or skipped write blocks, in sending order. */
+export function listSendableWrites(queue: Queue, skippedIds: string[] = []): QueuedWrite[] {
     const blockedWrites = new Set(
-        listRefusedWrites(queue).flatMap((write) => listDependents(queue, write))
+        queue
+            .filter((write) => write.status === 'refused' || skippedIds.includes(write.id))
+            .flatMap((write) => [write, ...listDependents(queue, write)])
     );
     return queue.filter((write) => write.status === 'pending' && !blockedWrites.has(write));
 }

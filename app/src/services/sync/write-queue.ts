@@ -2,13 +2,15 @@ import { scopeStorage, type FileStore } from '../../storage/device-storage';
 import { DocumentStore } from '../../storage/document-store';
 import { Mutex } from '../../storage/mutex';
 import { queueChanged } from '../../store/records.slice';
-import { StorageWriteError } from '../errors';
+import { ApiError, StorageWriteError } from '../errors';
 import type { ServiceContext } from './context';
 import { markAccepted, markRefused } from './queue-transitions';
-import { listSendableWrites, type Queue } from './queued-write';
+import { listSendableWrites, type Queue, type QueuedWrite } from './queued-write';
 import { sendWrite } from './send-write';
 
 const QUEUE_KEY = 'writes';
+/** After this many 500s, a write no longer blocks those that do not depend on it. */
+export const MAX_BLOCKING_ERROR_COUNT = 5;
 
 /** The file that is sent with the create of record `recordId`. */
 export interface Upload {
@@ -21,6 +23,7 @@ export class WriteQueue {
     private readonly mutex = new Mutex();
     private readonly documents: DocumentStore;
     private readonly uploadFiles: FileStore;
+    private readonly internalErrorCounts = new Map<string, number>();
 
     constructor(private readonly context: ServiceContext) {
         this.documents = new DocumentStore(context.storage, context.createId);
@@ -59,19 +62,40 @@ export class WriteQueue {
         return this.uploadFiles.readFile(recordId);
     }
 
-    /** Sends the sendable writes one at a time. Rejects at the first that must be sent again. */
-    async sendPendingWrites(): Promise<void> {
-        let write = listSendableWrites(await this.loadQueue()).at(0);
+    /**
+     * Sends the sendable writes one at a time, and rejects if one must be sent again. It stops at
+     * that write, unless the server keeps failing it: then the independent writes are sent first.
+     */
+    async sendPendingWrites(skippedIds: string[] = []): Promise<void> {
+        let write = listSendableWrites(await this.loadQueue(), skippedIds).at(0);
         while (write) {
             const writeId = write.id;
-            const outcome = await sendWrite(this.context.callApi, write, this.uploadFiles);
-            const nextQueue = await this.updateQueue((queue) =>
-                'refusal' in outcome
-                    ? markRefused(queue, writeId, outcome.refusal)
-                    : markAccepted(queue, writeId, outcome.serverRecord)
-            );
-            write = listSendableWrites(nextQueue).at(0);
+            try {
+                write = listSendableWrites(await this.settleWrite(write), skippedIds).at(0);
+            } catch (error) {
+                if (this.countInternalErrors(writeId, error) >= MAX_BLOCKING_ERROR_COUNT) {
+                    await this.sendPendingWrites([...skippedIds, writeId]);
+                }
+                throw error;
+            }
         }
+    }
+
+    private async settleWrite(write: QueuedWrite): Promise<Queue> {
+        const outcome = await sendWrite(this.context.callApi, write, this.uploadFiles);
+        return this.updateQueue((queue) =>
+            'refusal' in outcome
+                ? markRefused(queue, write.id, outcome.refusal)
+                : markAccepted(queue, write.id, outcome.serverRecord)
+        );
+    }
+
+    /** Returns how many 500s the write has had since launch, or 0 if `error` is not one. */
+    private countInternalErrors(writeId: string, error: unknown): number {
+        if (!(error instanceof ApiError && error.body.statusCode === 500)) return 0;
+        const errorCount = (this.internalErrorCounts.get(writeId) ?? 0) + 1;
+        this.internalErrorCounts.set(writeId, errorCount);
+        return errorCount;
     }
 
     private async writeUploads(uploads: Upload[]): Promise<void> {
