@@ -76,6 +76,7 @@ test('a phone set to Tokyo shows the same scores as one at the property', async 
         const detail = await StandDetailPage.open(page, property, stand);
         await expect(page.getByText(/^Weather: /)).toBeVisible();
         await expect(detail.getFactor('Terrain')).not.toContainText('No scouting results');
+        await expect(page.getByRole('slider', { name: 'Hour' })).toContainText('12 PM');
         const snapshot = await page.locator('body').ariaSnapshot();
         await page.close();
         return snapshot;
