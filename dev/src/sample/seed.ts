@@ -5,8 +5,6 @@ import { SAMPLE_LOGIN, SAMPLE_MEMBER_LOGIN, SAMPLE_PROPERTY, SAMPLE_STANDS } fro
 import { SAMPLE_FEATURES } from './sample-features';
 import { claimTomorrowEvening, logSampleSits, MEMBER_SITS, OWNER_SITS } from './sample-sits';
 
-const CLAIMED_STAND_NAME = 'Ridge Fence';
-
 async function openSampleAccount(apiUrl: string, login: typeof SAMPLE_LOGIN): Promise<Account> {
     const api = new ApiClient(apiUrl);
     try {
@@ -24,12 +22,14 @@ async function createSampleFarm(apiUrl: string, ownerApi: ApiClient): Promise<Pr
     for (const fields of SAMPLE_FEATURES) {
         await ownerApi.post('/features', { ...fields, propertyId: farm.id });
     }
+    const stands: Stand[] = [];
     for (const fields of SAMPLE_STANDS) {
         const stand = await ownerApi.post<Stand>('/stands', { ...fields, propertyId: farm.id });
         await logSampleSits(ownerApi, farm, stand, OWNER_SITS);
         await logSampleSits(memberApi, farm, stand, MEMBER_SITS);
-        if (stand.name === CLAIMED_STAND_NAME) await claimTomorrowEvening(memberApi, farm, stand);
+        stands.push(stand);
     }
+    await claimTomorrowEvening(memberApi, farm, stands);
     return farm;
 }
 
