@@ -53,6 +53,10 @@ describe('a conflict', () => {
         expect(screen.getByLabelText('On the server, Name: North Road')).toBeOnTheScreen();
     });
 
+    test('leaves out the details that both copies share', () => {
+        expect(screen.getAllByLabelText(/^Yours, /)).toHaveLength(1);
+    });
+
     test.each([
         ['Keep mine', 'Creek Walk'],
         ['Keep theirs', 'North Road'],

@@ -4,7 +4,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { mergeRefusal } from '../../services/sync/queue-transitions';
 import { listRefusedWrites, type Queue, type QueuedWrite } from '../../services/sync/queued-write';
 import { useStyles } from '../../theme';
-import { Card, EmptyState, Screen, Typography, useContentStyle } from '../Common';
+import { Card, EmptyState, Screen, SectionTitle, useContentStyle } from '../Common';
 import { ChangeHeading } from './ChangeHeading';
 import { ConnectionCard } from './ConnectionCard';
 import { describeWrite } from './describe-write';
@@ -45,7 +45,7 @@ export function ChangesScreen() {
     );
 
     function renderItem({ item }: ListRenderItemInfo<ListItem>) {
-        if (typeof item === 'string') return <Typography variant="sectionTitle">{item}</Typography>;
+        if (typeof item === 'string') return <SectionTitle>{item}</SectionTitle>;
         if (!view) return null;
         const description = describeWrite(item.write, view, units);
         if (item.write.refusal) return <RefusalCard {...item} description={description} />;

@@ -41,9 +41,13 @@ interface CopyComparisonProps {
     serverDetails: RecordDetail[];
 }
 
-/** Shows the user's copy of a record beside the server's, with the differences emphasized. */
+/** Shows where the user's copy of a record differs from the server's, or every detail if none does. */
 export function CopyComparison({ details, serverDetails }: CopyComparisonProps) {
     const styles = useStyles(createStyles);
+    const rows = details.map((detail, index) => ({ detail, serverDetail: serverDetails[index] }));
+    const differingRows = rows.filter(
+        ({ detail, serverDetail }) => !isDeepEqual(detail, serverDetail)
+    );
     return (
         <View style={styles.details}>
             <View style={styles.columns}>
@@ -53,16 +57,16 @@ export function CopyComparison({ details, serverDetails }: CopyComparisonProps) 
                     </Typography>
                 ))}
             </View>
-            {details.map((detail, index) => (
+            {(differingRows.length > 0 ? differingRows : rows).map(({ detail, serverDetail }) => (
                 <View key={detail.label} style={styles.columns}>
                     <DetailCell
                         columnTitle={USER_COLUMN_TITLE}
                         detail={detail}
-                        otherDetail={serverDetails[index]}
+                        otherDetail={serverDetail}
                     />
                     <DetailCell
                         columnTitle={SERVER_COLUMN_TITLE}
-                        detail={serverDetails[index]}
+                        detail={serverDetail}
                         otherDetail={detail}
                     />
                 </View>

@@ -40,7 +40,8 @@ function describeShape(
         shape.type === 'Polygon'
             ? formatArea(getAcres(shape), units)
             : formatDistance(getPathLengthM(shape.coordinates), units);
-    return { label, text: `${size}, ${formatCount(getVertices(shape).length, 'point')}`, shape };
+    const vertexNoun = shape.type === 'Polygon' ? 'corner' : 'point';
+    return { label, text: `${size}, ${formatCount(getVertices(shape).length, vertexNoun)}`, shape };
 }
 
 function formatPeriod({ start, end }: { start: Timestamp; end: Timestamp }, timeZone: string) {
