@@ -2,7 +2,7 @@ import { hasPermission } from '@leeside/core/access';
 import type { Property } from '@leeside/core/model';
 import { createRutSeason, findRutSeason, resolveRutTiming } from '@leeside/core/rut';
 import { getLocalDate } from '@leeside/core/time';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
 import { Card, Screen, SectionTitle, Typography } from '../Common';
@@ -12,7 +12,7 @@ import { OutlookSection } from './OutlookSection';
 import { RutCard } from './RutCard';
 import { WindCoverageCard } from './WindCoverageCard';
 
-export function AssessmentTab({ property }: { property: Property }) {
+export const AssessmentTab = memo(function AssessmentTab({ property }: { property: Property }) {
     const stands = useStands(property.id);
     const today = getLocalDate(useNow(), property.timeZone);
     const timing = useMemo(() => resolveRutTiming(property), [property]);
@@ -57,4 +57,4 @@ export function AssessmentTab({ property }: { property: Property }) {
             <CorridorList propertyId={property.id} />
         </Screen>
     );
-}
+});

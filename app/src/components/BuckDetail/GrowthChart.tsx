@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useStyles } from '../../theme';
-import { ChartPanel, Touchable, Typography, type TypographyProps } from '../Common';
+import { ChartLegend, ChartPanel, Touchable, Typography, type TypographyProps } from '../Common';
 import { formatScore } from '../Vault';
 import { createGrowthScale } from './growth-scale';
 import { GrowthPlot } from './GrowthPlot';
@@ -80,16 +80,16 @@ export function GrowthChart({ scoredYears, selectedYear, onSelect }: GrowthChart
                     ))}
                 </ScrollView>
             </View>
-            <View aria-hidden style={styles.legend}>
-                {kinds.map((kind) => (
-                    <View key={kind} style={styles.legendItem}>
+            <ChartLegend
+                entries={kinds.map((kind) => ({
+                    label: LEGEND_LABELS[kind],
+                    swatch: (
                         <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
                             <ScoreMarker kind={kind} x={MARKER_SIZE / 2} y={MARKER_SIZE / 2} />
                         </Svg>
-                        <ChartLabel>{LEGEND_LABELS[kind]}</ChartLabel>
-                    </View>
-                ))}
-            </View>
+                    ),
+                }))}
+            />
         </ChartPanel>
     );
 }

@@ -3,7 +3,7 @@ import { listScoredYears } from '@leeside/core/vault';
 import { View } from 'react-native';
 import type { LocalRecord } from '../../services/sync/overlay';
 import { useStyles } from '../../theme';
-import { Card, Typography } from '../Common';
+import { Card, DetailTitle, Typography } from '../Common';
 import { SyncMarker } from '../Sync';
 import {
     findUnsentRecord,
@@ -35,9 +35,7 @@ export function IdentityCard({ buck, timeline }: IdentityCardProps) {
                     {captionParts.filter(Boolean).join(' · ')}
                 </Typography>
                 <View style={styles.titleRow}>
-                    <Typography variant="pageTitle" style={styles.title}>
-                        {buck.name}
-                    </Typography>
+                    <DetailTitle name={buck.name} style={styles.title} />
                     {latest && (
                         <Typography variant="cardTitle" color="heading">
                             {formatScore(latest.score)}″{' '}

@@ -37,13 +37,6 @@ export function createStyles(palette: Palette) {
             backgroundColor: palette.onControl,
             opacity: 0.1,
         },
-        legend: {
-            flexDirection: 'row',
-            flexWrap: 'wrap',
-            justifyContent: 'center',
-            columnGap: SPACING.lg,
-        },
-        legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 
         // The negative margins align an icon in its larger touch target with the card's padding.
         row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },

@@ -1,5 +1,6 @@
 import type { Membership, Property } from '@leeside/core/model';
 import { formatCount } from '@leeside/core/units';
+import { memo } from 'react';
 import { useMemberships } from '../../hooks/useMemberships';
 import { MenuCard, Notice, Screen, SectionTitle, Typography } from '../Common';
 import { InviteCard } from './InviteCard';
@@ -13,7 +14,7 @@ function compareMembers(first: Membership, second: Membership): number {
     );
 }
 
-export function MembersTab({ property }: { property: Property }) {
+export const MembersTab = memo(function MembersTab({ property }: { property: Property }) {
     const members = [...useMemberships(property.id)].sort(compareMembers);
     const { role, inviteCode } = property;
     return (
@@ -39,4 +40,4 @@ export function MembersTab({ property }: { property: Property }) {
             {role === 'member' && <LeaveCard property={property} />}
         </Screen>
     );
-}
+});

@@ -3,7 +3,7 @@ import { formatWindList } from '@leeside/core/score';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { LocalRecord } from '../../services/sync/overlay';
-import { Card, Typography } from '../Common';
+import { Card, DetailTitle, Typography } from '../Common';
 import { STAND_TYPE_LABELS } from '../Stands/labels';
 import { SyncMarker } from '../Sync';
 
@@ -16,10 +16,10 @@ export function StandCard({ property, stand, children }: StandCardProps) {
     return (
         <Card>
             <View>
-                <Typography variant="caption">
+                <Typography variant="chip" color="caption" numberOfLines={1}>
                     {STAND_TYPE_LABELS[stand.type]} · {property.name}
                 </Typography>
-                <Typography variant="pageTitle">{stand.name}</Typography>
+                <DetailTitle name={stand.name} />
                 <Typography color="caption">
                     Good winds: {formatWindList(stand.goodWinds)}
                 </Typography>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../../theme';
+import { CompactText } from '../content/CompactText';
 import { BackButton } from '../controls/BackButton';
 import { createStyles } from './style';
 
@@ -15,7 +16,9 @@ export function FloatingHeader({ actions }: { actions?: ReactNode }) {
                 <BackButton />
             </View>
             {actions ? (
-                <View style={[styles.floatingControls, { top, right }]}>{actions}</View>
+                <View style={[styles.floatingControls, { top, right }]}>
+                    <CompactText>{actions}</CompactText>
+                </View>
             ) : null}
         </>
     );

@@ -27,6 +27,8 @@ export function Screen({ title, footer, scrollable = true, children, ...header }
             {title ? <ScreenHeader title={title} {...header} /> : null}
             {scrollable ? (
                 <ScrollView
+                    // Lets a keyboard scroll content that has no control in it.
+                    tabIndex={0}
                     contentContainerStyle={contentStyle}
                     keyboardShouldPersistTaps="handled"
                 >

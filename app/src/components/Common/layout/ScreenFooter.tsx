@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../../theme';
+import { CompactText } from '../content/CompactText';
 import { createStyles } from './style';
 
 /** Holds a screen's main action within a thumb's reach, above the home indicator. */
@@ -10,7 +11,9 @@ export function ScreenFooter({ children }: PropsWithChildren) {
     const insets = useSafeAreaInsets();
     return (
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-            <View style={[styles.column, styles.footerContent]}>{children}</View>
+            <View style={[styles.column, styles.footerContent]}>
+                <CompactText>{children}</CompactText>
+            </View>
         </View>
     );
 }
