@@ -1,4 +1,5 @@
 import { CellFlag, type HourConditions } from '../terrain';
+import type { CostGrid } from '../terrain/kernels/cost-grid';
 import { type CostPath, PathFinder } from '../terrain/kernels/path-finder';
 import type { Endpoint } from './endpoints';
 import { listRiskyStretches } from './risks';
@@ -6,13 +7,13 @@ import { traceRouteLine } from './route-line';
 import { ScentModel } from './scent-model';
 import { measureEffort, splitIntoSteps } from './steps';
 import { DEER_GROUNDS, type WalkLeg } from './types';
-import { type CellCost, createCellCost } from './walk-cost';
+import { createWalkCosts } from './walk-cost';
 import type { WalkGround } from './walk-ground';
 
 /** Routes walks under the wind and sun of one time. */
 export class LegRouter {
     private readonly scent: ScentModel;
-    private readonly getCellCost: CellCost;
+    private readonly costs: CostGrid;
     private readonly pathFinder: PathFinder;
 
     constructor(
@@ -21,8 +22,8 @@ export class LegRouter {
     ) {
         const { spec, elevationM } = ground.analysis;
         this.scent = new ScentModel(ground, conditions);
-        this.getCellCost = createCellCost(ground, this.scent);
-        this.pathFinder = new PathFinder(spec, elevationM, this.getCellCost);
+        this.costs = createWalkCosts(ground, this.scent);
+        this.pathFinder = new PathFinder(spec, elevationM, this.costs);
     }
 
     /** Returns null when no path costs less than `maxCost`. */
@@ -32,7 +33,7 @@ export class LegRouter {
 
     buildLeg(start: Endpoint, goal: Endpoint, { cells }: CostPath): Omit<WalkLeg, 'departureMs'> {
         const { ground, scent } = this;
-        const path = traceRouteLine(ground, this.getCellCost, [start, goal], cells);
+        const path = traceRouteLine(ground, this.costs, [start, goal], cells);
         const steps = splitIntoSteps(ground.analysis.spec, path);
         const inferredFlags = ground.inferredFlags & scent.avoidedFlags;
         return {

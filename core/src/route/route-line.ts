@@ -1,9 +1,9 @@
 import { CELL_SIZE_M, getCellCenter, getPathLengthM, toPosition } from '../geo';
 import type { Position } from '../model';
+import type { CostGrid } from '../terrain/kernels/cost-grid';
 import { forEachCellOnLine } from '../terrain/kernels/rasterize';
 import type { Endpoint } from './endpoints';
 import { getTrailPosition, listVerticesBetween } from './trails';
-import type { CellCost } from './walk-cost';
 import type { WalkGround } from './walk-ground';
 
 /** A longer shortcut could undo a detour that the search made to avoid a climb. */
@@ -21,7 +21,7 @@ interface Waypoint {
 /** Turns a path of cells into a line that lies on its trails and runs straight between them. */
 export function traceRouteLine(
     ground: WalkGround,
-    getCellCost: CellCost,
+    costs: CostGrid,
     [start, goal]: [Endpoint, Endpoint],
     cells: number[]
 ): Position[] {
@@ -32,7 +32,7 @@ export function traceRouteLine(
     ];
     const line = [waypoints[0].position];
     for (let index = 0; index < waypoints.length - 1;) {
-        index = findShortcutEnd(ground, getCellCost, waypoints, index);
+        index = findShortcutEnd(ground, costs, waypoints, index);
         line.push(waypoints[index].position);
     }
     return line;
@@ -60,12 +60,12 @@ function listWaypoints({ analysis, trailPointByCell }: WalkGround, cells: number
 /** Returns the farthest waypoint that a straight line reaches at no more cost than the path. */
 function findShortcutEnd(
     ground: WalkGround,
-    getCellCost: CellCost,
+    costs: CostGrid,
     waypoints: Waypoint[],
     startIndex: number
 ): number {
     const getLineCost = (fromIndex: number, toIndex: number) =>
-        measureLineCost(ground, getCellCost, [
+        measureLineCost(ground, costs, [
             waypoints[fromIndex].position,
             waypoints[toIndex].position,
         ]);
@@ -82,12 +82,12 @@ function findShortcutEnd(
 
 function measureLineCost(
     ground: WalkGround,
-    getCellCost: CellCost,
+    costs: CostGrid,
     segment: [Position, Position]
 ): number {
     let meanCost = 0;
     forEachCellOnLine(ground.analysis.spec, segment, (cell, startShare, endShare) => {
-        meanCost += getCellCost(cell) * (endShare - startShare);
+        meanCost += costs.getCost(cell) * (endShare - startShare);
     });
     return meanCost * getPathLengthM(segment);
 }

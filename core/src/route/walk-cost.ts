@@ -1,4 +1,5 @@
 import { CellFlag } from '../terrain';
+import { CostGrid } from '../terrain/kernels/cost-grid';
 import { smoothstep } from '../terrain/kernels/curve';
 import { getNeighborOffsets } from '../terrain/kernels/grid-size';
 import type { ScentModel } from './scent-model';
@@ -15,24 +16,18 @@ const BOUNDARY_COST = 30;
 /** The cost when all of a walker's scent lands on deer ground. */
 const SCENT_COST = 50;
 /** Deer see and hear a walker in the next cell, whatever the wind. */
-const ADJACENT_COST = 4;
+const INFERRED_ADJACENT_COST = 4;
+const DRAWN_ADJACENT_COST = 10;
 const INFERRED_CROSSING_COST = 14;
 const DRAWN_CROSSING_COST = 120;
 const SANCTUARY_COST = 600;
 
-export type CellCost = (cell: number) => number;
-
-/**
- * Returns the cost function for `PathFinder`. A cell is evaluated when a search first reaches it,
- * so the work grows with the length of the walk and not with the size of the property.
- */
-export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost {
+export function createWalkCosts(ground: WalkGround, scent: ScentModel): CostGrid {
     const { analysis, flags, inferredFlags, boundaryCells, trailPointByCell } = ground;
     const neighborOffsets = getNeighborOffsets(analysis.spec);
     const { avoidedFlags } = scent;
     // The search is narrowest when the cheapest cell costs exactly 1.
     const minCost = trailPointByCell.size > 0 ? TRAIL_COST : OFF_TRAIL_COST;
-    const cachedCosts = new Float32Array(flags.length);
 
     function getFootingCost(cell: number): number {
         if (trailPointByCell.has(cell)) return TRAIL_COST;
@@ -45,10 +40,12 @@ export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost 
         if (flags[cell] & CellFlag.sanctuary) return SANCTUARY_COST;
         if (flags[cell] & avoidedFlags & ~inferredFlags) return DRAWN_CROSSING_COST;
         if (flags[cell] & avoidedFlags) return INFERRED_CROSSING_COST;
+        let adjacentFlags = 0;
         for (let direction = 0; direction < neighborOffsets.length; direction++) {
-            if (flags[cell + neighborOffsets[direction]] & avoidedFlags) return ADJACENT_COST;
+            adjacentFlags |= flags[cell + neighborOffsets[direction]] & avoidedFlags;
         }
-        return 0;
+        if (adjacentFlags & ~inferredFlags) return DRAWN_ADJACENT_COST;
+        return adjacentFlags ? INFERRED_ADJACENT_COST : 0;
     }
 
     function computeCost(cell: number): number {
@@ -60,8 +57,5 @@ export function createCellCost(ground: WalkGround, scent: ScentModel): CellCost 
         return (getFootingCost(cell) + getIntrusionCost(cell) + exposureCost) / minCost;
     }
 
-    return (cell) => {
-        if (cachedCosts[cell] === 0) cachedCosts[cell] = computeCost(cell);
-        return cachedCosts[cell];
-    };
+    return new CostGrid(analysis.spec, computeCost);
 }

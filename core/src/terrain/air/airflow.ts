@@ -1,5 +1,6 @@
 import { CELL_SIZE_M } from '../../geo';
 import { createCurveTable, smoothstep } from '../kernels/curve';
+import { maxInteger } from '../kernels/integers';
 import { DOWNHILL_SCALE, RESPONSE_SCALE, type WindLayers } from '../layers';
 import type { TerrainAnalysis, WindField } from '../types';
 import type { AmbientAir } from './ambient-air';
@@ -167,13 +168,15 @@ const fillScentMargin: MeasureFiller = ({ spec, layers }, _air, startCell, airfl
             dx /= 2;
             dy /= 2;
         }
-        const maxRiskPct = Math.max(
-            100 * scentRisk[((y + dy) | 0) * columnCount + ((x + dx) | 0)],
-            95 * scentRisk[((y + 2 * dy) | 0) * columnCount + ((x + 2 * dx) | 0)],
-            80 * scentRisk[((y + 3 * dy) | 0) * columnCount + ((x + 3 * dx) | 0)],
-            55 * scentRisk[((y + 4 * dy) | 0) * columnCount + ((x + 4 * dx) | 0)]
+        const nearRiskPct = maxInteger(
+            100 * scentRisk[Math.imul(y + dy, columnCount) + ((x + dx) | 0)],
+            95 * scentRisk[Math.imul(y + 2 * dy, columnCount) + ((x + 2 * dx) | 0)]
         );
-        scentMargin[index] = 100.5 - 0.01 * maxRiskPct;
+        const farRiskPct = maxInteger(
+            80 * scentRisk[Math.imul(y + 3 * dy, columnCount) + ((x + 3 * dx) | 0)],
+            55 * scentRisk[Math.imul(y + 4 * dy, columnCount) + ((x + 4 * dx) | 0)]
+        );
+        scentMargin[index] = 100.5 - 0.01 * maxInteger(nearRiskPct, farRiskPct);
     }
 };
 

@@ -1,9 +1,10 @@
 import { CELL_SIZE_M, type GridSpec } from '../../geo';
 import type { FeatureKind } from '../../model';
-import { applyMeanFilter } from '../kernels/filters';
+import type { CostGrid } from '../kernels/cost-grid';
 import { getCellDistance, getTieBreakKey } from '../kernels/grid-size';
 import { findSpacedPeaks } from '../kernels/peaks';
 import { forEachCellInShape } from '../kernels/rasterize';
+import { WindowMeans } from '../kernels/window-means';
 import { CellFlag } from '../layers';
 import type { TerrainFeature, TerrainInput } from '../types';
 import type { RoutingLayers } from './habitat';
@@ -51,7 +52,7 @@ export function listEndpointPairs(
     { grid: { spec }, boundary, features }: TerrainInput,
     layers: RoutingLayers,
     { isBeddingInferred, isFoodInferred }: Inference,
-    cellCosts: Float32Array
+    costs: CostGrid
 ): EndpointPair[] {
     const spacingM = Math.min(
         MAX_SEPARATION_M,
@@ -59,25 +60,25 @@ export function listEndpointPairs(
     );
     const beddingEndpoints = isBeddingInferred
         ? listInferredEndpoints(spec, layers, CellFlag.bedding, layers.beddingLikelihood, spacingM)
-        : listZoneEndpoints(spec, features, BEDDING_KINDS, cellCosts);
+        : listZoneEndpoints(spec, features, BEDDING_KINDS, costs);
     const foodEndpoints = isFoodInferred
         ? listInferredEndpoints(spec, layers, CellFlag.food, layers.foodLikelihood, spacingM)
-        : listZoneEndpoints(spec, features, ['food'], cellCosts);
+        : listZoneEndpoints(spec, features, ['food'], costs);
     const minDistance = isBeddingInferred || isFoodInferred ? spacingM / CELL_SIZE_M : 1;
 
-    return beddingEndpoints.flatMap((bedding) =>
-        foodEndpoints.flatMap((food) => {
+    const pairs: EndpointPair[] = [];
+    for (const bedding of beddingEndpoints) {
+        for (const food of foodEndpoints) {
             const distance = getCellDistance(spec, bedding.cellIndex, food.cellIndex);
-            if (distance < minDistance) return [];
+            if (distance < minDistance) continue;
             const line = sampleLine(spec, bedding.cellIndex, food.cellIndex);
-            const lineCost = line.reduce(
-                (sum, cell) => sum + Math.min(cellCosts[cell], MAX_ESTIMATED_COST),
-                0
-            );
+            let lineCost = 0;
+            for (const cell of line) lineCost += Math.min(costs.getCost(cell), MAX_ESTIMATED_COST);
             const cost = (distance * lineCost) / line.length / getRelevance(line, layers);
-            return [{ bedding, food, cost, cells: [] }];
-        })
-    );
+            pairs.push({ bedding, food, cost, cells: [] });
+        }
+    }
+    return pairs;
 }
 
 function sampleLine({ columnCount }: GridSpec, start: number, end: number): number[] {
@@ -96,14 +97,14 @@ function listZoneEndpoints(
     spec: GridSpec,
     features: readonly TerrainFeature[],
     kinds: readonly FeatureKind[],
-    cellCosts: Float32Array
+    costs: CostGrid
 ): Endpoint[] {
     return features
         .filter(({ kind }) => kinds.includes(kind))
         .flatMap(({ geometry }) => {
             const cells: number[] = [];
             forEachCellInShape(spec, geometry, (cell) => {
-                if (cellCosts[cell] < Infinity) cells.push(cell);
+                if (costs.getCost(cell) < Infinity) cells.push(cell);
             });
             return cells.length > 0
                 ? [{ cellIndex: findCentralCell(spec, cells), useCount: 0 }]
@@ -128,16 +129,31 @@ function findCentralCell(spec: GridSpec, cells: number[]): number {
 /** Returns the centers of the best patches among the cells that have `flag`. */
 function listInferredEndpoints(
     spec: GridSpec,
-    { flags, insideBoundary }: RoutingLayers,
+    layers: RoutingLayers,
     flag: number,
     likelihood: Uint8Array,
     spacingM: number
 ): Endpoint[] {
-    const quality = applyMeanFilter(spec, new Float32Array(likelihood), PATCH_RADIUS_CELLS);
-    for (let cell = 0; cell < quality.length; cell++) {
-        if (!(flags[cell] & flag)) quality[cell] = 0;
-        else if (!insideBoundary[cell]) quality[cell] *= OUTSIDE_SHARE;
-    }
+    const quality = ratePatches(spec, layers, flag, likelihood);
     const peaks = findSpacedPeaks(spec, quality, spacingM / CELL_SIZE_M, MAX_INFERRED_ENDPOINTS);
     return peaks.map((cellIndex) => ({ cellIndex, useCount: 0 }));
+}
+
+function ratePatches(
+    spec: GridSpec,
+    { flags, insideBoundary }: RoutingLayers,
+    flag: number,
+    likelihood: Uint8Array
+): Float32Array {
+    const { columnCount, rowCount } = spec;
+    const patches = new WindowMeans(spec, likelihood, PATCH_RADIUS_CELLS);
+    const quality = new Float32Array(likelihood.length);
+    for (let row = 0, cell = 0; row < rowCount; row++) {
+        for (let column = 0; column < columnCount; column++, cell++) {
+            if (!(flags[cell] & flag)) continue;
+            const share = insideBoundary[cell] ? 1 : OUTSIDE_SHARE;
+            quality[cell] = share * patches.getMean(row, column);
+        }
+    }
+    return quality;
 }

@@ -1,7 +1,8 @@
 import type { GridSpec } from '../../geo';
 import { completeTask } from '../../task';
+import { CostGrid } from '../kernels/cost-grid';
 import { createCurveTable, type Knots } from '../kernels/curve';
-import { getCellDistance, getTieBreakKey } from '../kernels/grid-size';
+import { getCellDistance, getTieBreakKey, isBorderCell } from '../kernels/grid-size';
 import { PathFinder, type PathQuery } from '../kernels/path-finder';
 import { CellFlag, CellStatus } from '../layers';
 import type { TerrainInput } from '../types';
@@ -42,11 +43,11 @@ export function routeCorridors(
     elevationM: Float32Array
 ): number[][] {
     const { spec } = input.grid;
-    const cellCosts = computeCellCosts(spec, layers);
-    const pathFinder = new PathFinder(spec, elevationM, (cell) => cellCosts[cell]);
-    const isNearRoute = new Uint8Array(cellCosts.length);
+    const costs = createCostGrid(spec, layers);
+    const pathFinder = new PathFinder(spec, elevationM, costs);
+    const isNearRoute = new Uint8Array(elevationM.length);
     const routes: number[][] = [];
-    let pairs = listEndpointPairs(input, layers, inference, cellCosts);
+    let pairs = listEndpointPairs(input, layers, inference, costs);
 
     for (let round = 0; round < MAX_ROUNDS && routes.length < CORRIDOR_COUNT; round++) {
         const searched = pairs.sort(comparePairs).slice(0, SEARCHES_PER_ROUND);
@@ -69,7 +70,7 @@ export function routeCorridors(
         const penalizedCells = collectNearbyCells(spec, (accepted ?? candidates[0]).cells);
         for (const cell of penalizedCells) {
             if (!(layers.flags[cell] & (CellFlag.beddingZone | CellFlag.foodZone))) {
-                cellCosts[cell] += SHARED_GROUND_COST;
+                costs.addCost(cell, SHARED_GROUND_COST);
             }
             if (accepted) isNearRoute[cell] = 1;
         }
@@ -106,25 +107,20 @@ function comparePairs(first: EndpointPair, second: EndpointPair): number {
     return getPriority(first) - getPriority(second);
 }
 
-function computeCellCosts(spec: GridSpec, layers: RoutingLayers): Float32Array {
+function createCostGrid(spec: GridSpec, layers: RoutingLayers): CostGrid {
     const { columnCount, rowCount } = spec;
     const { status, concealmentPct, slopeDeg, travelLandformStrength } = layers;
     const exposurePct = createCurveTable(EXPOSURE_BY_CONCEALMENT);
     const sidehillPct = createCurveTable(SIDEHILL_BY_SLOPE);
     const tieBreakScale = TIE_BREAK_COST / Math.hypot(columnCount, rowCount);
-    const cellCosts = new Float32Array(status.length).fill(Infinity);
-    for (let row = 1; row < rowCount - 1; row++) {
-        for (let cell = row * columnCount + 1; cell < (row + 1) * columnCount - 1; cell++) {
-            if (status[cell] !== CellStatus.land) continue;
-            const addedCostPct =
-                EXPOSURE_COST * exposurePct[concealmentPct[cell]] +
-                SIDEHILL_COST * sidehillPct[slopeDeg[cell]] +
-                FEATURELESS_COST * (100 - travelLandformStrength[cell]);
-            const tieBreakCost = tieBreakScale * getTieBreakKey(spec, cell);
-            cellCosts[cell] = 1 + addedCostPct / 100 + tieBreakCost;
-        }
-    }
-    return cellCosts;
+    return new CostGrid(spec, (cell) => {
+        if (status[cell] !== CellStatus.land || isBorderCell(spec, cell)) return Infinity;
+        const addedCostPct =
+            EXPOSURE_COST * exposurePct[concealmentPct[cell]] +
+            SIDEHILL_COST * sidehillPct[slopeDeg[cell]] +
+            FEATURELESS_COST * (100 - travelLandformStrength[cell]);
+        return 1 + addedCostPct / 100 + tieBreakScale * getTieBreakKey(spec, cell);
+    });
 }
 
 /** Keeps the part of a path from where it last leaves drawn bedding to where it enters drawn food. */

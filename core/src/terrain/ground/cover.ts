@@ -1,8 +1,9 @@
 import { createCurveTable, scaleKnots } from '../kernels/curve';
 import { computeDistanceLayer } from '../kernels/distance-transform';
-import { applyByteMeanFilter, applyMeanFilter } from '../kernels/filters';
+import { applyByteMeanFilter } from '../kernels/filters';
 import { fillGaps } from '../kernels/gap-fill';
 import { getNeighborOffsets, type GridSize } from '../kernels/grid-size';
+import { WindowMeans } from '../kernels/window-means';
 import { createTraitTable, isDeveloped, MIN_COVER_PCT, OPEN_WATER_CLASS } from '../land-class';
 import { CellFlag, CellStatus, DISTANCE_STEP_M, NO_DATA, type TerrainLayers } from '../layers';
 import type { TerrainGrid } from '../types';
@@ -109,15 +110,17 @@ function flagInsideCorners(
 ): void {
     const { columnCount, rowCount } = size;
     const offsets = getNeighborOffsets(size);
-    const shares = applyMeanFilter(size, new Float32Array(coverMask), NEARBY_RADIUS_CELLS);
+    const shares = new WindowMeans(size, coverMask, NEARBY_RADIUS_CELLS);
     for (let row = 1; row < rowCount - 1; row++) {
-        for (let cell = row * columnCount + 1; cell < (row + 1) * columnCount - 1; cell++) {
+        for (let column = 1; column < columnCount - 1; column++) {
+            const cell = row * columnCount + column;
             if (!edgeMask[cell] || coverMask[cell]) continue;
-            const share = shares[cell];
+            const share = shares.getMean(row, column);
             if (share < MIN_CORNER_COVER_SHARE || share > MAX_CORNER_COVER_SHARE) continue;
-            const eastChange = shares[cell + 1] - shares[cell - 1];
-            const northChange = shares[cell - columnCount] - shares[cell + columnCount];
-            if (Math.hypot(eastChange, northChange) < MIN_CORNER_SHARE_CHANGE) continue;
+            const eastChange = shares.getMean(row, column + 1) - shares.getMean(row, column - 1);
+            const northChange = shares.getMean(row - 1, column) - shares.getMean(row + 1, column);
+            const change = Math.sqrt(eastChange * eastChange + northChange * northChange);
+            if (change < MIN_CORNER_SHARE_CHANGE) continue;
             flags[cell] |= CellFlag.insideCorner;
             for (const offset of offsets) flags[cell + offset] |= CellFlag.insideCorner;
         }

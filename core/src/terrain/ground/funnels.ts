@@ -19,6 +19,7 @@ const MIN_REGION_CELLS = 9;
 /** The share of a funnel's strength that the cells beside it receive. */
 const NEIGHBOR_SHARE = 0.5;
 const STRIDES_M = [1, 1, Math.SQRT2, Math.SQRT2].map((cells) => cells * CELL_SIZE_M);
+const MAX_STRIDE_COUNTS = STRIDES_M.map((strideM) => Math.floor(MAX_PASSAGE_WIDTH_M / strideM) + 1);
 
 type FunnelInput = Pick<TerrainLayers, 'status' | 'slopeDeg' | 'concealmentPct'>;
 type FunnelLayers = Pick<TerrainLayers, 'passageWidthM' | 'passageBarrier' | 'funnelStrength'>;
@@ -31,8 +32,7 @@ export function computeFunnels(size: GridSize, layers: FunnelInput): FunnelLayer
     const funnelStrength = new Uint8Array(cellCount);
 
     // Water and cliffs also pinch open ground, which the second pass treats as a barrier itself.
-    for (const minConcealmentPct of [0, MIN_COVER_PCT]) {
-        const barriers = findBarriers(size, layers, minConcealmentPct);
+    for (const barriers of findBarriers(size, layers)) {
         const spans = measureSpans(size, barriers);
         const narrowMask = findNarrowGround(size, barriers, spans.widthM);
         for (const cell of listThroughCells(size, narrowMask, barriers)) {
@@ -59,24 +59,31 @@ export function isFunnel(layers: Pick<TerrainLayers, 'passageWidthM'>, cellIndex
     return widthM > 0 && widthM < FUNNEL_WIDTH_M;
 }
 
-function findBarriers(size: GridSize, layers: FunnelInput, minConcealmentPct: number): Uint8Array {
+/** Returns two `Barrier` layers: water and steep ground, then those and open ground. */
+function findBarriers(size: GridSize, layers: FunnelInput): Uint8Array[] {
     const { status, slopeDeg, concealmentPct } = layers;
-    const barriers = new Uint8Array(status.length);
-    for (let cell = 0; cell < barriers.length; cell++) {
-        if (status[cell] === CellStatus.water) barriers[cell] = Barrier.water;
-        else if (slopeDeg[cell] >= BARRIER_SLOPE_DEG) barriers[cell] = Barrier.steepGround;
-        else if (concealmentPct[cell] < minConcealmentPct) barriers[cell] = Barrier.openGround;
+    const { water } = CellStatus;
+    const hardBarriers = new Uint8Array(status.length);
+    const allBarriers = new Uint8Array(status.length);
+    for (let cell = 0; cell < status.length; cell++) {
+        if (status[cell] === water) hardBarriers[cell] = allBarriers[cell] = Barrier.water;
+        else if (slopeDeg[cell] >= BARRIER_SLOPE_DEG) {
+            hardBarriers[cell] = allBarriers[cell] = Barrier.steepGround;
+        } else if (concealmentPct[cell] < MIN_COVER_PCT) allBarriers[cell] = Barrier.openGround;
     }
-    clearBorder(size, barriers, 1);
-    removeThinOpenings(size, barriers);
-    removeSmallRegions(size, barriers, 8, MIN_REGION_CELLS);
-    return barriers;
+    clearBorder(size, hardBarriers, 1);
+    clearBorder(size, allBarriers, 1);
+    removeThinOpenings(size, allBarriers);
+    removeSmallRegions(size, hardBarriers, 8, MIN_REGION_CELLS);
+    removeSmallRegions(size, allBarriers, 8, MIN_REGION_CELLS);
+    return [hardBarriers, allBarriers];
 }
 
 /** Deer cross a lane anywhere, so open ground is a barrier only as part of a 2 x 2 block. */
 function removeThinOpenings({ columnCount }: GridSize, barriers: Uint8Array): void {
+    const { openGround } = Barrier;
     for (let cell = 0; cell < barriers.length; cell++) {
-        if (barriers[cell] !== Barrier.openGround) continue;
+        if (barriers[cell] !== openGround) continue;
         const north = cell - columnCount;
         const south = cell + columnCount;
         const west = barriers[cell - 1];
@@ -101,14 +108,13 @@ function measureSpans({ columnCount }: GridSize, barriers: Uint8Array) {
         for (let direction = 0; direction < strides.length; direction++) {
             const stride = strides[direction];
             if (barriers[start + stride]) continue;
-            const strideM = STRIDES_M[direction];
-            const maxOffset = (Math.floor(MAX_PASSAGE_WIDTH_M / strideM) + 1) * stride;
+            const maxOffset = MAX_STRIDE_COUNTS[direction] * stride;
             const lastCell = Math.min(start + maxOffset, barriers.length - 1);
             let end = start + 2 * stride;
             while (end <= lastCell && !barriers[end]) end += stride;
             if (end > lastCell) continue;
 
-            const spanM = Math.round(((end - start) / stride - 1) * strideM);
+            const spanM = Math.round(((end - start) / stride - 1) * STRIDES_M[direction]);
             const spanBarrier = Math.max(barriers[start], barriers[end]);
             for (let cell = start + stride; cell < end; cell += stride) {
                 if (widthM[cell] !== 0 && widthM[cell] <= spanM) continue;
@@ -127,12 +133,10 @@ function findNarrowGround(size: GridSize, barriers: Uint8Array, widthM: Uint8Arr
         if (!barriers[cell] && !widthM[cell]) wideMask[cell] = 1;
     }
     clearBorder(size, wideMask, 1);
-    removeSmallRegions(size, wideMask, 4, MIN_REGION_CELLS);
 
-    const narrowMask = new Uint8Array(barriers.length);
-    for (let cell = 0; cell < narrowMask.length; cell++) {
-        if (!barriers[cell] && !wideMask[cell]) narrowMask[cell] = 1;
-    }
+    const narrowMask = widthM.slice();
+    for (const cell of removeSmallRegions(size, wideMask, 4, MIN_REGION_CELLS))
+        narrowMask[cell] = 1;
     // A strip that runs off the grid is assumed to lead somewhere.
     clearBorder(size, narrowMask, 2);
     return narrowMask;

@@ -103,7 +103,7 @@ function computeNearbyFood(
     for (let cell = 0; cell < nearbyFood.length; cell++) {
         const zoneFood = foodZoneDistance ? foodByZoneDistance[foodZoneDistance[cell]] : 0;
         const food = Math.max(nearbyFood[cell], zoneFood);
-        nearbyFood[cell] = (food * pctByNearbyCover[nearbyConcealmentPct[cell]]) / 100;
+        nearbyFood[cell] = ((food * pctByNearbyCover[nearbyConcealmentPct[cell]]) / 100) | 0;
     }
     return nearbyFood;
 }
@@ -127,8 +127,9 @@ function computeBeddingLikelihood(
     const { status, flags, concealmentPct } = layers;
     const scores = discountCrossings(layers, scoreGround(MODELS.bedding, layers));
     const likelihood = applyByteMeanFilter(size, scores, 1);
+    const { land } = CellStatus;
     for (let cell = 0; cell < likelihood.length; cell++) {
-        if (status[cell] !== CellStatus.land) likelihood[cell] = 0;
+        if (status[cell] !== land) likelihood[cell] = 0;
         else if (flags[cell] & CellFlag.beddingZone) likelihood[cell] = 100;
         else if (concealmentPct[cell] < MIN_COVER_PCT) {
             likelihood[cell] *= concealmentPct[cell] / MIN_COVER_PCT;
@@ -153,8 +154,9 @@ function computeFoodLikelihood(layers: HabitatInput, undrawnShare: number): Uint
     const pctByEdgeDistance = createCurveTable(FOOD_BY_EDGE_DISTANCE);
     const pctBySlope = createCurveTable(FOOD_BY_SLOPE);
     const likelihood = new Uint8Array(status.length);
+    const { land } = CellStatus;
     for (let cell = 0; cell < likelihood.length; cell++) {
-        if (status[cell] !== CellStatus.land) continue;
+        if (status[cell] !== land) continue;
         const isCover = concealmentPct[cell] >= MIN_COVER_PCT;
         let forage = forageByClass[landClass[cell]];
         if (forage === NO_DATA)
@@ -163,7 +165,7 @@ function computeFoodLikelihood(layers: HabitatInput, undrawnShare: number): Uint
         likelihood[cell] =
             flags[cell] & CellFlag.foodZone
                 ? 100
-                : (undrawnShare * forage * safetyPct * pctBySlope[slopeDeg[cell]]) / 10_000;
+                : (undrawnShare * (forage * safetyPct * pctBySlope[slopeDeg[cell]])) / 10_000;
     }
     return likelihood;
 }

@@ -14,6 +14,7 @@ const GRADE_SCALE = 1 / (2 * CELL_SIZE_M);
 /** A swale that stands out on a plain is noise on a mountain, so the full bend grows with grade. */
 const FULL_BEND_ON_LEVEL_M = 4;
 const FULL_BEND_PER_GRADE_M = 45;
+const MAX_AXIS_DISTANCE_CELLS = 4;
 const BENCH_REACH_CELLS = 4;
 const BENCH_REACH_M = BENCH_REACH_CELLS * CELL_SIZE_M;
 const MAX_BENCH_GRADE = 0.3;
@@ -68,17 +69,22 @@ export function computeLandforms(size: GridSize, relief: Relief): LandformLayers
                 ((dx * dx - dy * dy) * halfDifference + 2 * dx * dy * dxy) /
                 (eigenvalueSpread || 1);
             const squaredRiseAcross = (squaredRise + (isConvex ? -skew : skew)) / 2;
-            const gradeAlong =
-                Math.sqrt(Math.abs(squaredRise - squaredRiseAcross)) * 2 * GRADE_SCALE;
 
             // The shoulder and the foot of a hill also bend, but are far from any fold's axis.
             const axisDistanceCells =
                 (BEND_SCALE * Math.sqrt(Math.abs(squaredRiseAcross))) / (bendM || 1);
-            const fullBendM = FULL_BEND_ON_LEVEL_M + FULL_BEND_PER_GRADE_M * hillsideGrades[cell];
-            const bend = smoothstep(0, fullBendM, bendM) * smoothstep(4, 1.5, axisDistanceCells);
-            // A point is a crest that falls away along its length.
-            const descent = smoothstep(0.03, 0.12, gradeAlong);
             const bench = benchStrengths[cell];
+            if (axisDistanceCells >= MAX_AXIS_DISTANCE_CELLS && saddle === 0 && bench === 0)
+                continue;
+
+            const fullBendM = FULL_BEND_ON_LEVEL_M + FULL_BEND_PER_GRADE_M * hillsideGrades[cell];
+            const bend =
+                smoothstep(0, fullBendM, bendM) *
+                smoothstep(MAX_AXIS_DISTANCE_CELLS, 1.5, axisDistanceCells);
+            // A point is a crest that falls away along its length.
+            const gradeAlong =
+                Math.sqrt(Math.abs(squaredRise - squaredRiseAcross)) * 2 * GRADE_SCALE;
+            const descent = smoothstep(0.03, 0.12, gradeAlong);
             const crest = isConvex ? bend * (0.7 + 0.3 * descent) : 0;
 
             travelLandformStrength[cell] = 100 * Math.max(saddle, 0.9 * bench, 0.35 * bend) + 0.5;
@@ -128,7 +134,8 @@ function measureHillsides({ columnCount, rowCount }: GridSize, relief: Relief) {
             if (hillsideGrade < MIN_HILLSIDE_GRADE || grade > MAX_BENCH_GRADE) continue;
 
             const reach = BENCH_REACH_CELLS / hillsideGrade;
-            const uphillOffset = Math.round(east * reach) - Math.round(north * reach) * columnCount;
+            const uphillOffset =
+                Math.floor(east * reach + 0.5) - Math.floor(north * reach + 0.5) * columnCount;
             const riseM = elevationM[cell + uphillOffset] - elevationM[cell];
             const fallM = elevationM[cell] - elevationM[cell - uphillOffset];
             const gradeContrast = Math.min(riseM, fallM) / BENCH_REACH_M - grade;

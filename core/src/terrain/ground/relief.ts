@@ -10,6 +10,14 @@ const RESAMPLING_VARIANCE_CELLS = 1 / 6;
 const HORN_DIVISOR_M = 8 * CELL_SIZE_M;
 const DEGREES_PER_RADIAN = 1 / RADIANS_PER_DEGREE;
 
+/** Whole degrees up to 83°, by the grade times `SLOPE_TABLE_STEPS`. It saves an arctangent. */
+const SLOPE_TABLE_STEPS = 2048;
+const SLOPE_BY_GRADE = new Uint8Array(8 * SLOPE_TABLE_STEPS);
+for (let slopeDeg = 1; slopeDeg < 90; slopeDeg++) {
+    const minGrade = Math.tan((slopeDeg - 0.5) * RADIANS_PER_DEGREE);
+    SLOPE_BY_GRADE.fill(slopeDeg, Math.round(minGrade * SLOPE_TABLE_STEPS));
+}
+
 export interface ScaleLevel {
     elevationM: Float32Array;
     /** The standard deviation of the accumulated smoothing kernel. */
@@ -69,7 +77,10 @@ export function getSlopeDeg(gradeEast: number, gradeNorth: number): number {
 export function computeSlopeLayer({ gradeEast, gradeNorth }: Gradient): Uint8Array {
     const slopeDeg = new Uint8Array(gradeEast.length);
     for (let cell = 0; cell < slopeDeg.length; cell++) {
-        slopeDeg[cell] = getSlopeDeg(gradeEast[cell], gradeNorth[cell]) + 0.5;
+        const east = gradeEast[cell];
+        const north = gradeNorth[cell];
+        const index = (Math.sqrt(east * east + north * north) * SLOPE_TABLE_STEPS) | 0;
+        slopeDeg[cell] = SLOPE_BY_GRADE[Math.min(index, SLOPE_BY_GRADE.length - 1)];
     }
     return slopeDeg;
 }

@@ -4,11 +4,13 @@ import { forEachRegion } from '../kernels/regions';
 /** A cell is on a through route if passing it adds at most this many steps. */
 const MAX_DETOUR_STEPS = 2;
 
-/** The two nearest entrances of each narrow cell. Entrances are numbered from 1. */
-interface EntranceSearch {
-    firstEntrance: Int32Array;
-    /** The cells that a second entrance reaches. */
-    links: { cell: number; secondEntrance: number; stepCount: number }[];
+/** A narrow cell that two entrances reach. */
+interface Link {
+    cell: number;
+    /** Identifies the two nearest entrances, in either order. */
+    pairKey: number;
+    /** The length of the route between them through the cell. */
+    stepCount: number;
 }
 
 /**
@@ -23,18 +25,16 @@ export function listThroughCells(
     barriers: Uint8Array
 ): number[] {
     const entranceMask = findEntrances(size, narrowMask, barriers);
-    const { firstEntrance, links } = searchFromEntrances(size, narrowMask, entranceMask);
-    const pairKeys = links.map(({ cell, secondEntrance }) => {
-        const higher = Math.max(firstEntrance[cell], secondEntrance);
-        return higher * higher + Math.min(firstEntrance[cell], secondEntrance);
-    });
+    const links = searchFromEntrances(size, narrowMask, entranceMask);
     const minStepCounts = new Map<number, number>();
-    const getMinStepCount = (index: number) => minStepCounts.get(pairKeys[index]) ?? Infinity;
-    links.forEach(({ stepCount }, index) => {
-        if (stepCount < getMinStepCount(index)) minStepCounts.set(pairKeys[index], stepCount);
-    });
+    const getMinStepCount = (pairKey: number) => minStepCounts.get(pairKey) ?? Infinity;
+    for (const { pairKey, stepCount } of links) {
+        if (stepCount < getMinStepCount(pairKey)) minStepCounts.set(pairKey, stepCount);
+    }
     return links
-        .filter(({ stepCount }, index) => stepCount <= getMinStepCount(index) + MAX_DETOUR_STEPS)
+        .filter(
+            ({ pairKey, stepCount }) => stepCount <= getMinStepCount(pairKey) + MAX_DETOUR_STEPS
+        )
         .map(({ cell }) => cell);
 }
 
@@ -54,7 +54,7 @@ function findEntrances(size: GridSize, narrowMask: Uint8Array, barriers: Uint8Ar
 /** Returns each entrance's cells. The order decides between entrances equally far from a cell. */
 function listEntrances(size: GridSize, entranceMask: Uint8Array): number[][] {
     const entrances: { cells: number[]; key: number }[] = [];
-    forEachRegion(size, entranceMask, 4, (region) => {
+    forEachRegion(size, entranceMask, (region) => {
         const cells: number[] = [];
         let key = Infinity;
         for (const cell of region) {
@@ -71,7 +71,7 @@ function searchFromEntrances(
     size: GridSize,
     narrowMask: Uint8Array,
     entranceMask: Uint8Array
-): EntranceSearch {
+): Link[] {
     const offsets = getNeighborOffsets(size);
     const queue: { cell: number; entrance: number; stepCount: number }[] = [];
     listEntrances(size, entranceMask).forEach((cells, index) => {
@@ -81,23 +81,24 @@ function searchFromEntrances(
     const isOpen = narrowMask.slice();
     const firstEntrance = new Int32Array(narrowMask.length);
     const firstStepCounts = new Uint16Array(narrowMask.length);
-    const links: EntranceSearch['links'] = [];
+    const links: Link[] = [];
     for (let head = 0; head < queue.length; head++) {
-        const { entrance } = queue[head];
+        const { cell: fromCell, entrance } = queue[head];
         const stepCount = queue[head].stepCount + 1;
         for (let direction = 0; direction < offsets.length; direction++) {
-            const cell = queue[head].cell + offsets[direction];
+            const cell = fromCell + offsets[direction];
             if (!isOpen[cell] || firstEntrance[cell] === entrance) continue;
             if (firstEntrance[cell] === 0) {
                 firstEntrance[cell] = entrance;
                 firstStepCounts[cell] = stepCount;
             } else {
                 isOpen[cell] = 0;
-                const totalStepCount = firstStepCounts[cell] + stepCount;
-                links.push({ cell, secondEntrance: entrance, stepCount: totalStepCount });
+                const higher = Math.max(firstEntrance[cell], entrance);
+                const pairKey = higher * higher + Math.min(firstEntrance[cell], entrance);
+                links.push({ cell, pairKey, stepCount: firstStepCounts[cell] + stepCount });
             }
             queue.push({ cell, entrance, stepCount });
         }
     }
-    return { firstEntrance, links };
+    return links;
 }

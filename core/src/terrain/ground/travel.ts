@@ -67,23 +67,25 @@ function computeDirectness({ beddingDistance, foodDistance }: RoutingLayers): Ui
 function computeNearbyTravel(size: GridSize, travel: Uint8Array): Uint8Array {
     const nearbyTravel = applyMaxFilter(size, travel);
     for (let cell = 0; cell < travel.length; cell++) {
-        nearbyTravel[cell] = 0.75 * nearbyTravel[cell] + 0.25 * travel[cell] + 0.5;
+        nearbyTravel[cell] = (3 * nearbyTravel[cell] + travel[cell] + 2) >> 2;
     }
     return nearbyTravel;
 }
 
 function computeScentRisk(layers: RoutingLayers, travel: Uint8Array): Uint8Array {
     const { status, flags, concealmentPct } = layers;
+    const { water } = CellStatus;
+    const { beddingZone, bedding, corridor } = CellFlag;
     const riskByTravel = createCurveTable(RISK_BY_TRAVEL);
     const risk = new Uint8Array(travel.length);
     for (let cell = 0; cell < risk.length; cell++) {
-        if (status[cell] === CellStatus.water) continue;
-        const isCoveredCorridor =
-            flags[cell] & CellFlag.corridor && concealmentPct[cell] >= MIN_COVER_PCT;
-        if (flags[cell] & CellFlag.beddingZone) risk[cell] = BEDDING_ZONE_RISK;
-        else if (flags[cell] & CellFlag.bedding) risk[cell] = INFERRED_BEDDING_RISK;
-        else if (isCoveredCorridor) risk[cell] = CORRIDOR_RISK;
-        else risk[cell] = riskByTravel[travel[cell]];
+        if (status[cell] === water) continue;
+        const cellFlags = flags[cell];
+        if (cellFlags & beddingZone) risk[cell] = BEDDING_ZONE_RISK;
+        else if (cellFlags & bedding) risk[cell] = INFERRED_BEDDING_RISK;
+        else if (cellFlags & corridor && concealmentPct[cell] >= MIN_COVER_PCT) {
+            risk[cell] = CORRIDOR_RISK;
+        } else risk[cell] = riskByTravel[travel[cell]];
     }
     return risk;
 }

@@ -15,6 +15,7 @@ const MIN_DRAINAGE_DROP_M = 100;
 const FULL_DRAINAGE_DROP_M = 350;
 const UPHILL_STEP_CELLS = 2;
 const MAX_UPHILL_STEPS = 25;
+const MAX_UPHILL_CELLS = UPHILL_STEP_CELLS * MAX_UPHILL_STEPS;
 
 export function computeWindLayers(size: GridSize, relief: Relief): WindLayers {
     return {
@@ -74,6 +75,13 @@ function computeResponseTensor({ columnCount, rowCount }: GridSize, potential: F
     return { responseEastEast, responseEastNorth, responseNorthNorth };
 }
 
+/** Returns how many uphill steps of `stepCells` from the center of cell `index` stay on one axis. */
+function countStepsOnGrid(index: number, stepCells: number, cellCount: number): number {
+    const roomCells = stepCells < 0 ? index : cellCount - 1 - index;
+    if (roomCells >= MAX_UPHILL_CELLS) return MAX_UPHILL_STEPS;
+    return Math.min(MAX_UPHILL_STEPS, (roomCells + 0.49) / Math.abs(stepCells)) | 0;
+}
+
 function computeSlopeFlow({ columnCount, rowCount }: GridSize, relief: Relief) {
     const { gradeEast, gradeNorth } = relief;
     const { elevationM } = relief.levels[0];
@@ -91,15 +99,20 @@ function computeSlopeFlow({ columnCount, rowCount }: GridSize, relief: Relief) {
             downhillNorth[cell] = toSignedByte(north * scale);
 
             // March straight uphill to the crest that feeds this cell.
-            const stepX = (UPHILL_STEP_CELLS * east) / grade;
-            const stepY = (-UPHILL_STEP_CELLS * north) / grade;
+            const stepX = east * (UPHILL_STEP_CELLS / grade);
+            const stepY = -north * (UPHILL_STEP_CELLS / grade);
+            const stepCount = Math.min(
+                countStepsOnGrid(column, stepX, columnCount),
+                countStepsOnGrid(row, stepY, rowCount)
+            );
             let crestM = elevationM[cell];
             const fullDropCrestM = crestM + FULL_DRAINAGE_DROP_M;
-            for (let step = 1; step <= MAX_UPHILL_STEPS && crestM < fullDropCrestM; step++) {
-                const x = column + 0.5 + step * stepX;
-                const y = row + 0.5 + step * stepY;
-                if (x < 0 || y < 0 || x >= columnCount || y >= rowCount) break;
-                const nextM = elevationM[(y | 0) * columnCount + (x | 0)];
+            let x = column + 0.5;
+            let y = row + 0.5;
+            for (let step = 0; step < stepCount && crestM < fullDropCrestM; step++) {
+                x += stepX;
+                y += stepY;
+                const nextM = elevationM[Math.imul(y, columnCount) + (x | 0)];
                 if (nextM <= crestM) break;
                 crestM = nextM;
             }

@@ -3,7 +3,8 @@ export type Knots = readonly (readonly [number, number])[];
 
 /** Rises from 0 at `start` to 1 at `end`, with zero slope at both. `start` may exceed `end`. */
 export function smoothstep(start: number, end: number, value: number): number {
-    const share = (value - start) / (end - start);
+    // With constant ends the reciprocal is folded at compile time, which saves a division.
+    const share = (value - start) * (1 / (end - start));
     if (share <= 0) return 0;
     return share >= 1 ? 1 : share * share * (3 - 2 * share);
 }

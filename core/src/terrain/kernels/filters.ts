@@ -1,8 +1,6 @@
-import type { GridSize } from './grid-size';
-
-function getRowStart({ columnCount, rowCount }: GridSize, row: number): number {
-    return Math.max(0, Math.min(rowCount - 1, row)) * columnCount;
-}
+import { getClampedRowStart, type GridSize } from './grid-size';
+import { maxInteger } from './integers';
+import { WindowMeans } from './window-means';
 
 /**
  * Returns the mean over a square of `2 * radius + 1` cells, repeating the edge cells outward.
@@ -16,14 +14,14 @@ export function applyMeanFilter(size: GridSize, input: Float32Array, radius: num
     const columnSums = new Float64Array(columnCount);
 
     for (let row = -radius - 1; row < radius; row++) {
-        const rowStart = getRowStart(size, row);
+        const rowStart = getClampedRowStart(size, row);
         for (let column = 0; column < columnCount; column++) {
             columnSums[column] += input[rowStart + column];
         }
     }
     for (let row = 0; row < rowCount; row++) {
-        const addedStart = getRowStart(size, row + radius);
-        const removedStart = getRowStart(size, row - radius - 1);
+        const addedStart = getClampedRowStart(size, row + radius);
+        const removedStart = getClampedRowStart(size, row - radius - 1);
         for (let column = 0; column < columnCount; column++) {
             columnSums[column] += input[addedStart + column] - input[removedStart + column];
         }
@@ -44,10 +42,7 @@ export function applyMeanFilter(size: GridSize, input: Float32Array, radius: num
 
 /** `applyMeanFilter` for a byte layer, rounded to bytes. */
 export function applyByteMeanFilter(size: GridSize, input: Uint8Array, radius: number): Uint8Array {
-    const means = applyMeanFilter(size, new Float32Array(input), radius);
-    const output = new Uint8Array(input.length);
-    for (let cell = 0; cell < output.length; cell++) output[cell] = means[cell] + 0.5;
-    return output;
+    return new WindowMeans(size, input, radius).createLayer();
 }
 
 /** Returns the maximum over each 3 x 3 neighborhood. Border cells keep their value. */
@@ -57,12 +52,9 @@ export function applyMaxFilter({ columnCount, rowCount }: GridSize, input: Uint8
         let westMax = 0;
         let centerMax = 0;
         for (let column = 0, cell = row * columnCount; column < columnCount; column++, cell++) {
-            const eastMax = Math.max(
-                input[cell - columnCount],
-                input[cell],
-                input[cell + columnCount]
-            );
-            if (column >= 2) output[cell - 1] = Math.max(westMax, centerMax, eastMax);
+            const outerMax = maxInteger(input[cell - columnCount], input[cell + columnCount]);
+            const eastMax = maxInteger(input[cell], outerMax);
+            if (column >= 2) output[cell - 1] = maxInteger(maxInteger(westMax, centerMax), eastMax);
             westMax = centerMax;
             centerMax = eastMax;
         }

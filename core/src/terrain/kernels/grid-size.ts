@@ -33,6 +33,17 @@ export function getTieBreakKey({ columnCount, rowCount }: GridSize, cell: number
     );
 }
 
+/** Returns the first cell of `row`, or of the nearest row on the grid. */
+export function getClampedRowStart({ columnCount, rowCount }: GridSize, row: number): number {
+    return Math.max(0, Math.min(rowCount - 1, row)) * columnCount;
+}
+
+export function isBorderCell({ columnCount, rowCount }: GridSize, cell: number): boolean {
+    const column = cell % columnCount;
+    const isInnerRow = cell >= columnCount && cell < (rowCount - 1) * columnCount;
+    return !isInnerRow || column === 0 || column === columnCount - 1;
+}
+
 /** Zeroes the outer `width` cells of `mask`, so that neighbor lookups need no bounds checks. */
 export function clearBorder({ columnCount }: GridSize, mask: Uint8Array, width: number): void {
     mask.fill(0, 0, width * columnCount).fill(0, mask.length - width * columnCount);

@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
 import { CELL_SIZE_M } from '../../geo';
+import type { CostGrid } from './cost-grid';
 import {
     getCellDistance,
     getNeighborOffsets,
@@ -32,9 +33,8 @@ function getLength(columns: number, rows: number): number {
 }
 
 /**
- * An A* search over a grid, one search at a time. `getCellCost` returns at least 1 per cell of
- * distance, and Infinity where impassable, which must include the grid's border. Costs may change
- * between searches.
+ * An A* search over a grid, one search at a time. The grid's border must be impassable. Costs may
+ * change between searches.
  */
 export class PathFinder {
     private readonly offsets: Int32Array;
@@ -49,7 +49,7 @@ export class PathFinder {
     constructor(
         private readonly size: GridSize,
         private readonly elevationM: Float32Array,
-        private readonly getCellCost: (cell: number) => number
+        private readonly costs: CostGrid
     ) {
         this.offsets = getNeighborOffsets(size);
         this.pathCosts = new Float64Array(elevationM.length);
@@ -60,24 +60,30 @@ export class PathFinder {
 
     /** Yields regularly, so that a caller can spread a long search over several frames. */
     *findPath(query: PathQuery): Generator<void, CostPath | null> {
-        const { start, goal, maxLength = Infinity, maxCost = Infinity } = query;
-        const { queue, pathCosts, settledIds, size } = this;
-        const searchId = ++this.searchId;
-        let settledCount = 0;
-        queue.clear();
-        queue.push(start, 0);
-        pathCosts[start] = 0;
-        for (let cell = queue.pop(); cell !== undefined; cell = queue.pop()) {
+        this.searchId++;
+        this.queue.clear();
+        this.queue.push(query.start, 0);
+        this.pathCosts[query.start] = 0;
+        while (this.advanceSearch(query)) yield;
+        return this.settledIds[query.goal] === this.searchId ? this.tracePath(query) : null;
+    }
+
+    /** Settles the next few cells, and returns false once the search has ended. */
+    private advanceSearch({ start, goal, maxLength = Infinity, maxCost = Infinity }: PathQuery) {
+        const { queue, pathCosts, settledIds, searchId, size } = this;
+        for (let count = 0; count < CELLS_PER_YIELD; count++) {
+            const cell = queue.pop();
+            if (cell === undefined) return false;
             if (settledIds[cell] === searchId) continue;
-            settledIds[cell] = searchId;
             const remainingLength = getCellDistance(size, cell, goal);
-            if (pathCosts[cell] + remainingLength >= maxCost) return null;
-            if (cell === goal) return this.tracePath(start, goal);
-            if (getCellDistance(size, start, cell) + remainingLength > maxLength) continue;
-            this.relaxNeighbors(cell, goal);
-            if (++settledCount % CELLS_PER_YIELD === 0) yield;
+            if (pathCosts[cell] + remainingLength >= maxCost) return false;
+            settledIds[cell] = searchId;
+            if (cell === goal) return false;
+            if (getCellDistance(size, start, cell) + remainingLength <= maxLength) {
+                this.relaxNeighbors(cell, goal);
+            }
         }
-        return null;
+        return true;
     }
 
     private relaxNeighbors(cell: number, goal: number): void {
@@ -85,12 +91,12 @@ export class PathFinder {
         const { columnCount } = this.size;
         const goalRows = Math.floor(cell / columnCount) - Math.floor(goal / columnCount);
         const goalColumns = (cell % columnCount) - (goal % columnCount);
-        const cellCost = this.getCellCost(cell);
+        const cellCost = this.costs.getCost(cell);
 
         for (let direction = 0; direction < offsets.length; direction++) {
             const next = cell + offsets[direction];
             if (settledIds[next] === searchId) continue;
-            const nextCost = this.getCellCost(next);
+            const nextCost = this.costs.getCost(next);
             if (nextCost === Infinity) continue;
             const isDiagonal = direction >= 4;
             const stepLength = isDiagonal ? Math.SQRT2 : 1;
@@ -115,12 +121,12 @@ export class PathFinder {
     /** True when a diagonal step passes between two impassable cells that touch at a corner. */
     private crossesBarrier(cell: number, direction: number): boolean {
         return (
-            this.getCellCost(cell + NEIGHBOR_COLUMNS[direction]) === Infinity &&
-            this.getCellCost(cell + NEIGHBOR_ROWS[direction] * this.size.columnCount) === Infinity
+            this.costs.getCost(cell + NEIGHBOR_COLUMNS[direction]) === Infinity &&
+            this.costs.getCost(cell + NEIGHBOR_ROWS[direction] * this.size.columnCount) === Infinity
         );
     }
 
-    private tracePath(start: number, goal: number): CostPath {
+    private tracePath({ start, goal }: PathQuery): CostPath {
         const cells = [goal];
         for (let cell = goal; cell !== start;) {
             cell -= this.offsets[this.arrivalDirections[cell]];

@@ -12,7 +12,8 @@ export function findSpacedPeaks(
     const maxima: number[] = [];
     for (let row = 1; row < rowCount - 1; row++) {
         for (let cell = row * columnCount + 1; cell < (row + 1) * columnCount - 1; cell++) {
-            let isMaximum = values[cell] > 0;
+            if (!(values[cell] > 0)) continue;
+            let isMaximum = true;
             for (let direction = 0; isMaximum && direction < offsets.length; direction++) {
                 isMaximum = values[cell] >= values[cell + offsets[direction]];
             }

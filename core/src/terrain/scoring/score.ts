@@ -2,6 +2,7 @@ import { measureCellAir } from '../air/airflow';
 import { type AmbientAir, resolveAmbientAir } from '../air/ambient-air';
 import { measureGridAir } from '../air/measure-cache';
 import { assertCellIndex } from '../cell';
+import { memoizeWeakly } from '../kernels/memoize';
 import { CellFlag, CellStatus } from '../layers';
 import { type HourConditions, type ModelId, type TerrainAnalysis, UNSCORED } from '../types';
 import {
@@ -45,28 +46,37 @@ export function scoreLayer(
     if (!air.isWindKnown) {
         const airWeightPct = airFactors.reduce((sum, factor) => sum + factor.weightPct, 0);
         const totals = groundPoints.map((points) => points + airWeightPct * UNKNOWN_WIND_VALUE);
-        return roundScores(analysis, modelId, totals);
+        return finishLayer(analysis, modelId, totals);
     }
 
     const totals = groundPoints.slice();
     for (const factor of airFactors) {
         addFactorPoints(totals, factor, measureGridAir(analysis, air, factor.measure));
     }
-    return roundScores(analysis, modelId, totals);
+    return finishLayer(analysis, modelId, totals);
 }
 
-function roundScores(
-    { layers }: TerrainAnalysis,
-    modelId: ModelId,
-    totals: Uint16Array
-): Uint8Array {
-    const { status, flags } = layers;
+/** Lists the cells that any model leaves unscored, which are few on most ground. */
+const listExcludableCells = memoizeWeakly(({ layers: { status, flags } }: TerrainAnalysis) => {
     const { land } = CellStatus;
-    const excludedFlags = getExcludedFlags(modelId);
-    const scores = new Uint8Array(totals.length).fill(UNSCORED);
-    for (let cell = 0; cell < scores.length; cell++) {
-        if (status[cell] !== land || flags[cell] & excludedFlags) continue;
-        scores[cell] = ((totals[cell] + 50) / 100) | 0;
+    const { sanctuary } = CellFlag;
+    const cells: number[] = [];
+    for (let cell = 0; cell < status.length; cell++) {
+        if (status[cell] !== land || flags[cell] & sanctuary) cells.push(cell);
+    }
+    return cells;
+});
+
+function roundScores(totals: Uint16Array): Uint8Array {
+    const scores = new Uint8Array(totals.length);
+    for (let cell = 0; cell < scores.length; cell++) scores[cell] = ((totals[cell] + 50) / 100) | 0;
+    return scores;
+}
+
+function finishLayer(analysis: TerrainAnalysis, modelId: ModelId, totals: Uint16Array): Uint8Array {
+    const scores = roundScores(totals);
+    for (const cell of listExcludableCells(analysis)) {
+        if (!isCellScored(analysis, modelId, cell)) scores[cell] = UNSCORED;
     }
     return scores;
 }
