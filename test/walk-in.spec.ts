@@ -18,7 +18,7 @@ async function openScoutedPlan(page: Page, user: Account, property: Property): P
 }
 
 function openWalk(page: Page): Promise<void> {
-    return page.getByRole('button', { name: /Walk-in route|Leave the truck/ }).click();
+    return page.getByRole('button', { name: /^(Walk-in route|Leave truck by)/ }).click();
 }
 
 test.beforeEach(async ({ user, property, standIns }) => {

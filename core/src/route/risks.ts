@@ -37,8 +37,8 @@ function getDeerGroundName(ground: WalkGround, deerGround: DeerGround, cell: num
 /** Returns the most serious risk of walking through `cell`. */
 function findRisk(ground: WalkGround, scent: ScentModel, cell: number): WalkRisk | null {
     const { analysis, flags, trailPointByCell } = ground;
-    for (const deerGround of ['bedding', scent.deerGround] as const) {
-        if (flags[cell] & CellFlag[deerGround]) {
+    for (const deerGround of ['bedding', 'food'] as const) {
+        if (flags[cell] & scent.avoidedFlags & CellFlag[deerGround]) {
             return { kind: 'crossing', groundName: getDeerGroundName(ground, deerGround, cell) };
         }
     }

@@ -9,13 +9,15 @@ import type { DeerGround } from './types';
 import type { WalkGround } from './walk-ground';
 
 const CONE_STEP_DEG = 6;
+/** Some deer are on food until the sun is this high, about an hour from sunrise or sunset. */
+const LOW_SUN_DEG = 9;
 
 /** Where the local wind carries a walker's scent at one time, and the deer ground it reaches. */
 export class ScentModel {
     readonly deerGround: DeerGround;
     /** The `CellFlag` of `deerGround`. */
     readonly deerFlag: number;
-    /** The ground not to walk on: deer ground, and bedding at any hour. */
+    /** The ground not to walk on: bedding at any hour, and food unless the sun is high. */
     readonly avoidedFlags: number;
     readonly isDeerGroundDrawn: boolean;
     private readonly air: AmbientAir;
@@ -27,10 +29,10 @@ export class ScentModel {
         readonly conditions: HourConditions
     ) {
         const { spec } = ground.analysis;
-        const isSunUp = getSunAltitudeDeg(getBoundsCenter(spec), conditions.timeMs) > 0;
-        this.deerGround = isSunUp ? 'bedding' : 'food';
+        const sunAltitudeDeg = getSunAltitudeDeg(getBoundsCenter(spec), conditions.timeMs);
+        this.deerGround = sunAltitudeDeg > 0 ? 'bedding' : 'food';
         this.deerFlag = CellFlag[this.deerGround];
-        this.avoidedFlags = this.deerFlag | CellFlag.bedding;
+        this.avoidedFlags = CellFlag.bedding | (sunAltitudeDeg < LOW_SUN_DEG ? CellFlag.food : 0);
         this.isDeerGroundDrawn = (ground.inferredFlags & this.deerFlag) === 0;
         this.air = resolveAmbientAir(spec, conditions);
         this.circle = createCircleFootprint(spec);

@@ -98,6 +98,16 @@ describe('scent', () => {
         expect(Math.abs(getCrossingX(wayIn.path) - 15)).toBeGreaterThan(180);
     });
 
+    it('still goes around food just after sunrise', () => {
+        const { wayIn } = findWalk({
+            features: [SOUTH_PARKING, BEANS],
+            interval: MORNING_SIT,
+            nowMs: resolveTime('06:50'),
+        });
+
+        expect(entersZone(wayIn.path, BEANS)).toBe(false);
+    });
+
     it('routes a hunter who is late for where deer are by then', () => {
         const { wayIn } = findWalk({ interval: MORNING_SIT, nowMs: resolveTime('07:00') });
 

@@ -28,6 +28,7 @@ import { EndpointMarkers } from './EndpointMarkers';
 import { InferredGroundLayer } from './InferredGroundLayer';
 import { MapKeyModal } from './MapKeyModal';
 import { NoWalkPanel } from './NoWalkPanel';
+import { RiskMarkers } from './RiskMarkers';
 import { RouteLayer } from './RouteLayer';
 import { createStyles, HEADER_HEIGHT } from './style';
 import { useWalk } from './useWalk';
@@ -90,6 +91,7 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                         viewport={viewport}
                     />
                 )}
+                {leg && viewport && <RiskMarkers leg={leg} viewport={viewport} />}
                 <EndpointMarkers stand={stand} walk={walk} />
                 {device.location && <DeviceLocationLayer location={device.location} />}
             </MapCanvas>
