@@ -10,7 +10,7 @@ import { useForecast } from '../../hooks/useForecast';
 import { useNow } from '../../hooks/useNow';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import { useStyles } from '../../theme';
-import { Card, FloatingHeader, SquareButton } from '../Common';
+import { Card, CompactText, FloatingHeader, SquareButton } from '../Common';
 import { FeatureLayer } from '../Features';
 import {
     BaseMapButton,
@@ -127,20 +127,22 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                 </View>
                 <Card onLayout={handleCardLayout} style={styles.card}>
                     <ScrollView contentContainerStyle={styles.cardContent}>
-                        {result?.status === 'found' ? (
-                            <WalkPanel
-                                property={property}
-                                walk={result}
-                                legName={legName}
-                                onChangeLeg={setLegName}
-                            />
-                        ) : (
-                            <NoWalkPanel
-                                propertyId={property.id}
-                                hasAnalysis={analysis !== undefined}
-                                failure={result}
-                            />
-                        )}
+                        <CompactText>
+                            {result?.status === 'found' ? (
+                                <WalkPanel
+                                    property={property}
+                                    walk={result}
+                                    legName={legName}
+                                    onChangeLeg={setLegName}
+                                />
+                            ) : (
+                                <NoWalkPanel
+                                    propertyId={property.id}
+                                    hasAnalysis={analysis !== undefined}
+                                    failure={result}
+                                />
+                            )}
+                        </CompactText>
                     </ScrollView>
                 </Card>
             </View>
