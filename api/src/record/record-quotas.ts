@@ -9,7 +9,7 @@ interface Quota {
 }
 
 /** Far beyond real use on any plan. They bound the snapshot that a faulty client can inflate. */
-export const QUOTAS_BY_TABLE: Record<string, Quota | undefined> = {
+const QUOTAS_BY_TABLE: Record<string, Quota | undefined> = {
     hunts: { holderColumn: 'userId', maxCount: 20_000, pluralNoun: 'sits' },
     claims: { holderColumn: 'userId', maxCount: 500, pluralNoun: 'claims' },
     features: { holderColumn: 'propertyId', maxCount: 2000, pluralNoun: 'trails and zones' },

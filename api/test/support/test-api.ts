@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import type { AuthResponse } from '@leeside/core/model';
+import { hashSync } from 'bcrypt';
 import supertest from 'supertest';
 import { DataSource } from 'typeorm';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/src/database';
@@ -8,9 +8,13 @@ import { ResourceStack } from '../../../dev/src/resource-stack';
 import { type StandIns, startStandIns } from '../../../dev/src/stand-ins';
 import { createTemporaryDirectory } from '../../../dev/src/temporary-directory';
 import type { AppOptions } from '../../src/app.module';
+import { SessionService } from '../../src/auth/session.service';
 import { createApp } from '../../src/create-app';
+import { UserService } from '../../src/user/user.service';
 
 export const TEST_PASSWORD = 'correct horse battery';
+/** Hashed once at bcrypt's lowest cost, because the tests create hundreds of users. */
+const TEST_PASSWORD_HASH = hashSync(TEST_PASSWORD, 4);
 export const JWT_SECRET = randomBytes(32).toString('hex');
 
 export type HttpClient = ReturnType<typeof supertest.agent>;
@@ -79,12 +83,11 @@ export async function startTestApi(options: Partial<AppOptions> = {}): Promise<T
         createClient,
         async registerUser(displayName = 'Sam') {
             const email = `${randomUUID()}@example.com`;
-            const response = await http
-                .post('/auth/register')
-                .send({ email, password: TEST_PASSWORD, displayName })
-                .expect(201);
-            const { token, user } = response.body as AuthResponse;
-            return { id: user.id, email, token, http: createClient(token) };
+            const { manager } = app.get(DataSource);
+            const fields = { email, displayName, passwordHash: TEST_PASSWORD_HASH };
+            const id = await app.get(UserService).createUser(manager, fields);
+            const { token } = await app.get(SessionService).startSession(manager, id);
+            return { id, email, token, http: createClient(token) };
         },
         stop: () => resources.close(),
     };
