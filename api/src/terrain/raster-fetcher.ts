@@ -1,4 +1,4 @@
-import { type Bounds, getBoundsCenter, type GridSpec, MAX_GRID_CELLS } from '@leeside/core/geo';
+import { type Bounds, getBoundsCenter, MAX_GRID_CELLS } from '@leeside/core/geo';
 import { type Raster, type ValueRange } from '@leeside/core/terrain';
 import { Injectable } from '@nestjs/common';
 import { EnginePool } from '../run/engine-pool';
