@@ -45,8 +45,13 @@ export class CachedImages {
     }
 
     /** Gives the image a `uri` and marks it as used. Does nothing if it is not cached. */
-    openImage(photoId: string, size: PhotoSize): Promise<void> {
-        return this.changeImages(() => this.markUsed(getFileName(photoId, size)));
+    async openImage(photoId: string, size: PhotoSize): Promise<void> {
+        const fileName = getFileName(photoId, size);
+        const image = await this.withIndex(() => this.markUsed(fileName));
+        if (!image || image.uri) return;
+        // Outside the mutex, so that a screen of images opens together and not one by one.
+        image.uri = await this.files.getFileUri(fileName);
+        this.notifyListeners();
     }
 
     storeImage(photoId: string, size: PhotoSize, bytes: Uint8Array): Promise<void> {
@@ -55,8 +60,8 @@ export class CachedImages {
             if (this.isCleared || this.images.has(fileName)) return;
             await this.evictUntil(this.maxByteCount - bytes.length);
             await this.files.writeFile(fileName, bytes);
-            this.images.set(fileName, { photoId, size, byteCount: bytes.length });
-            await this.markUsed(fileName);
+            const uri = await this.files.getFileUri(fileName);
+            this.images.set(fileName, { photoId, size, byteCount: bytes.length, uri });
         });
     }
 
@@ -74,12 +79,20 @@ export class CachedImages {
         return this.deleteImages(() => true);
     }
 
-    private changeImages(change: () => Promise<void>): Promise<void> {
+    private withIndex<Result>(task: () => Result | Promise<Result>): Promise<Result> {
         return this.mutex.runExclusive(async () => {
             // The index loads on first use, so that a large Vault does not slow the launch.
             if (!this.isIndexLoaded) await this.loadIndex();
-            await change().finally(() => this.listeners.forEach((listener) => listener()));
+            return task();
         });
+    }
+
+    private changeImages(change: () => Promise<void>): Promise<void> {
+        return this.withIndex(() => change().finally(() => this.notifyListeners()));
+    }
+
+    private notifyListeners(): void {
+        this.listeners.forEach((listener) => listener());
     }
 
     private async loadIndex(): Promise<void> {
@@ -90,12 +103,12 @@ export class CachedImages {
         this.isIndexLoaded = true;
     }
 
-    private async markUsed(fileName: string): Promise<void> {
+    private markUsed(fileName: string): CachedImage | undefined {
         const image = this.images.get(fileName);
-        if (!image) return;
-        image.uri ??= await this.files.getFileUri(fileName);
+        if (!image) return undefined;
         this.images.delete(fileName);
         this.images.set(fileName, image);
+        return image;
     }
 
     private async evictUntil(targetByteCount: number): Promise<void> {
