@@ -1,4 +1,4 @@
-import { decodeAnalysis, type TerrainAnalysis } from '@leeside/core/terrain';
+import { decodeAnalysis, expandAnalysis, type TerrainAnalysis } from '@leeside/core/terrain';
 import { MINUTE_MS } from '@leeside/core/time';
 import { terrainFilesChanged, type TerrainFile } from '../store/downloads.slice';
 import { selectDoneRun, selectRecords } from '../store/selectors';
@@ -61,7 +61,8 @@ export class TerrainCache {
                 responseType: 'bytes',
                 timeoutMs: DOWNLOAD_TIMEOUT_MS,
             });
-            await storage.files.writeFile(`${propertyId}.${run.id}.bin`, body);
+            // Inflating megabytes is slow on Hermes, so it happens here and not at each launch.
+            await storage.files.writeFile(`${propertyId}.${run.id}.bin`, expandAnalysis(body));
             this.downloadCounts.set(run.id, downloadCount + 1);
         }
         await this.deleteFiles((file) => file.propertyId === propertyId && file.runId !== run.id);

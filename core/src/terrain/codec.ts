@@ -85,6 +85,22 @@ export function encodeAnalysis({ elevationM, layers, ...metadata }: TerrainAnaly
     return bytes;
 }
 
+/**
+ * Returns the same binary with uncompressed zlib blocks, which decodes with no inflating. Damaged
+ * `bytes` are returned unchanged, for `decodeAnalysis` to reject.
+ */
+export function expandAnalysis(bytes: Uint8Array): Uint8Array {
+    try {
+        const body = zlibSync(unzlibSync(bytes.subarray(HEADER_BYTES)), { level: 0 });
+        const expandedBytes = new Uint8Array(HEADER_BYTES + body.length);
+        expandedBytes.set(bytes.subarray(0, HEADER_BYTES));
+        expandedBytes.set(body, HEADER_BYTES);
+        return expandedBytes;
+    } catch {
+        return bytes;
+    }
+}
+
 /** Throws `AnalysisFormatError` unless `bytes` come from this version's `encodeAnalysis`. */
 export function decodeAnalysis(bytes: Uint8Array): TerrainAnalysis {
     const header = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);

@@ -1,4 +1,9 @@
-import { AnalysisFormatError, decodeAnalysis, encodeAnalysis } from '@leeside/core/terrain';
+import {
+    AnalysisFormatError,
+    decodeAnalysis,
+    encodeAnalysis,
+    expandAnalysis,
+} from '@leeside/core/terrain';
 import { analyzeGround, buildZone, planNeck } from '../support/built-ground';
 
 describe('the analysis binary', () => {
@@ -17,6 +22,15 @@ describe('the analysis binary', () => {
             elevationM: elevationM.slice(),
             layers: Object.fromEntries(copiedLayers),
         }).toEqual(analysis);
+    });
+
+    test('holds the same analysis once expanded', () => {
+        expect(encodeAnalysis(decodeAnalysis(expandAnalysis(bytes)))).toEqual(bytes);
+    });
+
+    test('is no longer compressed once expanded', () => {
+        const layerByteCount = analysis.elevationM.length * Object.keys(analysis.layers).length;
+        expect(expandAnalysis(bytes).length).toBeGreaterThan(layerByteCount);
     });
 
     test('decodes from an unaligned view', () => {
@@ -38,5 +52,6 @@ describe('the analysis binary', () => {
         ['a truncated body', bytes.slice(0, bytes.length >> 1)],
     ])('rejects %s', (_, damaged) => {
         expect(() => decodeAnalysis(damaged)).toThrow(AnalysisFormatError);
+        expect(() => decodeAnalysis(expandAnalysis(damaged))).toThrow(AnalysisFormatError);
     });
 });
