@@ -14,7 +14,7 @@ export function ScentAlert({ scents, onPress }: { scents: StandScent[]; onPress:
     return (
         <Touchable onPress={onPress} style={styles.scentAlert}>
             <Icon name="scent" size={20} color="warning" />
-            <Typography variant="chip" color="warning" numberOfLines={2} style={styles.shrink}>
+            <Typography variant="caption" color="warning" numberOfLines={2} style={styles.shrink}>
                 {`Scent from ${stand.name} reaches ${plume.contacts[0].name}${suffix}`}
             </Typography>
             <Icon name="chevron-right" size={20} color="warning" />
