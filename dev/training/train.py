@@ -2,8 +2,9 @@
 
 import argparse
 import time
-from collections import Counter
 from functools import partial
+from multiprocessing import Value
+from statistics import mean
 
 import torch
 
@@ -22,7 +23,7 @@ REPORT_INTERVAL = 250
 def parse_arguments():
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("network", choices=TASKS)
-    parser.add_argument("--steps", type=int, required=True, help="for each worker")
+    parser.add_argument("--steps", type=int, required=True)
     parser.add_argument("--learning-rate", type=float, default=0.004)
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--workers", type=int, default=1, help="only 1 is deterministic")
@@ -30,7 +31,13 @@ def parse_arguments():
     return parser.parse_args()
 
 
-def train_network(network, arguments, worker_index):
+def claim_step(step_counter):
+    with step_counter.get_lock():
+        step_counter.value += 1
+        return step_counter.value
+
+
+def train_network(network, arguments, step_counter, worker_index):
     torch.manual_seed(arguments.seed + worker_index)
     torch.set_flush_denormal(True)
     task = TASKS[arguments.network]
@@ -38,8 +45,8 @@ def train_network(network, arguments, worker_index):
     kernels = [block.convolution.weight for block in network.blocks[1:]]
     others = [parameter for parameter in network.parameters() if parameter not in set(kernels)]
     optimizers = [Muon(kernels), torch.optim.AdamW(others, weight_decay=0, fused=True)]
-    loss_means = Counter()
-    for step in range(1, arguments.steps + 1):
+    loss_history = []
+    while (step := claim_step(step_counter)) <= arguments.steps:
         remaining_fraction = 1 - step / (arguments.steps + 1)
         factor = min(step / WARM_UP_STEP_COUNT, 1, remaining_fraction / DECAY_FRACTION)
         losses = task.compute_losses(network, *dataset.draw_batch(BATCH_SIZE))
@@ -48,11 +55,11 @@ def train_network(network, arguments, worker_index):
         for optimizer in optimizers:
             optimizer.param_groups[0]["lr"] = arguments.learning_rate * factor
             optimizer.step()
-        loss_means.update({name: loss.item() / REPORT_INTERVAL for name, loss in losses.items()})
-        if step % REPORT_INTERVAL == 0 and worker_index == 0:
-            means = (f"{name} {mean:.3f}" for name, mean in loss_means.items())
-            print(f"step {step}, {time.process_time():.0f} CPU seconds:", *means, flush=True)
-            loss_means.clear()
+        loss_history.append({name: loss.item() for name, loss in losses.items()})
+        if step % REPORT_INTERVAL == 0:
+            means = (f"{name} {mean(row[name] for row in loss_history):.3f}" for name in losses)
+            print(f"step {step}:", *means, flush=True)
+            loss_history.clear()
             torch.save(network.state_dict(), get_checkpoint_path(arguments.network))
 
 
@@ -65,7 +72,7 @@ def main():
         network.load_state_dict(torch.load(get_checkpoint_path(arguments.network)))
     # Hogwild: workers update shared weights without locks, so a busy core stalls no other.
     torch.multiprocessing.start_processes(
-        partial(train_network, network.share_memory(), arguments),
+        partial(train_network, network.share_memory(), arguments, Value("i", 0)),
         nprocs=arguments.workers,
         start_method="fork",
     )

@@ -1,6 +1,6 @@
 import type { RackReading } from '../estimate';
 import { clampFrame, type Frame } from '../frame';
-import { findHeads } from './finder';
+import { findHeads, type Candidate } from './finder';
 import type { PhotoSource } from './photo-source';
 import { scaleProgress, type ProgressListener } from './progress';
 import { averagePasses, runReader } from './reader';
@@ -16,46 +16,41 @@ export interface AnalysisOptions {
     onProgress?: ProgressListener;
 }
 
-/** A candidate is read only if its probability is at least this fraction of the best one's. */
-const MIN_RELATIVE_PROBABILITY = 0.25;
+/** A candidate is read only if its logit is this close to the best one's. */
+const MAX_LOGIT_GAP = 1.5;
+/** A frame that the user placed counts as a confident find. */
+const USER_FRAME_LOGIT = 3;
 /** A candidate that reads this well ends the search. */
 const SUFFICIENT_CONFIDENCE = 0.7;
 const FINDER_PROGRESS = 0.4;
 
-async function listLikelyFrames(
+/** Returns the most readable of `candidates`, with its frame as the reader corrects it. */
+async function chooseCandidate(
     photo: PhotoSource,
+    candidates: Candidate[],
     onProgress: ProgressListener
-): Promise<Frame[]> {
-    const candidates = await findHeads(photo, onProgress);
-    const minProbability = candidates[0].probability * MIN_RELATIVE_PROBABILITY;
-    return candidates
-        .filter(({ probability }) => probability >= minProbability)
-        .map(({ frame }) => frame);
-}
-
-/** Returns the most readable of `frames`, as the reader corrects it. */
-async function chooseFrame(
-    photo: PhotoSource,
-    frames: Frame[],
-    onProgress: ProgressListener
-): Promise<Frame> {
-    let best = { confidence: 0, frame: frames[0] };
-    for (const [index, frame] of frames.entries()) {
+): Promise<Candidate> {
+    const likelyCandidates = candidates.filter(
+        ({ logit }) => logit >= candidates[0].logit - MAX_LOGIT_GAP
+    );
+    const passFraction = 1 / likelyCandidates.length;
+    let best = { ...candidates[0], confidence: 0 };
+    for (const [index, { frame, logit }] of likelyCandidates.entries()) {
         const onPassProgress = scaleProgress(
             onProgress,
-            index / frames.length,
-            (index + 1) / frames.length
+            index * passFraction,
+            (index + 1) * passFraction
         );
         const pass = await runReader(photo, frame, false, onPassProgress);
-        const { confidence } = averagePasses([pass]);
+        const { confidence } = averagePasses([pass], logit);
         if (confidence > best.confidence) {
-            best = { confidence, frame: pass.correctedFrame };
+            best = { frame: pass.correctedFrame, logit, confidence };
         }
         if (confidence >= SUFFICIENT_CONFIDENCE) {
             break;
         }
     }
-    return best.frame;
+    return best;
 }
 
 /** Finds the most readable buck in the photo, and averages a plain and a mirrored reading. */
@@ -63,11 +58,15 @@ export async function analyzePhoto(
     photo: PhotoSource,
     options: AnalysisOptions = {}
 ): Promise<PhotoAnalysis> {
-    const frames = options.frame
-        ? [clampFrame(options.frame, photo)]
-        : await listLikelyFrames(photo, scaleProgress(options.onProgress, 0, FINDER_PROGRESS));
+    const candidates = options.frame
+        ? [{ frame: clampFrame(options.frame, photo), logit: USER_FRAME_LOGIT }]
+        : await findHeads(photo, scaleProgress(options.onProgress, 0, FINDER_PROGRESS));
     const onProgress = scaleProgress(options.onProgress, options.frame ? 0 : FINDER_PROGRESS, 1);
-    const frame = await chooseFrame(photo, frames, scaleProgress(onProgress, 0, 0.4));
+    const { frame, logit } = await chooseCandidate(
+        photo,
+        candidates,
+        scaleProgress(onProgress, 0, 0.4)
+    );
     const plain = await runReader(photo, frame, false, scaleProgress(onProgress, 0.4, 0.7));
     const mirrored = await runReader(
         photo,
@@ -75,5 +74,5 @@ export async function analyzePhoto(
         true,
         scaleProgress(onProgress, 0.7, 1)
     );
-    return { frame: plain.correctedFrame, reading: averagePasses([plain, mirrored]) };
+    return { frame: plain.correctedFrame, reading: averagePasses([plain, mirrored], logit) };
 }

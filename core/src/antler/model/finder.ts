@@ -9,7 +9,8 @@ import { scaleProgress, type ProgressListener } from './progress';
 
 export interface Candidate {
     frame: Frame;
-    probability: number;
+    /** The log odds that the frame holds a buck's head. */
+    logit: number;
 }
 
 export const FINDER_NETWORK = new Network(finderLayers);
@@ -35,17 +36,16 @@ function listCandidates(output: Tensor, level: Size, photo: Size): Candidate[] {
             centerY: (Math.floor(cell / width) + offsetY) * CELL_SIDE * scaleY,
             side: BASE_FRAME_SIDE * Math.exp(logSide) * scaleX,
         };
-        return { frame: clampFrame(frame, photo), probability: computeSigmoid(logit) };
+        return { frame: clampFrame(frame, photo), logit };
     });
 }
 
 function averageFrames(candidates: Candidate[]): Frame {
-    const totalWeight = candidates.reduce((sum, { probability }) => sum + probability ** 2, 0);
+    const weights = candidates.map(({ logit }) => computeSigmoid(logit) ** 2);
+    const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
     const averageField = (field: keyof Frame) =>
-        candidates.reduce(
-            (sum, { frame, probability }) => sum + frame[field] * probability ** 2,
-            0
-        ) / totalWeight;
+        candidates.reduce((sum, { frame }, index) => sum + frame[field] * weights[index], 0) /
+        totalWeight;
     return {
         centerX: averageField('centerX'),
         centerY: averageField('centerY'),
@@ -56,14 +56,14 @@ function averageFrames(candidates: Candidate[]): Frame {
 /** Non-maximum suppression that averages the frames it suppresses. */
 function mergeCandidates(candidates: Candidate[]): Candidate[] {
     const merged: Candidate[] = [];
-    let remaining = [...candidates].sort((first, second) => second.probability - first.probability);
+    let remaining = [...candidates].sort((first, second) => second.logit - first.logit);
     while (remaining.length > 0 && merged.length < MAX_CANDIDATE_COUNT) {
         const [best] = remaining;
         const isDuplicate = ({ frame }: Candidate) =>
             computeFrameOverlap(frame, best.frame) > MERGE_OVERLAP;
         merged.push({
             frame: averageFrames(remaining.filter(isDuplicate)),
-            probability: best.probability,
+            logit: best.logit,
         });
         remaining = remaining.filter((candidate) => !isDuplicate(candidate));
     }

@@ -22,6 +22,7 @@ const MAX_READ_SIDE = 160;
 const BASE_SCORE = 100;
 const OUTPUT_INDEXES = {
     readability: 0,
+    buck: 1,
     lowScore: 2,
     medianScore: 3,
     highScore: 4,
@@ -33,6 +34,8 @@ const OUTPUT_INDEXES = {
     longestTine: 10,
 };
 const MIN_LOG_MARGIN = 0.03;
+/** Most training crops hold a buck, but the finder offers the most antler-like spot of any photo. */
+const BUCK_PRIOR_LOGIT = -3.5;
 
 async function readCrop(photo: PhotoSource, frame: Frame): Promise<GrayImage> {
     const { left, top } = getFrameRegion(frame);
@@ -75,12 +78,14 @@ export async function runReader(
     return { outputs: data, correctedFrame: clampFrame(correctedFrame, photo) };
 }
 
-export function averagePasses(passes: ReaderPass[]): RackReading {
+/** `headLogit` is the finder's evidence for a buck, which adds to the reader's own. */
+export function averagePasses(passes: ReaderPass[], headLogit: number): RackReading {
     const averageOutput = (name: keyof typeof OUTPUT_INDEXES) =>
         passes.reduce((sum, { outputs }) => sum + outputs[OUTPUT_INDEXES[name]], 0) / passes.length;
     const median = averageOutput('medianScore');
+    const buckProbability = computeSigmoid(BUCK_PRIOR_LOGIT + headLogit + averageOutput('buck'));
     return {
-        confidence: computeSigmoid(averageOutput('readability')),
+        confidence: buckProbability * computeSigmoid(averageOutput('readability')),
         logScore: Math.log(BASE_SCORE) + median,
         lowMargin: Math.max(median - averageOutput('lowScore'), MIN_LOG_MARGIN),
         highMargin: Math.max(averageOutput('highScore') - median, MIN_LOG_MARGIN),
