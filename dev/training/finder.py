@@ -47,7 +47,9 @@ def compute_losses(network, images, masks, labels):
     )
     cells = torch.arange(INPUT_SIDE // STRIDE)
     offset_x, offset_y, log_side = torch.broadcast_tensors(
-        center_x / STRIDE - cells, center_y / STRIDE - cells[:, None], (side / BASE_FRAME_SIDE).log()
+        center_x / STRIDE - cells,
+        center_y / STRIDE - cells[:, None],
+        (side / BASE_FRAME_SIDE).log(),
     )
     distance = torch.maximum(offset_x.abs(), offset_y.abs())
     is_deer = is_buck + is_doe > 0

@@ -58,7 +58,7 @@ beforeEach(() => {
 
 test('a clear photo shows a beta estimate with its range and confidence', async () => {
     await renderAndChoosePhoto();
-    for (const text of ['125 in gross', 'beta estimate', `${low}–${high} in`, '75%']) {
+    for (const text of ['125″ gross', 'beta estimate', `${low}–${high}″`, '75%']) {
         expect(screen.getByText(text)).toBeOnTheScreen();
     }
 });
@@ -124,9 +124,9 @@ test('a moved and enlarged frame is scored again', async () => {
 test('clearing an answer restores the estimate', async () => {
     await renderAndChoosePhoto();
     await pressControl('6+', 'radio');
-    expect(screen.queryByText('125 in gross')).toBeNull();
+    expect(screen.queryByText('125″ gross')).toBeNull();
     await pressControl('6+', 'radio');
-    expect(screen.getByText('125 in gross')).toBeOnTheScreen();
+    expect(screen.getByText('125″ gross')).toBeOnTheScreen();
 });
 
 test('a new photo starts without the earlier answers', async () => {
@@ -134,7 +134,7 @@ test('a new photo starts without the earlier answers', async () => {
     await pressControl('6+', 'radio');
     jest.mocked(preparePhoto).mockResolvedValue({ ...PHOTO, uri: 'file:///cache/other.jpg' });
     await pressControl('New photo');
-    expect(screen.getByText('125 in gross')).toBeOnTheScreen();
+    expect(screen.getByText('125″ gross')).toBeOnTheScreen();
 });
 
 test('saving stores the estimate in the year of the photo', async () => {

@@ -13,7 +13,7 @@ export function EstimateCard({ estimate }: { estimate: AntlerEstimate }) {
     return (
         <Card>
             <View style={styles.spacedRow}>
-                <Typography variant="pageTitle">{score} in gross</Typography>
+                <Typography variant="pageTitle">{score}″ gross</Typography>
                 <View>
                     <Tag label="beta estimate" tone="warning" />
                 </View>
@@ -21,7 +21,7 @@ export function EstimateCard({ estimate }: { estimate: AntlerEstimate }) {
             <View accessible style={styles.spacedRow}>
                 <Typography color="caption">Likely range</Typography>
                 <Typography variant="cardTitle">
-                    {low}–{high} in
+                    {low}–{high}″
                 </Typography>
             </View>
             <View accessible style={styles.spacedRow}>

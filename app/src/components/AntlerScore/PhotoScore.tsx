@@ -56,7 +56,7 @@ export function PhotoScore({ photo, buckId, pickerProblem, onChoosePhoto }: Phot
         <>
             {Object.keys(answers).length > 0 && (
                 <Typography variant="label" align="center">
-                    Refined to {estimate.score} in, likely {estimate.low}–{estimate.high}
+                    Refined to {estimate.score}″, likely {estimate.low}–{estimate.high}″
                 </Typography>
             )}
             <Button title="Save to a buck" onPress={() => setOpenModal('save')} />

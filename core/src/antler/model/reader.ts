@@ -34,7 +34,7 @@ const OUTPUT_INDEXES = {
     longestTine: 10,
 };
 const MIN_LOG_MARGIN = 0.03;
-/** Most training crops hold a buck, but the finder offers the most antler-like spot of any photo. */
+/** Most training crops hold a buck, but the finder offers any photo's most antler-like spot. */
 const BUCK_PRIOR_LOGIT = -3.5;
 
 async function readCrop(photo: PhotoSource, frame: Frame): Promise<GrayImage> {

@@ -26,7 +26,7 @@ function roundValue(value: number): number {
     return Number(value.toFixed(4));
 }
 
-/** Fits core/src/antler/data/calibration.json. The range is scaled by split conformal prediction. */
+/** Fits the app's calibration.json. The range is scaled by split conformal prediction. */
 export function fitCalibration(trials: BuckTrial[]) {
     const readableTrials = trials.filter(({ reading }) => isReadable(reading));
     const requiredScales = readableTrials
