@@ -28,6 +28,8 @@ export class EnginePool implements OnApplicationShutdown {
             maxThreads: Math.max(1, Math.min(RUN_CONCURRENCY, availableParallelism() - 1)),
             // A new thread would have to load and compile the engine again.
             idleTimeout: Infinity,
+            // Requests go first when cores are scarce. Only Linux lowers a single thread this way.
+            niceIncrement: process.platform === 'linux' ? 10 : 0,
             // geotiff imports `web-worker`, which throws on a thread that has no `workerData`.
             workerData: {},
         });
