@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
 import { useLimitGate } from '../../hooks/useLimitGate';
+import { useScouting } from '../../hooks/useScouting';
 import { useStands } from '../../hooks/useStands';
 import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
@@ -19,7 +20,7 @@ import { WeatherStatus } from './controls/WeatherStatus';
 import { WindReadout } from './controls/WindReadout';
 import { PropertyLayers } from './layers/PropertyLayers';
 import { type MapModal, MapModals } from './modals/MapModals';
-import { createStyles } from './style';
+import { createStyles, TYPICAL_CARD_HEIGHT, UNSCOUTED_CARD_HEIGHT } from './style';
 import { useCardLayout } from './useCardLayout';
 import { useLayerSettings } from './useLayerSettings';
 import { useMapContent } from './useMapContent';
@@ -42,7 +43,10 @@ export const MapTab = memo(function MapTab({ property }: { property: Property })
     const corridors = analysis?.corridors;
     const { selection, setFocus } = useMapSelection({ features, corridors, mapRef });
     const [modal, setModal] = useState<MapModal | null>(null);
-    const { cardBottom, handleCardLayout, mapInsets } = useCardLayout();
+    const { doneRun } = useScouting(property.id);
+    const { cardBottom, handleCardLayout, mapInsets } = useCardLayout(
+        doneRun ? TYPICAL_CARD_HEIGHT : UNSCOUTED_CARD_HEIGHT
+    );
     const content = useMapContent({
         analysis,
         conditions: hour.conditions,

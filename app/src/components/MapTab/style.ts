@@ -7,6 +7,8 @@ export const TOP_CONTROLS_HEIGHT = CONTROL_MARGIN + SIZE.squareButton + SIZE.tou
 export const CAMERA_BUTTONS_HEIGHT = SIZE.squareButton + 2 * SPACING.sm;
 /** Frames the first camera position, before the bottom card has been measured. */
 export const TYPICAL_CARD_HEIGHT = 144;
+/** Before the first run, the card also holds the full-width Run scouting button. */
+export const UNSCOUTED_CARD_HEIGHT = 192;
 export const SLIDER_THUMB_SIZE = 24;
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;

@@ -12,8 +12,8 @@ import {
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
 /** Positions and measures the bottom card, and keeps the camera clear of it and its buttons. */
-export function useCardLayout() {
-    const [cardHeight, setCardHeight] = useState(TYPICAL_CARD_HEIGHT);
+export function useCardLayout(initialCardHeight = TYPICAL_CARD_HEIGHT) {
+    const [cardHeight, setCardHeight] = useState(initialCardHeight);
     const cardBottom = Math.max(CONTROL_MARGIN, useSafeAreaInsets().bottom);
     const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
