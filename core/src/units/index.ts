@@ -7,11 +7,14 @@ export const METERS_PER_MILE = 1609.344;
 export const CENTIMETERS_PER_INCH = 2.54;
 const SQUARE_METERS_PER_HECTARE = 10_000;
 
+/** Shared, because `toLocaleString` builds a formatter on every call, which is slow on Hermes. */
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Formats with thousands separators and at most `fractionDigits` decimals. */
 export function formatNumber(value: number, fractionDigits = 0): string {
     // Adding 0 turns a negative zero into zero.
     const rounded = Number(value.toFixed(fractionDigits)) + 0;
-    return rounded.toLocaleString('en-US');
+    return NUMBER_FORMAT.format(rounded);
 }
 
 /** Formats a count with a regular noun: "1 stand", "3 stands". */

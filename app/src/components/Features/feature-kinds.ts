@@ -1,5 +1,5 @@
-import { FEATURE_KINDS, type FeatureKind } from '@leeside/core/model';
-import type { ChipOption, IconName } from '../Common';
+import type { FeatureKind } from '@leeside/core/model';
+import type { IconName } from '../Common';
 
 export const FEATURE_KIND_LABELS: Record<FeatureKind, string> = {
     trail: 'Trail',
@@ -25,12 +25,6 @@ export const FEATURE_KIND_ICONS: Record<FeatureKind, IconName> = {
     sanctuary: 'shield',
     parking: 'parking',
 };
-
-export const FEATURE_KIND_OPTIONS: ChipOption<FeatureKind>[] = FEATURE_KINDS.map((kind) => ({
-    value: kind,
-    label: FEATURE_KIND_LABELS[kind],
-    icon: FEATURE_KIND_ICONS[kind],
-}));
 
 export const FEATURE_KIND_DEFINITIONS: Record<FeatureKind, string> = {
     trail: 'Where you walk or drive.',

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@leeside/core/model';
 import { getClaimInterval, type ScoredSit } from '@leeside/core/plan';
-import type { WalkResult } from '@leeside/core/route';
-import { formatClockTime, MINUTE_MS } from '@leeside/core/time';
+import { formatWalkDuration, type WalkResult } from '@leeside/core/route';
+import { formatClockTime } from '@leeside/core/time';
 import { formatCount, formatDistance } from '@leeside/core/units';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { MenuRow } from '../../Common';
@@ -26,7 +26,7 @@ function getSubtitle(walk: WalkResult | undefined, units: UnitSystem): string {
     if (walk.status === 'noParking') return 'Draw parking to get one';
     if (walk.status !== 'found') return 'No route found. See why';
     const { distanceM, durationMs, riskyStretches } = walk.wayIn;
-    const summary = `${formatDistance(distanceM, units)} · ${durationMs / MINUTE_MS} min walk`;
+    const summary = `${formatDistance(distanceM, units)} · ${formatWalkDuration(durationMs)} walk`;
     return riskyStretches.length > 0
         ? `${summary} · ${formatCount(riskyStretches.length, 'risk')}`
         : summary;

@@ -1,5 +1,0 @@
-import { useSessionContext } from './useSessionContext';
-
-export function useApiUrl(): string {
-    return useSessionContext().auth.platform.apiUrl;
-}
