@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+/** Each API test file holds database connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 3;
+
 const TYPESCRIPT_OPTIONS = {
     target: 'ES2022',
     module: 'CommonJS',
@@ -70,6 +75,8 @@ function createAppProject(platform) {
 
 module.exports = {
     testTimeout: 60_000,
+    // The default leaves one core idle, which on two cores runs every file in series.
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
         ...['core', 'api', 'dev'].map(createNodeProject),
         ...['ios', 'android'].map(createAppProject),
