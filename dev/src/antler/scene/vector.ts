@@ -13,7 +13,6 @@ export function createVector(x: number, y: number, z: number): Vector {
 
 export const ORIGIN = createVector(0, 0, 0);
 export const X_AXIS = createVector(1, 0, 0);
-export const Y_AXIS = createVector(0, 1, 0);
 export const Z_AXIS = createVector(0, 0, 1);
 
 export function addScaled(start: Vector, step: Vector, factor = 1): Vector {
