@@ -57,12 +57,13 @@ export class ReceiptService {
         if (stored && stored.userId !== userId) throw new ForbiddenException(OTHER_ACCOUNT_MESSAGE);
         // A receipt from before a refund must not restore the refunded period.
         if (stored?.status === 'revoked' && expiresAt <= stored.expiresAt) return;
-        await manager.save(EntitlementEntity, {
-            originalTransactionId,
-            userId,
-            productId,
-            status,
-            expiresAt,
-        });
+        const fields = { userId, productId, status, expiresAt };
+        if (stored) {
+            await manager.update(EntitlementEntity, { originalTransactionId }, fields);
+        } else {
+            // `save` would overwrite a row that another user has just committed. An insert fails
+            // on the primary key, and the retried transaction then sees that row.
+            await manager.insert(EntitlementEntity, { originalTransactionId, ...fields });
+        }
     }
 }
