@@ -7,6 +7,8 @@ export default defineConfig({
     fullyParallel: true,
     workers: 2,
     forbidOnly: Boolean(process.env.CI),
+    // Most tests use the real clock, so one can straddle the turn of an hour.
+    retries: process.env.CI ? 1 : 0,
     // Generous, because Chromium renders the map in software on machines with no GPU.
     timeout: 120_000,
     expect: { timeout: 20_000 },
