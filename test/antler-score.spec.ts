@@ -17,9 +17,12 @@ async function readScore(page: Page): Promise<number> {
 
 test.beforeEach(async ({ page, context, user }) => {
     await signIn(page, user);
-    await context.setOffline(true);
     await page.getByRole('tab', { name: 'Vault' }).click();
-    await page.getByRole('button', { name: 'Score a photo' }).click();
+    const scoreButton = page.getByRole('button', { name: 'Score a photo' });
+    // The button appears after the first sync, which going offline would interrupt.
+    await expect(scoreButton).toBeVisible();
+    await context.setOffline(true);
+    await scoreButton.click();
 });
 
 test('in airplane mode, a clear photo gets a beta estimate with a range', async ({ page }) => {
