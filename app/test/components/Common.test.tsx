@@ -1,13 +1,15 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal, Text } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform, Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import {
     Avatar,
     BackButton,
     Button,
     ConfirmProvider,
     ErrorBoundary,
+    KeyboardAvoider,
     Meter,
     ModalCard,
     TextField,
@@ -37,6 +39,21 @@ test('a Meter clamps a value above 100', async () => {
 test('an Avatar shows at most two initials', async () => {
     await renderWithProviders(<Avatar name="  dale  van horn " />);
     expect(screen.getByText('DV', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a KeyboardAvoider lets the keyboard cover the bottom inset of its content', async () => {
+    render(
+        <SafeAreaInsetsContext value={{ top: 0, left: 0, right: 0, bottom: 34 }}>
+            <KeyboardAvoider hasBottomInset testID="avoider" />
+        </SafeAreaInsetsContext>
+    );
+    const layoutEvent = { persist: jest.fn(), nativeEvent: { layout: { y: 0, height: 800 } } };
+    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    await act(async () => {
+        fireEvent(screen.getByTestId('avoider'), 'layout', layoutEvent);
+        DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500 } });
+    });
+    expect(screen.getByTestId('avoider')).toHaveStyle({ paddingBottom: 800 - 500 - 34 });
 });
 
 describe('useConfirm', () => {

@@ -1,10 +1,9 @@
 import { clampFrame, getFrameSideLimits, type Frame, type Size } from '@leeside/core/antler';
 import { useState } from 'react';
-import { Modal, View, type GestureResponderEvent } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { View, type GestureResponderEvent } from 'react-native';
 import type { PickedPhoto } from '../../services/photo/photo-picker.service';
 import { useStyles } from '../../theme';
-import { Button, Screen, SquareButton, Typography } from '../Common';
+import { Button, ModalWindow, Screen, SquareButton, Typography } from '../Common';
 import { FramedPhoto } from './FramedPhoto';
 import { createStyles } from './style';
 
@@ -64,34 +63,26 @@ export function FrameEditor({ photo, initialFrame, onSubmit, onClose }: FrameEdi
     );
 
     return (
-        <Modal
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            aria-label={TITLE}
-            onRequestClose={() => onClose()}
-        >
-            <SafeAreaProvider>
-                <Screen
-                    title={TITLE}
-                    scrollable={false}
-                    actions={
-                        <SquareButton variant="link" icon="close" label="Close" onPress={onClose} />
-                    }
-                    footer={footer}
+        <ModalWindow title={TITLE} onClose={onClose}>
+            <Screen
+                title={TITLE}
+                scrollable={false}
+                actions={
+                    <SquareButton variant="link" icon="close" label="Close" onPress={onClose} />
+                }
+                footer={footer}
+            >
+                <View
+                    testID="frame-canvas"
+                    style={styles.frameCanvas}
+                    onLayout={({ nativeEvent }) => setCanvas(nativeEvent.layout)}
+                    onStartShouldSetResponder={() => true}
+                    onResponderGrant={moveFrame}
+                    onResponderMove={moveFrame}
                 >
-                    <View
-                        testID="frame-canvas"
-                        style={styles.frameCanvas}
-                        onLayout={({ nativeEvent }) => setCanvas(nativeEvent.layout)}
-                        onStartShouldSetResponder={() => true}
-                        onResponderGrant={moveFrame}
-                        onResponderMove={moveFrame}
-                    >
-                        <FramedPhoto photo={photo} frame={frame} />
-                    </View>
-                </Screen>
-            </SafeAreaProvider>
-        </Modal>
+                    <FramedPhoto photo={photo} frame={frame} />
+                </View>
+            </Screen>
+        </ModalWindow>
     );
 }

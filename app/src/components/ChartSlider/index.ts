@@ -1,1 +1,2 @@
 export * from './ChartSlider';
+export * from './useHorizontalScrub';

@@ -29,6 +29,7 @@ export * from './feedback/ErrorBoundary';
 export * from './feedback/Loading';
 export * from './feedback/MissingRecordScreen';
 export * from './feedback/ModalCard';
+export * from './feedback/ModalWindow';
 export * from './feedback/Notice';
 export { useConfirm, type ConfirmOptions } from './feedback/useConfirm';
 export * from './feedback/useDiscardGuard';

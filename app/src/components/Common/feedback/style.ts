@@ -37,13 +37,13 @@ export function createStyles(palette: Palette) {
         },
         emptyStateAction: { alignSelf: 'stretch', marginTop: SPACING.sm },
 
-        modalWindow: {
+        modalArea: {
             flex: 1,
             alignItems: 'center',
             justifyContent: 'center',
             padding: SPACING.lg,
         },
-        scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+        scrim: { backgroundColor: palette.scrim },
         modalCard: {
             flexShrink: 1,
             width: '100%',

@@ -19,9 +19,11 @@ interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
 export function Screen({ title, footer, scrollable = true, children, ...header }: ScreenProps) {
     const styles = useStyles(createStyles);
     const { top, left, right } = useSafeAreaInsets();
-    const contentStyle = useContentStyle({ hasFooter: Boolean(footer) });
+    const hasFooter = Boolean(footer);
+    const contentStyle = useContentStyle({ hasFooter });
     return (
         <KeyboardAvoider
+            hasBottomInset={hasFooter}
             style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
         >
             {title ? <ScreenHeader title={title} {...header} /> : null}
