@@ -1,5 +1,5 @@
 import { getCellCount, type GridSpec } from '../geo';
-import { describeCorridor } from './ground/corridor-description';
+import { describeCorridors } from './ground/corridor-description';
 import { routeCorridors } from './ground/corridors';
 import { computeCover } from './ground/cover';
 import { computeFunnels } from './ground/funnels';
@@ -48,9 +48,7 @@ export function analyzeTerrain(
     onStageEnd?.('bedding and food');
 
     const routes = routeCorridors(input, habitat, inference, elevationM);
-    const corridors = routes.map((cells, index) =>
-        describeCorridor(input, habitat, cells, index + 1)
-    );
+    const corridors = describeCorridors(input, habitat, routes);
     onStageEnd?.('corridors');
 
     const layers = Object.assign(habitat, computeTravel(spec, habitat, inference, routes));

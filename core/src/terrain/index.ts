@@ -11,3 +11,4 @@ export * from './layers';
 export { scoreCell, scoreLayer } from './scoring/score';
 export * from './suggestions';
 export * from './types';
+export { getCorridorMidpoint } from './wording/corridor-titles';

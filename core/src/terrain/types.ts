@@ -34,7 +34,7 @@ export interface Corridor {
     rank: number;
     /** Display text, such as "Corridor 1". */
     name: string;
-    /** Display text, such as "Saddle to Beans". Unlike `name`, it is not unique. */
+    /** Display text, such as "North saddle to Beans". No two in an analysis are the same. */
     title: string;
     /** From bedding to food. */
     path: Position[];

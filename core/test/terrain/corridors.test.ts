@@ -1,5 +1,10 @@
 import { getDistanceM, toLatLon } from '@leeside/core/geo';
-import { CellStatus, type Corridor, type TerrainAnalysis } from '@leeside/core/terrain';
+import {
+    CellStatus,
+    type Corridor,
+    getCorridorMidpoint,
+    type TerrainAnalysis,
+} from '@leeside/core/terrain';
 import {
     analyzeGround,
     buildZone,
@@ -13,6 +18,10 @@ import {
 } from '../support/built-ground';
 
 const ZONES = [buildZone('bedding', 'Thicket', -450, 180), buildZone('food', 'Beans', 450, 180)];
+const NORTHWARD_ZONES = [
+    buildZone('bedding', 'Thicket', 0, -450),
+    buildZone('food', 'Beans', 0, 450),
+];
 
 /** Returns the y at which the corridor comes nearest to x = 0. */
 function getCrossingY({ path }: Corridor): number {
@@ -49,6 +58,21 @@ describe('corridors', () => {
 
     test('the description names both zones and the way between them', () => {
         expect(neck.corridors[0].description).toBe('From Thicket, east through a funnel to Beans.');
+    });
+
+    test('a title that no other corridor shares names only the course and the food', () => {
+        expect(neck.corridors[0].title).toBe('Funnel to Beans');
+    });
+
+    test.each([
+        ['east', ZONES, 'y', ['Far south', 'South', 'Middle', 'North', 'Far north']],
+        ['north', NORTHWARD_ZONES, 'x', ['Far west', 'West', 'Middle', 'East', 'Far east']],
+    ] as const)('like routes that run %s are titled by their sides', (_, features, axis, sides) => {
+        const getOffsetM = (corridor: Corridor) => toPoint(getCorridorMidpoint(corridor))[axis];
+        const titles = analyzeGround({ features })
+            .corridors.sort((first, second) => getOffsetM(first) - getOffsetM(second))
+            .map(({ title }) => title);
+        expect(titles).toEqual(sides.map((side) => `${side} cover to Beans`));
     });
 
     test('the length runs from the edge of one zone to the edge of the other', () => {

@@ -4,6 +4,7 @@ import { forEachCellInShape } from '../kernels/rasterize';
 import { getGroundName, MIN_COVER_PCT } from '../land-class';
 import { Landform } from '../layers';
 import type { Corridor, TerrainInput } from '../types';
+import { distinguishTitles } from '../wording/corridor-titles';
 import { getDirectionName } from '../wording/direction';
 import { isFunnel } from './funnels';
 import type { RoutingLayers } from './habitat';
@@ -23,7 +24,18 @@ const COURSES = {
     cover: { noun: 'Cover', phrase: 'through cover' },
 };
 
-export function describeCorridor(
+/** `routes` are paths of cells, best first. */
+export function describeCorridors(
+    input: TerrainInput,
+    layers: RoutingLayers,
+    routes: number[][]
+): Corridor[] {
+    return distinguishTitles(
+        routes.map((cells, index) => describeCorridor(input, layers, cells, index + 1))
+    );
+}
+
+function describeCorridor(
     input: TerrainInput,
     layers: RoutingLayers,
     cells: number[],
