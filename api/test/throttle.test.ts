@@ -1,8 +1,8 @@
-import { THROTTLE_RULES } from '../src/throttle/throttle.rules';
 import { ThrottleService } from '../src/throttle/throttle.service';
 import { countByStatus, sendInParallel } from './support/concurrency';
 import { createOwner } from './support/records';
 import { startTestApi, TEST_PASSWORD, type TestApi } from './support/test-api';
+import { endThrottleWindow, setRemainingAttempts } from './support/throttles';
 
 const WRONG_PASSWORD = 'wrong guess';
 const FORWARDED_HEADER = { 'X-Forwarded-For': '203.0.113.7' };
@@ -51,7 +51,7 @@ test('a lockout refuses the right password, and says how long to wait', async ()
 
 test('a lockout ends with its window', async () => {
     const email = await createLockedOutEmail();
-    await api.dataSource.query('UPDATE throttles SET expire = expire - 15 * 60 * 1000');
+    await endThrottleWindow(api.dataSource, 'loginByEmailAndAddress');
 
     expect((await logIn(email, TEST_PASSWORD)).status).toBe(200);
 });
@@ -103,10 +103,7 @@ test('successful registrations count toward the limit of their network address',
             .send({ email, password: TEST_PASSWORD, displayName: 'Pat' });
     await api.dataSource.query('DELETE FROM throttles');
     await registerUser('first@example.com').expect(201);
-    await api.dataSource.query(
-        `UPDATE throttles SET points = points * $1 WHERE key LIKE 'registrationByAddress:%'`,
-        [THROTTLE_RULES.registrationByAddress.maxCount]
-    );
+    await setRemainingAttempts(api.dataSource, 'registrationByAddress', 0);
 
     expect((await registerUser('second@example.com')).status).toBe(429);
 });

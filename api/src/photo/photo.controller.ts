@@ -6,6 +6,7 @@ import {
     Post,
     StreamableFile,
     UploadedFile,
+    UseGuards,
     UseInterceptors,
 } from '@nestjs/common';
 import {
@@ -23,6 +24,7 @@ import { CurrentWrite, type WriteContext } from '../write/write-context';
 import { PhotoDto } from './interfaces/photo.dto';
 import { CreatePhotoInput, PhotoUploadInput, UpdatePhotoInput } from './interfaces/photo.input';
 import { PhotoService } from './photo.service';
+import { UploadThrottleGuard } from './upload-throttle.guard';
 import { UploadInterceptor } from './upload.interceptor';
 
 const JPEG_TYPE = 'image/jpeg';
@@ -38,6 +40,7 @@ export class PhotoController extends RecordController({
     }
 
     @Post()
+    @UseGuards(UploadThrottleGuard)
     @UseInterceptors(new UploadInterceptor())
     @ApiConsumes('multipart/form-data')
     @ApiBody({ type: PhotoUploadInput })

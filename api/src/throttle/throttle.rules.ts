@@ -19,6 +19,8 @@ export const THROTTLE_RULES = {
     recoveryCodeByAddress: { maxCount: 500, windowMinutes: 60 },
     joinByUser: { maxCount: 10, windowMinutes: 15 },
     joinByAddress: { maxCount: 500, windowMinutes: 60 },
+    // The window is short, because a phone's later writes wait behind a throttled upload.
+    photoUploadByUser: { maxCount: 600, windowMinutes: 5 },
 } satisfies Record<string, ThrottleRule>;
 
 export type ThrottleName = keyof typeof THROTTLE_RULES;

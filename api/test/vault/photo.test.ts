@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { MAX_UPLOAD_BYTES } from '../../src/photo/upload.interceptor';
 import { startTestApi, type TestApi, type TestUser } from '../support/test-api';
+import { setRemainingAttempts } from '../support/throttles';
 import { createBuckYear, createImage, createPhoto, uploadPhoto } from '../support/vault';
 
 let api: TestApi;
@@ -149,5 +150,27 @@ describe('an upload is refused', () => {
         const file = await createImage().jpeg().toBuffer();
 
         expect((await uploadPhoto(user, { buckYearId: '2025' }, file)).status).toBe(400);
+    });
+});
+
+describe('an account that has used up its uploads', () => {
+    beforeEach(async () => {
+        await createPhoto(user, buckYearId);
+        await setRemainingAttempts(api.dataSource, 'photoUploadByUser', 0);
+    });
+    afterEach(() => api.dataSource.query('DELETE FROM throttles'));
+
+    test('is told how long to wait, before its file is decoded', async () => {
+        expect(await getRefusal(randomBytes(2 * 1024 * 1024))).toEqual({
+            statusCode: 429,
+            message: 'Too many tries. Wait 5 minutes and try again.',
+        });
+    });
+
+    test('does not hold back another account', async () => {
+        const otherUser = await api.registerUser();
+        const { id } = await createBuckYear(otherUser);
+
+        expect(await createPhoto(otherUser, id)).toMatchObject({ buckYearId: id });
     });
 });

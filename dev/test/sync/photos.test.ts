@@ -1,4 +1,5 @@
 import { buildTimelines, type PhotoSize } from '@leeside/core/vault';
+import { endThrottleWindow, setRemainingAttempts } from '../../../api/test/support/throttles';
 import { createImage } from '../../../api/test/support/vault';
 import { registerDevice, TEST_PASSWORD } from '../../../app/test/support/online';
 import { TestDevice, unreachableTransport } from '../../../app/test/support/test-device';
@@ -91,6 +92,33 @@ test('an upload whose response is lost is stored once', async () => {
 
     expect(tablet.getRecords('photos')).toMatchObject([{ id: photoId }]);
     expect(phone.state.records.queue).toEqual([]);
+});
+
+describe('a queue that reaches the upload rate limit', () => {
+    let photoIds: string[];
+
+    beforeEach(async () => {
+        photoIds = [await addYearWithPhoto(phone)];
+        await syncInTurn(phone);
+        await setRemainingAttempts(api.dataSource, 'photoUploadByUser', 1);
+        for (let count = 0; count < 3; count++) photoIds.push(await addYearWithPhoto(phone));
+        await syncInTurn(phone);
+    });
+
+    test('keeps the rest of its photos pending', () => {
+        const syncStates = phone.getRecords('photos').map((photo) => photo.syncState);
+
+        expect(syncStates).toEqual([undefined, undefined, 'pending', 'pending']);
+    });
+
+    test('sends them when the window ends, even after a restart', async () => {
+        await phone.launchApp();
+        await endThrottleWindow(api.dataSource, 'photoUploadByUser');
+
+        await syncInTurn(phone, tablet);
+
+        expect(tablet.getRecords('photos').map((photo) => photo.id)).toEqual(photoIds);
+    });
 });
 
 test('a photo whose year was deleted elsewhere can be moved to another year', async () => {
