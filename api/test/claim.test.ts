@@ -7,6 +7,7 @@ import {
     createHunt,
     createMember,
     createOwner,
+    createProperty,
     createStand,
     getSnapshot,
     removeMember,
@@ -94,6 +95,63 @@ describe('a stand that is claimed', () => {
         const laterClaim = await createClaim(member, stand.id, buildClaimTimes(3));
 
         expect((await putClaim(laterClaim, buildClaimTimes(2))).status).toBe(409);
+    });
+});
+
+describe('a switch', () => {
+    let firstClaim: Claim;
+    let otherStand: Stand;
+
+    beforeEach(async () => {
+        firstClaim = await createClaim(member, stand.id);
+        otherStand = await createStand(owner, property.id);
+    });
+
+    const postSwitch = (standId: string, overrides = {}) =>
+        postClaim(member, standId, { isSwitch: true, ...overrides });
+
+    test('replaces the hunter’s overlapping claim', async () => {
+        const response = await postSwitch(otherStand.id, buildClaimTimes(1));
+
+        expect(await listClaims()).toEqual([response.body]);
+    });
+
+    test('replaces a claim on another property', async () => {
+        const memberStand = await createStand(member, (await createProperty(member)).id);
+
+        await postSwitch(memberStand.id).expect(201);
+
+        expect(await listClaims()).toEqual([]);
+    });
+
+    test('keeps the first claim when the second is refused', async () => {
+        await createClaim(owner, otherStand.id);
+
+        await postSwitch(otherStand.id).expect(409);
+
+        expect(await listClaims()).toContainEqual(firstClaim);
+    });
+
+    test('keeps the hunter’s claim for another time', async () => {
+        await postSwitch(otherStand.id, buildClaimTimes(3)).expect(201);
+
+        expect(await listClaims()).toContainEqual(firstClaim);
+    });
+
+    test('keeps a partner’s claim for the same time', async () => {
+        await createClaim(owner, otherStand.id, { isSwitch: true });
+
+        expect(await listClaims()).toContainEqual(firstClaim);
+    });
+
+    test('releases nothing more when it is repeated', async () => {
+        const id = randomUUID();
+        await postSwitch(otherStand.id, { id }).expect(201);
+        const laterClaim = await createClaim(member, stand.id);
+
+        await postSwitch(otherStand.id, { id }).expect(201);
+
+        expect(await listClaims()).toContainEqual(laterClaim);
     });
 });
 

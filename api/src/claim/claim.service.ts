@@ -9,10 +9,14 @@ import { StandService } from '../stand/stand.service';
 import { UserEntity } from '../user/interfaces/user.entity';
 import { ClaimDto } from './interfaces/claim.dto';
 import { ClaimEntity } from './interfaces/claim.entity';
-import type { ClaimInput } from './interfaces/claim.input';
+import type { ClaimInput, NewClaimInput } from './interfaces/claim.input';
+
+function buildOverlapFilter({ start, end }: ClaimInput) {
+    return { start: LessThan(end), end: MoreThan(start) };
+}
 
 @Injectable()
-export class ClaimService extends RecordService<ClaimEntity, ClaimInput, ClaimDto> {
+export class ClaimService extends RecordService<ClaimEntity, NewClaimInput, ClaimDto> {
     constructor(
         private readonly accessService: AccessService,
         private readonly standService: StandService
@@ -45,10 +49,12 @@ export class ClaimService extends RecordService<ClaimEntity, ClaimInput, ClaimDt
         await this.accessService.authorizeWrite(manager, userId, claim.propertyId, permission);
     }
 
-    protected async prepareInsert(scope: Scope, fields: ClaimInput) {
+    protected async prepareInsert(scope: Scope, { isSwitch, ...fields }: NewClaimInput) {
         const { manager, userId } = scope;
         const { propertyId } = await this.standService.getEntity(manager, fields.standId);
         await this.accessService.authorizeWrite(manager, userId, propertyId, 'contribute');
+        // A refusal rolls the transaction back, which restores these claims.
+        if (isSwitch) await manager.delete(ClaimEntity, { userId, ...buildOverlapFilter(fields) });
         await this.assertClaimable(scope, fields);
         return { ...fields, propertyId, userId };
     }
@@ -65,9 +71,10 @@ export class ClaimService extends RecordService<ClaimEntity, ClaimInput, ClaimDt
     /** The caller holds the property's lock, so no claim or archival can race with this check. */
     private async assertClaimable(
         { manager, userId }: Scope,
-        { standId, start, end }: ClaimInput,
+        fields: ClaimInput,
         editedClaimId?: string
     ): Promise<void> {
+        const { standId, start, end } = fields;
         const interval = { startMs: start.getTime(), endMs: end.getTime() };
         assertValid(validateClaimInterval(interval, Date.now()));
         const stand = await this.standService.getEntity(manager, standId);
@@ -75,8 +82,7 @@ export class ClaimService extends RecordService<ClaimEntity, ClaimInput, ClaimDt
 
         const overlappingClaims = await manager.findBy(ClaimEntity, {
             standId,
-            start: LessThan(end),
-            end: MoreThan(start),
+            ...buildOverlapFilter(fields),
         });
         const conflict = overlappingClaims.find((claim) => claim.id !== editedClaimId);
         if (!conflict) return;

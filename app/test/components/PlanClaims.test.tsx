@@ -82,6 +82,15 @@ describe('a refused claim', () => {
         );
     });
 
+    it('leaves the user on the stand that it would have replaced', async () => {
+        const claims = [buildClaim({ standId: CREEK_BLIND.id })];
+        const { device } = await renderPlan({ transport, snapshot: { claims } });
+        await pressButton('Claim this sit');
+        await pressButton('Switch stands');
+        await act(() => device.syncNow());
+        expect(screen.getByText(/You still have Creek Blind\.$/)).toBeOnTheScreen();
+    });
+
     it('leaves the queue when it is acknowledged', async () => {
         const device = await renderRefusal();
         await pressButton('Got it');

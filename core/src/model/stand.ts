@@ -46,6 +46,11 @@ export interface ClaimFields {
     end: Timestamp;
 }
 
+export interface NewClaimFields extends ClaimFields {
+    /** If the claim is accepted, its hunter's other claims that overlap it in time are released. */
+    isSwitch?: boolean;
+}
+
 /** One member's reservation of a stand. Claims on one stand never overlap. */
 export interface Claim extends ClaimFields, VersionedRecord {
     userId: string;

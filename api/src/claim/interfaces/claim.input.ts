@@ -1,5 +1,9 @@
-import { DateField, IdField } from '../../http/field.decorators';
+import type { FieldRule } from '@leeside/core/validation';
+import { DateField, Field, IdField } from '../../http/field.decorators';
 import { CreateInputType, UpdateInputType } from '../../record/interfaces/record.input';
+
+const validateSwitch: FieldRule = (value) =>
+    typeof value === 'boolean' ? undefined : '"isSwitch" must be true or false.';
 
 export class ClaimInput {
     @IdField('stand')
@@ -12,6 +16,11 @@ export class ClaimInput {
     end!: Date;
 }
 
-export class CreateClaimInput extends CreateInputType(ClaimInput) {}
+export class NewClaimInput extends ClaimInput {
+    @Field(validateSwitch, { isOptional: true, schema: { type: Boolean } })
+    isSwitch?: boolean;
+}
+
+export class CreateClaimInput extends CreateInputType(NewClaimInput) {}
 
 export class UpdateClaimInput extends UpdateInputType(ClaimInput) {}

@@ -12,7 +12,7 @@ export interface CreateFields {
     stands: Model.StandFields;
     hunts: WithRequired<Model.HuntLogFields, 'standId' | 'start' | 'end' | 'deerSeen'>;
     features: Model.FeatureFields;
-    claims: Model.ClaimFields;
+    claims: Model.NewClaimFields;
     runs: { propertyId: string };
     bucks: Model.BuckFields;
     buckYears: WithRequired<Model.BuckYearFields, 'buckId' | 'year'>;
@@ -92,7 +92,12 @@ export const COLLECTIONS: { [Name in CollectionName]: Collection<Name> } = {
     claims: {
         path: '/claims',
         parent: { collection: 'stands', field: 'standId' },
-        predictRecord: (fields, { id, userId }) => ({ ...fields, id, version: 1, userId }),
+        predictRecord: ({ isSwitch, ...fields }, { id, userId }) => ({
+            ...fields,
+            id,
+            version: 1,
+            userId,
+        }),
     },
     runs: {
         path: '/properties/:propertyId/runs',

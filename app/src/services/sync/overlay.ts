@@ -1,4 +1,6 @@
-import type { Membership, RunUsage, Snapshot, User } from '@leeside/core/model';
+import type { Claim, Membership, RunUsage, Snapshot, User } from '@leeside/core/model';
+import { getSitInterval } from '@leeside/core/sit';
+import { intersectIntervals } from '@leeside/core/time';
 import {
     COLLECTION_NAMES,
     COLLECTIONS,
@@ -47,11 +49,22 @@ function isArchivedByDelete({ collection, record }: QueuedWrite, tables: RecordT
     );
 }
 
+/** When it accepts a switch, the server releases the hunter's other claims for that time. */
+function releaseReplacedClaims(tables: RecordTables, newClaim: Claim): void {
+    for (const claim of tables.claims.values() as Iterable<Claim>) {
+        const isConcurrent = intersectIntervals(getSitInterval(claim), getSitInterval(newClaim));
+        if (isConcurrent && claim.userId === newClaim.userId) tables.claims.delete(claim.id);
+    }
+}
+
 function applyWrite(tables: RecordTables, write: QueuedWrite): void {
     const table = tables[write.collection];
     const existing = table.get(write.record.id);
     const record = getWrittenRecord(write, existing);
     if (!record) return;
+    if (write.fields.isSwitch && !existing && write.status !== 'refused') {
+        releaseReplacedClaims(tables, record as Claim);
+    }
     const isDeleted = write.operation === 'delete' && write.status !== 'refused';
     if (isDeleted && !isArchivedByDelete(write, tables)) {
         table.delete(record.id);

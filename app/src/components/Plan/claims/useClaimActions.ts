@@ -32,7 +32,8 @@ export function useClaimActions() {
     /** A hunter sits one stand at a time, so the new claim replaces any concurrent one. */
     async function saveClaim(sit: ScoredSit, claims: readonly PlanClaim[]) {
         const replacedClaims = listConcurrentClaims(sit, claims).filter((claim) => claim.isOwn);
-        if (replacedClaims.length > 0) {
+        const isSwitch = replacedClaims.length > 0;
+        if (isSwitch) {
             const standNames = replacedClaims.map((claim) => claim.stand.name).join(' and ');
             const isConfirmed = await confirm({
                 title: `Switch to ${sit.stand.name}?`,
@@ -47,8 +48,8 @@ export function useClaimActions() {
             standId: sit.stand.id,
             start: toTimestamp(startMs),
             end: toTimestamp(endMs),
+            isSwitch,
         });
-        for (const { id } of replacedClaims) await deleteRecord('claims', id);
         if (settings.areSitRemindersEnabled) void requestReminderPermission();
     }
 
