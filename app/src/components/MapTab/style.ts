@@ -8,7 +8,7 @@ export const CAMERA_BUTTONS_HEIGHT = SIZE.squareButton + 2 * SPACING.sm;
 /** Frames the first camera position, before the bottom card has been measured. */
 export const TYPICAL_CARD_HEIGHT = 144;
 /** Before the first run, the card also holds the full-width Run scouting button. */
-export const UNSCOUTED_CARD_HEIGHT = 192;
+export const UNSCOUTED_CARD_HEIGHT = 204;
 export const SLIDER_THUMB_SIZE = 24;
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -50,10 +50,11 @@ export function createStyles(palette: Palette) {
         scentAlert: {
             ...ROW,
             alignSelf: 'flex-start',
+            gap: SPACING.xs,
             maxWidth: '100%',
             minHeight: SIZE.touchTarget,
+            padding: SPACING.xs,
             paddingLeft: SPACING.md,
-            paddingRight: SPACING.xs,
             borderRadius: RADIUS.card,
             backgroundColor: palette.warningFill,
         },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE } from '../../theme';
 import {
     CAMERA_BUTTONS_HEIGHT,
     CONTROL_MARGIN,
@@ -8,7 +9,7 @@ import {
     TYPICAL_CARD_HEIGHT,
 } from './style';
 
-/** On a shorter screen, a button over one corner of the property beats a smaller property. */
+/** A shorter window has width to spare but no height, so the camera fits beside its buttons. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
 /** Positions and measures the bottom card, and keeps the camera clear of it and its buttons. */
@@ -23,7 +24,11 @@ export function useCardLayout(initialCardHeight = TYPICAL_CARD_HEIGHT) {
     }
 
     const mapInsets = {
-        padding: { top: TOP_CONTROLS_HEIGHT, bottom: cardBottom + cardHeight },
+        padding: {
+            top: TOP_CONTROLS_HEIGHT,
+            right: isWindowTall ? 0 : SIZE.squareButton,
+            bottom: cardBottom + cardHeight,
+        },
         bottomMargin: isWindowTall ? CAMERA_BUTTONS_HEIGHT : undefined,
     };
     return { cardBottom, handleCardLayout, mapInsets };

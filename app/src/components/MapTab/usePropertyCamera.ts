@@ -1,11 +1,13 @@
 import { type Bounds, getBounds } from '@leeside/core/geo';
 import type { Polygon } from '@leeside/core/model';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { MapHandle, MapViewport } from '../Map';
 
 /** Below this share of the view's width and height, the property is too small to read. */
 const MIN_FRAMED_FRACTION = 0.25;
+/** The camera's margin absorbs this much growth of the card, in points. */
+const CARD_GROWTH_TOLERANCE = 8;
 
 function isFramed(bounds: Bounds, view: Bounds): boolean {
     const isInside =
@@ -39,4 +41,24 @@ export function usePropertyCamera(boundary: Polygon) {
 
     const isPropertyFramed = viewport === null || isFramed(bounds, viewport.bounds);
     return { mapRef, bounds, viewport, setViewport, isPropertyFramed };
+}
+
+type PropertyCamera = ReturnType<typeof usePropertyCamera>;
+
+/**
+ * Fits the property again when `coveredHeight` grows over it. It leaves the camera alone while a
+ * shape is selected, and once the user has moved away from the whole property.
+ */
+export function useCardClearance(
+    camera: Pick<PropertyCamera, 'mapRef' | 'bounds' | 'isPropertyFramed'>,
+    coveredHeight: number,
+    hasSelection: boolean
+): void {
+    const clearedHeightRef = useRef(coveredHeight);
+    const handleHeightChange = useEffectEvent((height: number) => {
+        if (hasSelection || height <= clearedHeightRef.current + CARD_GROWTH_TOLERANCE) return;
+        clearedHeightRef.current = height;
+        if (camera.isPropertyFramed) camera.mapRef.current?.fitBounds(camera.bounds);
+    });
+    useEffect(() => handleHeightChange(coveredHeight), [coveredHeight]);
 }

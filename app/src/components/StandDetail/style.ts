@@ -35,6 +35,7 @@ export function createStyles(palette: Palette) {
             flexDirection: 'row',
             flexWrap: 'wrap',
             alignItems: 'baseline',
+            justifyContent: 'flex-end',
             columnGap: SPACING.sm,
         },
         breakdownLabel: { flexGrow: 1 },
