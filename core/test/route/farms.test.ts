@@ -29,6 +29,7 @@ import {
     samplePath,
 } from '../support/walk-fixtures';
 
+const SEED = Number(process.env.FARM_SEED ?? 8);
 const FARM_COUNT = 100;
 const POND_RADIUS_M = 60;
 
@@ -93,7 +94,9 @@ function buildFarm(plan: FarmPlan) {
     return { plan, analysis, interval, walk, straightPath };
 }
 
-const FARMS = fc.sample(farmPlan, { seed: 8, numRuns: FARM_COUNT, unbiased: true }).map(buildFarm);
+const FARMS = fc
+    .sample(farmPlan, { seed: SEED, numRuns: FARM_COUNT, unbiased: true })
+    .map(buildFarm);
 
 function sampleWalk({ wayIn, wayOut }: Walk) {
     return [...samplePath(wayIn.path), ...samplePath(wayOut.path)];
@@ -113,6 +116,7 @@ describe(`on ${FARM_COUNT} seeded farms`, () => {
             }
         }
 
+        if (process.env.FARM_SEED) console.table({ routeScent, straightScent });
         expect(routeScent / straightScent).toBeLessThanOrEqual(0.5);
     });
 
