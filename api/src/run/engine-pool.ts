@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import type { Raster } from '@leeside/core/terrain';
 import { MINUTE_MS } from '@leeside/core/time';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
@@ -22,10 +21,10 @@ export class EnginePool implements OnApplicationShutdown {
     private readonly pool: Piscina<unknown, unknown>;
 
     constructor(config: ConfigService) {
-        const { RUN_CONCURRENCY } = readSettings(config, PROCESSING_SETTINGS_SCHEMA);
+        const { RUN_THREAD_COUNT } = readSettings(config, PROCESSING_SETTINGS_SCHEMA);
         this.pool = new Piscina({
             minThreads: 0,
-            maxThreads: Math.max(1, Math.min(RUN_CONCURRENCY, availableParallelism() - 1)),
+            maxThreads: RUN_THREAD_COUNT,
             // A new thread would have to load and compile the engine again.
             idleTimeout: Infinity,
             // Requests go first when cores are scarce. Only Linux lowers a single thread this way.
