@@ -1,4 +1,4 @@
-import { type DateTimeJSOptions, IANAZone } from 'luxon';
+import { type DateTimeJSOptions, FixedOffsetZone, IANAZone } from 'luxon';
 import { DAY_MS, floorToHour } from './instant';
 
 /** Shorter than the time between any two offset changes of a US zone. */
@@ -38,8 +38,15 @@ const LOCALE = 'en-US';
 
 export const UTC_OPTIONS: DateTimeJSOptions = { zone: 'utc', locale: LOCALE };
 
+/** A point at sea has a zone such as "Etc/GMT+6", which Hermes for iOS rejects. */
+const NAUTICAL_ZONE_PATTERN = /^Etc\/GMT([+-]\d+)$/;
+
 /** Returns Luxon options that depend on neither the device's time zone nor its locale. */
 export function getZoneOptions(timeZone: string): DateTimeJSOptions {
+    const hoursWest = NAUTICAL_ZONE_PATTERN.exec(timeZone)?.[1];
+    if (hoursWest) {
+        return { zone: FixedOffsetZone.instance(-60 * Number(hoursWest)), locale: LOCALE };
+    }
     let zone = zoneByName.get(timeZone);
     if (!zone) {
         zone = new CachedZone(timeZone);

@@ -16,6 +16,13 @@ test.each([
 });
 
 test.each([
+    ['Etc/GMT+6', '6 AM'],
+    ['Etc/GMT-2', '2 PM'],
+])('formatHour writes noon UTC in the nautical zone %s as %s', (timeZone, expected) => {
+    expect(formatHour(Date.parse('2027-01-08T12:00Z'), timeZone)).toBe(expected);
+});
+
+test.each([
     ['06:22', '07:00', '6:22–7:00 AM'],
     ['11:00', '12:00', '11:00 AM–12:00 PM'],
 ])('formatTimeRange writes %s to %s as %s', (start, end, expected) => {
