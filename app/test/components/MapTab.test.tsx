@@ -61,6 +61,19 @@ describe('wind', () => {
         expect(screen.getByText('Tomorrow at 7 AM')).toBeOnTheScreen();
     });
 
+    it('moves the hour on a tap that misses the native slider', async () => {
+        await renderMapTab();
+        const track = screen.getByTestId('hour-track');
+        const { maximumValue } = screen.getByLabelText('Forecast hour').props;
+        const touch = { nativeEvent: { pageX: 27, pageY: 0, locationX: 27 } };
+
+        fireEvent(track, 'layout', { nativeEvent: { layout: { width: maximumValue } } });
+        fireEvent(track, 'responderGrant', touch);
+        fireEvent(track, 'responderRelease', touch);
+
+        expect(screen.getByText('Tomorrow at 7 AM')).toBeOnTheScreen();
+    });
+
     it('draws no cone without a forecast', async () => {
         await renderMapTab({}, { forecasts: {} });
 
