@@ -152,6 +152,17 @@ describe('with nothing to recommend', () => {
         expect(screen.getByRole('button', { name: 'Get the forecast' })).toBeOnTheScreen();
     });
 
+    it('says why a retry brought no forecast', async () => {
+        await renderPlan({ forecasts: {} });
+        await pressButton('Get the forecast');
+        expect(await screen.findByText(/Still no connection/)).toBeOnTheScreen();
+    });
+
+    it('does not call an excluded stand the runner-up', async () => {
+        await renderPlan();
+        expect(screen.getByText('No second choice')).toBeOnTheScreen();
+    });
+
     it('leads an owner to add a stand', async () => {
         const { navigationActions } = await renderPlan({ snapshot: { stands: [] } });
         await pressButton('Add stand');

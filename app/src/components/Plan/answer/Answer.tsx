@@ -63,7 +63,9 @@ export function Answer({ plan, onOpenSit }: AnswerProps) {
             <AnswerCard plan={plan} sit={sit} onPress={() => onOpenSit(sit)} />
             {runnerUp && (
                 <>
-                    <Typography variant="sectionTitle">Runner-up</Typography>
+                    <Typography variant="sectionTitle">
+                        {runnerUp.rating === 'excluded' ? 'No second choice' : 'Runner-up'}
+                    </Typography>
                     <RowCard
                         square={<ScoreBadge sit={runnerUp} />}
                         squareColor={getSitAppearance(runnerUp).fill}
