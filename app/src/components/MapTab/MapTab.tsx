@@ -26,7 +26,7 @@ import { useLayerSettings } from './useLayerSettings';
 import { useMapContent } from './useMapContent';
 import { useMapHour } from './useMapHour';
 import { useMapSelection } from './useMapSelection';
-import { usePropertyCamera } from './usePropertyCamera';
+import { useCardClearance, usePropertyCamera } from './usePropertyCamera';
 
 export const MapTab = memo(function MapTab({ property }: { property: Property }) {
     const styles = useStyles(createStyles);
@@ -47,6 +47,7 @@ export const MapTab = memo(function MapTab({ property }: { property: Property })
     const { cardBottom, handleCardLayout, mapInsets } = useCardLayout(
         doneRun ? TYPICAL_CARD_HEIGHT : UNSCOUTED_CARD_HEIGHT
     );
+    useCardClearance(camera, mapInsets.padding.bottom, selection !== undefined);
     const content = useMapContent({
         analysis,
         conditions: hour.conditions,

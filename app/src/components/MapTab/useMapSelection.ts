@@ -39,7 +39,7 @@ function resolveFocus(
     const corridor = corridors?.find(({ rank }) => rank === focus.corridorRank);
     if (!corridor) return undefined;
     const geometry: LineString = { type: 'LineString', coordinates: corridor.path };
-    return { name: corridor.name, geometry, corridor };
+    return { name: corridor.title, geometry, corridor };
 }
 
 /** The trail, zone or corridor that was tapped, or that the route's `focus` asks to be framed. */

@@ -63,7 +63,7 @@ export function SelectionPanel({ property, selection, onClose }: SelectionPanelP
                     <Typography variant="chip" color="caption">
                         {feature
                             ? describeFeature(feature, units)
-                            : `Likely travel · ${formatDistance(corridor.lengthM, units)}`}
+                            : `${corridor.name} · Likely travel · ${formatDistance(corridor.lengthM, units)}`}
                     </Typography>
                 </View>
                 <SquareButton variant="link" icon="close" label="Close" onPress={onClose} />

@@ -1,5 +1,5 @@
 import { toLatLon } from '@leeside/core/geo';
-import type { Corridor } from '@leeside/core/terrain';
+import { type Corridor, getCorridorMidpoint } from '@leeside/core/terrain';
 import { useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { useStyles } from '../../../theme';
@@ -27,7 +27,7 @@ export function CorridorLayer({ corridors, onPress }: CorridorLayerProps) {
             {corridors.map((corridor) => (
                 <MapMarker
                     key={corridor.rank}
-                    location={toLatLon(corridor.path[Math.floor(corridor.path.length / 2)])}
+                    location={toLatLon(getCorridorMidpoint(corridor))}
                     accessibilityLabel={corridor.name}
                     onPress={() => onPress(corridor)}
                 >
