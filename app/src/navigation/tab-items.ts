@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 /** Tab labels share one row, so they follow the system text size only this far. */
-export const MAX_TAB_FONT_SCALE = 1.3;
+export const MAX_TAB_FONT_SCALE = 1.2;
 
 /** Lists what a tab bar displays, with React Navigation's default press behavior. */
 export function listTabItems({ state, descriptors, navigation }: BottomTabBarProps) {

@@ -13,6 +13,8 @@ export const SIZE = {
     maxContentWidth: 680,
     /** The maximum width of a modal card or a frosted panel. */
     maxPanelWidth: 460,
+    /** A shorter window gets smaller pictures and margins. */
+    minTallWindowHeight: 760,
 } as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.45 } as const;

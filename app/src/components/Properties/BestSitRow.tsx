@@ -53,7 +53,7 @@ export function BestSitRow({ property }: { property: Property }) {
                 <Typography variant="cardTitle" numberOfLines={2}>
                     Sit {stand.name}
                 </Typography>
-                <Typography color="caption">
+                <Typography variant="caption">
                     {formatSitName(sit, nowMs)}, {formatTimeRange(interval, timeZone)}
                 </Typography>
                 {weatherNotice ? (

@@ -2,7 +2,7 @@ import { formatNumber } from '@leeside/core/units';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { Typography } from '../Common';
+import { CompactText, Typography } from '../Common';
 import { createStyles } from './style';
 
 interface BreakdownRowProps extends PropsWithChildren {
@@ -29,18 +29,20 @@ export function BreakdownRow({
     return (
         <View role="group" aria-label={label} style={styles.breakdownRow}>
             <View accessible style={styles.breakdownHeader}>
-                <Typography variant="label" style={styles.breakdownLabel}>
-                    {label}
-                </Typography>
-                {calculation ? <Typography variant="caption">{calculation}</Typography> : null}
-                <Typography
-                    variant="label"
-                    color={points < 0 ? 'danger' : 'heading'}
-                    align="right"
-                    style={styles.breakdownPoints}
-                >
-                    {formatPoints(points)}
-                </Typography>
+                <CompactText>
+                    <Typography variant="label" style={styles.breakdownLabel}>
+                        {label}
+                    </Typography>
+                    {calculation ? <Typography variant="caption">{calculation}</Typography> : null}
+                    <Typography
+                        variant="label"
+                        color={points < 0 ? 'danger' : 'heading'}
+                        align="right"
+                        style={styles.breakdownPoints}
+                    >
+                        {formatPoints(points)}
+                    </Typography>
+                </CompactText>
             </View>
             {children}
             <Typography color="caption">{sentence}</Typography>

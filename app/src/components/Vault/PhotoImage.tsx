@@ -25,6 +25,8 @@ export function PhotoImage({ photoId, size = 'thumbnail', style, ...imageProps }
                     recyclingKey={photoId}
                     // A copy in the library's own disk cache would outlast a sign-out.
                     cachePolicy="memory"
+                    // Decoding at the view's size would blur a zoomed photo.
+                    allowDownscaling={size !== 'full'}
                     style={StyleSheet.absoluteFill}
                     {...imageProps}
                 />

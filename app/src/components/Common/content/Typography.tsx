@@ -28,7 +28,7 @@ export function Typography({ variant = 'body', color, align, style, ...props }: 
         <Text
             role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
             maxFontSizeMultiplier={maxScale}
-            style={[textStyle, { color: textColor, textAlign: align }, style]}
+            style={[textStyle, { minWidth: 0, color: textColor, textAlign: align }, style]}
             {...props}
         />
     );

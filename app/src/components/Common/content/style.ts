@@ -26,6 +26,7 @@ export function createStyles(palette: Palette) {
         meterFill: { height: METER_HEIGHT, borderRadius: METER_HEIGHT / 2 },
         tag: {
             alignSelf: 'flex-start',
+            maxWidth: '100%',
             flexDirection: 'row',
             alignItems: 'center',
             gap: SPACING.xs,

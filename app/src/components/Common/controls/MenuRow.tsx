@@ -47,7 +47,7 @@ export function MenuRow({
     const row = (
         <ListItem pad={SPACING.md} containerStyle={styles.menuRow}>
             {leading ?? (icon && <Icon name={icon} color={destructive ? 'danger' : 'heading'} />)}
-            <ListItem.Content>
+            <ListItem.Content style={styles.menuRowText}>
                 <Typography variant="label" color={destructive ? 'danger' : 'text'}>
                     {title}
                 </Typography>

@@ -89,6 +89,7 @@ export function createStyles(palette: Palette) {
             paddingVertical: SPACING.sm,
             backgroundColor: 'transparent',
         },
+        menuRowText: { alignItems: 'stretch' },
         switchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     });
 }

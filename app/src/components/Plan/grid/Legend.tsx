@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { usePalette, useStyles } from '../../../theme';
 import { Icon, Typography } from '../../Common';
 import { SIT_APPEARANCES } from '../sit-appearance';
-import { createStyles } from './style';
+import { createStyles, MAX_GRID_FONT_SCALE } from './style';
 
 /** Hidden from screen readers, because each cell's label has the same word. */
 export function Legend() {
@@ -15,7 +15,9 @@ export function Legend() {
                     <View style={[styles.legendSwatch, { backgroundColor: palette[fill] }]}>
                         <Icon name={icon} color={color} size={16} />
                     </View>
-                    <Typography variant="caption">{label}</Typography>
+                    <Typography variant="caption" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                        {label}
+                    </Typography>
                 </View>
             ))}
         </View>

@@ -5,7 +5,7 @@ import { formatTemperature } from '@leeside/core/units';
 import { View } from 'react-native';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { type ColorName, useStyles } from '../../../theme';
-import { Icon, type IconName, Typography } from '../../Common';
+import { CompactText, Icon, type IconName, Typography } from '../../Common';
 import { WIND_MATCH_LABELS } from '../../Stands/labels';
 import { createStyles } from '../style';
 
@@ -44,9 +44,11 @@ function HourRow({ hour, timeZone }: { hour: HourScore; timeZone: string }) {
 export function SitHours({ sit }: { sit: ScoredSit }) {
     return (
         <View>
-            {sit.hours.map((hour) => (
-                <HourRow key={hour.hourStartMs} hour={hour} timeZone={sit.timeZone} />
-            ))}
+            <CompactText>
+                {sit.hours.map((hour) => (
+                    <HourRow key={hour.hourStartMs} hour={hour} timeZone={sit.timeZone} />
+                ))}
+            </CompactText>
         </View>
     );
 }
