@@ -59,7 +59,7 @@ describe('drawing a boundary', () => {
         await drawCorners(CORNERS);
         pressMarker('Corner 2');
         await pressButton('Remove corner');
-        expect(screen.getByText(/^3 corners/)).toBeOnTheScreen();
+        expect(screen.getByText('80 acres')).toBeOnTheScreen();
     });
 
     it('gives the reason for an invalid shape', async () => {

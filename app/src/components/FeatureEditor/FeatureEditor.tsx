@@ -4,10 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFeatures } from '../../hooks/useFeatures';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useProperty } from '../../hooks/useProperty';
 import { useStands } from '../../hooks/useStands';
 import { FEATURE_COLORS } from '../../theme/map-colors';
-import { FeatureLayer } from '../Features';
+import {
+    describeFeature,
+    FEATURE_KIND_EFFECTS,
+    FEATURE_KIND_NOUNS,
+    FeatureLayer,
+} from '../Features';
 import {
     BoundaryLayer,
     DeviceLocationLayer,
@@ -17,7 +23,7 @@ import {
     StandDots,
 } from '../Map';
 import { useShowOnMap } from '../MapTab/useShowOnMap';
-import { ShapeEditorLayout, useShapeEditor } from '../ShapeEditor';
+import { DrawingSummary, ShapeEditorLayout, useShapeEditor } from '../ShapeEditor';
 import { FeatureForm } from './FeatureForm';
 import { suggestFeatureName } from './suggest-name';
 import { useFeatureForm } from './useFeatureForm';
@@ -44,7 +50,8 @@ export function FeatureEditor({
     const device = useDeviceLocation();
     const mapRef = useRef<MapHandle>(null);
     const featureForm = useFeatureForm(initialProperty.id, feature, initialKind);
-    const { form, kind, vertices } = featureForm;
+    const { form, kind, vertices, geometry, geometryError } = featureForm;
+    const { units } = usePreferences();
     const property = useProperty(featureForm.selectedPropertyId) ?? initialProperty;
     const stands = useStands(property.id);
     const features = useFeatures(property.id);
@@ -69,6 +76,10 @@ export function FeatureEditor({
         if (property.id !== initialProperty.id) showOnMap(property.id, { featureId });
     }
 
+    const firstStep =
+        kind === 'trail'
+            ? 'Tap along it, end to end.'
+            : 'Tap each corner in order, all the way around.';
     return (
         <ShapeEditorLayout
             editor={editor}
@@ -96,6 +107,13 @@ export function FeatureEditor({
                 />
             }
         >
+            <DrawingSummary
+                editor={editor}
+                size={geometry && describeFeature({ kind, geometry }, units)}
+                startTitle={`Draw a ${FEATURE_KIND_NOUNS[kind]}`}
+                startHint={`${firstStep} ${FEATURE_KIND_EFFECTS[kind]}`}
+                error={geometryError}
+            />
             <FeatureForm
                 feature={feature}
                 property={property}

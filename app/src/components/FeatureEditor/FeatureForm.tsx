@@ -7,17 +7,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useWrites } from '../../hooks/useWrites';
 import { getErrorMessage } from '../../services/errors';
-import { useStyles } from '../../theme';
-import { Button, FormTextField, Notice, useConfirm } from '../Common';
+import { SIZE, useStyles } from '../../theme';
+import { Button, Notice, useConfirm } from '../Common';
 import { describeRemoteness } from '../Features';
+import { NameField } from '../RecordForm';
 import { KindChips } from './KindChips';
 import { PropertyField } from './PropertyField';
-import { ShapeSummary } from './ShapeSummary';
 import { createStyles } from './style';
 import type { FeatureFormState } from './useFeatureForm';
-
-/** In a shorter window, the name and property fields start collapsed to leave room for the map. */
-const MIN_EXPANDED_WINDOW_HEIGHT = 740;
 
 interface FeatureFormProps {
     /** The record as it was when the editor opened, or undefined for a new one. */
@@ -46,7 +43,8 @@ export function FeatureForm({
     const { units } = usePreferences();
     const { createRecord, updateRecord, deleteRecord } = useWrites();
     const { errors, isSubmitting, submitCount } = useFormState({ control: form.control });
-    const isWindowTall = useWindowDimensions().height >= MIN_EXPANDED_WINDOW_HEIGHT;
+    // In a short window, the name and property fields start collapsed to leave room for the map.
+    const isWindowTall = useWindowDimensions().height >= SIZE.minTallWindowHeight;
     const [hasOpenedDetails, setHasOpenedDetails] = useState(false);
     const isExpanded = isWindowTall || hasOpenedDetails || submitCount > 0;
     const errorMessage = errors.root?.message ?? draftError;
@@ -89,18 +87,16 @@ export function FeatureForm({
 
     return (
         <>
-            <ShapeSummary featureForm={featureForm} />
             <KindChips value={kind} onChange={(nextKind) => form.setValue('kind', nextKind)} />
             {isExpanded && (
                 <View style={styles.row}>
-                    <FormTextField
+                    <NameField
                         control={form.control}
                         name="name"
                         rules={{ validate: (name) => validateText(name, MAX_NAME_LENGTH) }}
                         label="Name"
                         placeholder={defaultName}
-                        autoCapitalize="words"
-                        returnKeyType="done"
+
                         style={styles.fill}
                     />
                     <PropertyField value={property} onChange={onPropertyChange} />

@@ -1,22 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, RADIUS, SPACING, TEXT_STYLES } from '../../theme';
+import { type Palette, RADIUS, SIZE, SPACING } from '../../theme';
 
 export function createStyles(palette: Palette) {
     return StyleSheet.create({
         fill: { flex: 1 },
         row: { flexDirection: 'row', gap: SPACING.md },
-        // Two lines are reserved, so the map does not shift between taps.
-        hint: { minHeight: 2 * TEXT_STYLES.chip.lineHeight },
 
         kindChips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
         kindChip: {
             flexGrow: 1,
             alignItems: 'center',
             gap: 2,
-            minWidth: 50,
+            minWidth: SIZE.touchTarget,
             paddingTop: SPACING.sm,
             paddingBottom: SPACING.xs,
-            paddingHorizontal: SPACING.xs,
+            paddingHorizontal: 2,
             borderRadius: RADIUS.card,
             backgroundColor: palette.divider,
         },

@@ -9,7 +9,6 @@ export function createStyles(palette: Palette) {
     return StyleSheet.create({
         fill: { flex: 1 },
         menu: { gap: 0, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
-        fieldRow: { flexDirection: 'row', gap: SPACING.md },
         // A map inside a scrolling form ignores touches, so a drag over it scrolls the form.
         stillMap: { ...mapFrame, height: 190, pointerEvents: 'none' },
         itemMap: { ...mapFrame, height: 130, pointerEvents: 'none' },

@@ -9,14 +9,12 @@ import {
     TYPICAL_CARD_HEIGHT,
 } from './style';
 
-/** A shorter window has width to spare but no height, so the camera fits beside its buttons. */
-const MIN_TALL_WINDOW_HEIGHT = 760;
-
 /** Positions and measures the bottom card, and keeps the camera clear of it and its buttons. */
 export function useCardLayout(initialCardHeight = TYPICAL_CARD_HEIGHT) {
     const [cardHeight, setCardHeight] = useState(initialCardHeight);
     const cardBottom = Math.max(CONTROL_MARGIN, useSafeAreaInsets().bottom);
-    const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+    // A short window has width to spare but no height, so the camera fits beside the buttons.
+    const isWindowTall = useWindowDimensions().height >= SIZE.minTallWindowHeight;
 
     function handleCardLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
         // A covered screen can report no size, and the camera may be fitted before it reports again.

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStands } from '../../hooks/useStands';
 import { useWrites } from '../../hooks/useWrites';
-import { Button, Notice, useConfirm } from '../Common';
-import { BoundarySummary } from './BoundarySummary';
+import { useConfirm } from '../Common';
+import { SaveFooter } from '../RecordForm';
 import type { PropertyForm } from './usePropertyForm';
 
 interface BoundaryFormProps {
@@ -17,7 +17,7 @@ interface BoundaryFormProps {
 
 /** Saves the boundary of an existing property, whose other fields are on its settings screen. */
 export function BoundaryForm({ property, propertyForm }: BoundaryFormProps) {
-    const { vertices, boundary, boundaryError, draftError, closeDraft } = propertyForm;
+    const { boundary, draftError, closeDraft } = propertyForm;
     const navigation = useNavigation();
     const [baseProperty] = useState(property);
     const stands = useStands(property.id);
@@ -46,15 +46,12 @@ export function BoundaryForm({ property, propertyForm }: BoundaryFormProps) {
     }
 
     return (
-        <>
-            <BoundarySummary vertices={vertices} error={boundaryError} />
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-            <Button
-                title="Save boundary"
-                onPress={() => runAction(saveBoundary)}
-                disabled={!boundary}
-                loading={isRunning}
-            />
-        </>
+        <SaveFooter
+            errorMessage={errorMessage}
+            title="Save boundary"
+            onPress={() => runAction(saveBoundary)}
+            disabled={!boundary}
+            loading={isRunning}
+        />
     );
 }

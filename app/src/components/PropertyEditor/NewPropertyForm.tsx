@@ -1,27 +1,20 @@
 import { DEFAULT_LIGHT_OFFSET_MINUTES } from '@leeside/core/model';
 import { isRutRegionRequired } from '@leeside/core/rut';
-import { validateName } from '@leeside/core/validation';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
 import { getErrorMessage } from '../../services/errors';
-import { useStyles } from '../../theme';
-import { Button, FormTextField, Notice } from '../Common';
-import { BoundarySummary } from './BoundarySummary';
-import { RutRegionModal } from './RutRegionModal';
-import { StateField } from './StateField';
-import { createStyles } from './style';
+import { SaveFooter } from '../RecordForm';
+import { NameAndStateFields } from './NameAndStateFields';
 import type { PropertyForm } from './usePropertyForm';
+import { useRutRegionPrompt } from './useRutRegionPrompt';
 
 export function NewPropertyForm({ propertyForm }: { propertyForm: PropertyForm }) {
-    const { form, vertices, boundary, boundaryError, state, draftError, closeDraft } = propertyForm;
-    const styles = useStyles(createStyles);
+    const { form, boundary, state, draftError, closeDraft } = propertyForm;
     const navigation = useNavigation<RootNavigation>();
     const { createRecord } = useWrites();
-    const [isChoosingRegion, setIsChoosingRegion] = useState(false);
+    const { regionPrompt, openRegionPrompt } = useRutRegionPrompt(state, submitForm);
     const { errors, isSubmitting } = useFormState({ control: form.control });
     const errorMessage = errors.root?.message ?? draftError;
 
@@ -32,8 +25,7 @@ export function NewPropertyForm({ propertyForm }: { propertyForm: PropertyForm }
             return;
         }
         if (rutRegion === undefined && isRutRegionRequired(state)) {
-            Keyboard.dismiss();
-            setIsChoosingRegion(true);
+            openRegionPrompt();
             return;
         }
         try {
@@ -54,39 +46,25 @@ export function NewPropertyForm({ propertyForm }: { propertyForm: PropertyForm }
     }
 
     function submitForm(rutRegion?: string | null) {
-        setIsChoosingRegion(false);
         void form.handleSubmit(({ name }) => saveProperty(name, rutRegion))();
     }
 
     return (
         <>
-            <BoundarySummary vertices={vertices} error={boundaryError} />
-            <View style={styles.fieldRow}>
-                <FormTextField
-                    control={form.control}
-                    name="name"
-                    rules={{ validate: validateName }}
-                    label="Property name"
-                    autoCapitalize="words"
-                    returnKeyType="done"
-                    style={styles.nameField}
-                />
-                <StateField value={state} onChange={(code) => form.setValue('chosenState', code)} />
-            </View>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-            <Button
+            <NameAndStateFields
+                control={form.control}
+                name="name"
+                state={state}
+                onStateChange={(code) => form.setValue('chosenState', code)}
+            />
+            <SaveFooter
+                errorMessage={errorMessage}
                 title="Save property"
                 onPress={submitForm}
                 disabled={!boundary}
                 loading={isSubmitting}
             />
-            {isChoosingRegion && state ? (
-                <RutRegionModal
-                    state={state}
-                    onSelect={submitForm}
-                    onClose={() => setIsChoosingRegion(false)}
-                />
-            ) : null}
+            {regionPrompt}
         </>
     );
 }

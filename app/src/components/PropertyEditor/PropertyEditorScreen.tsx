@@ -1,11 +1,18 @@
-import { type Bounds, expandBounds, getBounds } from '@leeside/core/geo';
+import { type Bounds, expandBounds, getAcres, getBounds } from '@leeside/core/geo';
+import { formatArea } from '@leeside/core/units';
 import { useRef, useState } from 'react';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useProperty } from '../../hooks/useProperty';
 import type { RootScreenProps } from '../../navigation/routes';
 import { MAP_COLORS } from '../../theme/map-colors';
 import { Button, Notice, SquareButton, Typography } from '../Common';
 import { DeviceLocationLayer, type MapHandle, PropertyRelief } from '../Map';
-import { MIN_DRAWING_ZOOM, ShapeEditorLayout, useShapeEditor } from '../ShapeEditor';
+import {
+    DrawingSummary,
+    MIN_DRAWING_ZOOM,
+    ShapeEditorLayout,
+    useShapeEditor,
+} from '../ShapeEditor';
 import { BoundaryForm } from './BoundaryForm';
 import { CoordinatesModal } from './CoordinatesModal';
 import { NewPropertyForm } from './NewPropertyForm';
@@ -18,7 +25,8 @@ const BOUNDARY_MARGIN_M = 150;
 export function PropertyEditorScreen({ route }: RootScreenProps<'PropertyEditor'>) {
     const property = useProperty(route.params?.propertyId);
     const propertyForm = usePropertyForm(property);
-    const { form, vertices } = propertyForm;
+    const { form, vertices, boundary, boundaryError } = propertyForm;
+    const { units } = usePreferences();
     const editor = useShapeEditor({
         vertices,
         onChange: (nextVertices) => form.setValue('vertices', nextVertices),
@@ -80,7 +88,16 @@ export function PropertyEditorScreen({ route }: RootScreenProps<'PropertyEditor'
                 <Notice message="Your location is not available. Enter coordinates or zoom in." />
             )}
             {isDrawing ? (
-                saveForm
+                <>
+                    <DrawingSummary
+                        editor={editor}
+                        size={boundary && formatArea(getAcres(boundary), units)}
+                        startTitle="Draw the boundary"
+                        startHint="Tap each corner of your land in order, all the way around."
+                        error={boundaryError}
+                    />
+                    {saveForm}
+                </>
             ) : (
                 <>
                     <Typography variant="modalTitle">Find your land</Typography>

@@ -2,29 +2,17 @@ import { getVertices } from '@leeside/core/geo';
 import type { Property } from '@leeside/core/model';
 import { normalizeRutRegion } from '@leeside/core/rut';
 import { formatArea, formatCount } from '@leeside/core/units';
-import { validateName } from '@leeside/core/validation';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useProperty } from '../../hooks/useProperty';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation, RootScreenProps } from '../../navigation/routes';
-import { getErrorMessage } from '../../services/errors';
 import { useStyles } from '../../theme';
-import {
-    Button,
-    Card,
-    CompactText,
-    FormTextField,
-    MenuRow,
-    MissingRecordScreen,
-    Notice,
-    Screen,
-    useDiscardGuard,
-} from '../Common';
-import { StateField } from '../PropertyEditor/StateField';
+import { Card, MenuRow, MissingRecordScreen, Screen } from '../Common';
+import { NameAndStateFields } from '../PropertyEditor/NameAndStateFields';
+import { SaveFooter, useFormWriter } from '../RecordForm';
 import { DeletePropertyCard } from './DeletePropertyCard';
 import { LegalLightCard } from './LegalLightCard';
 import { MapFileCard } from './MapFileCard';
@@ -42,7 +30,7 @@ function PropertySettings({ property }: { property: Property }) {
     const { control } = form;
     const { errors, isDirty, isSubmitting } = useFormState({ control });
     const state = useWatch({ control, name: 'state' });
-    const { allowLeaving } = useDiscardGuard(isDirty);
+    const { writeAndLeave, allowLeaving } = useFormWriter(form);
 
     function changeState(stateCode: string) {
         const rutRegion = normalizeRutRegion(stateCode, form.getValues('rutRegion'));
@@ -50,15 +38,11 @@ function PropertySettings({ property }: { property: Property }) {
         form.setValue('rutRegion', rutRegion, { shouldDirty: true });
     }
 
-    const submitForm = form.handleSubmit(async (values) => {
-        try {
-            await updateRecord('properties', property.id, toPropertyFields(values), baseProperty);
-            allowLeaving();
-            navigation.goBack();
-        } catch (error) {
-            form.setError('root', { message: getErrorMessage(error) });
-        }
-    });
+    const submitForm = form.handleSubmit((values) =>
+        writeAndLeave(
+            updateRecord('properties', property.id, toPropertyFields(values), baseProperty)
+        )
+    );
 
     function leaveDeletedProperty() {
         allowLeaving();
@@ -67,34 +51,24 @@ function PropertySettings({ property }: { property: Property }) {
 
     const corners = formatCount(getVertices(property.boundary).length, 'corner');
     const footer = (
-        <>
-            {errors.root?.message ? <Notice tone="error" message={errors.root.message} /> : null}
-            <Button
-                title="Save changes"
-                onPress={() => void submitForm()}
-                disabled={!isDirty}
-                loading={isSubmitting}
-            />
-        </>
+        <SaveFooter
+            errorMessage={errors.root?.message}
+            title="Save changes"
+            onPress={() => void submitForm()}
+            disabled={!isDirty}
+            loading={isSubmitting}
+        />
     );
 
     return (
         <Screen showBack title="Edit property" subtitle={property.name} footer={footer}>
             <Card style={styles.identity}>
-                <CompactText>
-                    <View style={styles.fieldRow}>
-                        <FormTextField
-                            control={control}
-                            name="name"
-                            rules={{ validate: validateName }}
-                            label="Property name"
-                            autoCapitalize="words"
-                            returnKeyType="done"
-                            style={styles.fill}
-                        />
-                        <StateField value={state} onChange={changeState} />
-                    </View>
-                </CompactText>
+                <NameAndStateFields
+                    control={control}
+                    name="name"
+                    state={state}
+                    onStateChange={changeState}
+                />
                 <MenuRow
                     icon="vector-polygon"
                     title="Boundary"

@@ -57,7 +57,7 @@ export function ShapeEditorLayout({
     }
 
     return (
-        <KeyboardAvoider style={styles.page}>
+        <KeyboardAvoider hasBottomInset style={styles.page}>
             <MapCanvas
                 ref={mapRef}
                 initialBounds={initialBounds}
@@ -94,12 +94,14 @@ export function ShapeEditorLayout({
                     contentContainerStyle={styles.cardContent}
                     keyboardShouldPersistTaps="handled"
                 >
-                    {!handleIndexes && (
-                        <Typography variant="caption">
-                            Zoom in to drag or remove a point.
-                        </Typography>
-                    )}
-                    <CompactText>{children}</CompactText>
+                    <CompactText>
+                        {!handleIndexes && (
+                            <Typography variant="caption">
+                                Zoom in to drag or remove a point.
+                            </Typography>
+                        )}
+                        {children}
+                    </CompactText>
                 </ScrollView>
             </View>
         </KeyboardAvoider>

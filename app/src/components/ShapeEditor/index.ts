@@ -1,3 +1,4 @@
+export * from './DrawingSummary';
 export * from './ShapeEditorLayout';
 export * from './useShapeEditor';
 export * from './useDraftForm';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Palette, RADIUS, SIZE, SPACING } from '../../theme';
+import { type Palette, RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../theme';
 import { MAP_COLORS } from '../../theme/map-colors';
 
 export function createStyles(palette: Palette) {
@@ -20,6 +20,8 @@ export function createStyles(palette: Palette) {
             padding: SPACING.xl,
             gap: SPACING.md,
         },
+        // Two lines are reserved, so the map does not shift between taps.
+        hint: { minHeight: 2 * TEXT_STYLES.chip.lineHeight },
         handle: {
             width: 22,
             height: 22,

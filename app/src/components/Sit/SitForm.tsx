@@ -1,16 +1,13 @@
 import { getLocalDate } from '@leeside/core/time';
 import { validateNotes } from '@leeside/core/validation';
-import { View } from 'react-native';
-import { useStyles } from '../../theme';
-import { Button, Card, FormTextField, Notice, Screen, SquareButton, Typography } from '../Common';
+import { Card, FormTextField, Screen, SquareButton, Typography } from '../Common';
+import { FieldPair, SaveFooter } from '../RecordForm';
 import { DateTimeField } from './DateTimeField';
 import { DeerCountField } from './DeerCountField';
-import { createStyles } from './style';
 import { type SitFormOptions, useSitForm } from './useSitForm';
 
 export function SitForm(options: SitFormOptions) {
     const { property, stand, sit } = options;
-    const styles = useStyles(createStyles);
     const { form, nowMs, date, startTime, endTime, saveSit, deleteSit } = useSitForm(options);
     const { errors, isSubmitting } = form.formState;
     const { timeZone } = property;
@@ -19,6 +16,7 @@ export function SitForm(options: SitFormOptions) {
         <Screen
             showBack
             title={sit ? 'Edit sit' : 'Log a sit'}
+            subtitle={stand.name}
             actions={
                 sit && (
                     <SquareButton
@@ -30,19 +28,15 @@ export function SitForm(options: SitFormOptions) {
                 )
             }
             footer={
-                <>
-                    {errors.root?.message ? (
-                        <Notice tone="error" message={errors.root.message} />
-                    ) : null}
-                    <Button
-                        title="Save sit"
-                        loading={isSubmitting}
-                        onPress={() => void form.handleSubmit(saveSit)()}
-                    />
-                </>
+                <SaveFooter
+                    errorMessage={errors.root?.message}
+                    title="Save sit"
+                    loading={isSubmitting}
+                    onPress={() => void form.handleSubmit(saveSit)()}
+                />
             }
         >
-            <Card title={stand.name}>
+            <Card>
                 <DateTimeField
                     label="Date"
                     mode="date"
@@ -51,7 +45,7 @@ export function SitForm(options: SitFormOptions) {
                     value={date.field.value}
                     onChange={date.field.onChange}
                 />
-                <View style={styles.timeFields}>
+                <FieldPair>
                     <DateTimeField
                         label="Start"
                         mode="time"
@@ -59,7 +53,6 @@ export function SitForm(options: SitFormOptions) {
                         value={startTime.field.value}
                         error={startTime.fieldState.error?.message}
                         onChange={startTime.field.onChange}
-                        style={styles.fill}
                     />
                     <DateTimeField
                         label="End"
@@ -68,9 +61,8 @@ export function SitForm(options: SitFormOptions) {
                         value={endTime.field.value}
                         error={endTime.fieldState.error?.message}
                         onChange={endTime.field.onChange}
-                        style={styles.fill}
                     />
-                </View>
+                </FieldPair>
                 <Typography variant="caption">Times are local to {property.name}.</Typography>
             </Card>
             <Card>

@@ -25,7 +25,6 @@ export function createStyles(palette: Palette) {
         chevron: { alignSelf: 'center' },
 
         field: { gap: 6 },
-        timeFields: { flexDirection: 'row', gap: SPACING.md },
         dateTimeInput: {
             minHeight: SIZE.field,
             paddingHorizontal: SPACING.md,

@@ -2,14 +2,13 @@ import type { HuntLog, Property, Stand } from '@leeside/core/model';
 import { getDefaultSitInterval, getSitInterval, getSitPrediction } from '@leeside/core/sit';
 import { type TimeInterval, toTimestamp } from '@leeside/core/time';
 import { validateSitEnd, validateSitStart } from '@leeside/core/validation';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useNow } from '../../hooks/useNow';
 import { useStandScorer } from '../../hooks/useStandScorer';
 import { useWrites } from '../../hooks/useWrites';
-import { getErrorMessage } from '../../services/errors';
-import { useConfirm, useDiscardGuard } from '../Common';
+import { useConfirm } from '../Common';
+import { useFormWriter } from '../RecordForm';
 import { parseCount, resolveInterval, type SitFormValues, toFormValues } from './sit-form-values';
 
 export interface SitFormOptions {
@@ -23,7 +22,6 @@ export interface SitFormOptions {
 
 export function useSitForm({ property, stand, sit, initialInterval }: SitFormOptions) {
     const { timeZone } = property;
-    const navigation = useNavigation();
     const confirm = useConfirm();
     const { createRecord, updateRecord, deleteRecord } = useWrites();
     const scorer = useStandScorer(property);
@@ -37,7 +35,7 @@ export function useSitForm({ property, stand, sit, initialInterval }: SitFormOpt
 
     const form = useForm({ defaultValues: toFormValues(openedInterval, timeZone, sit) });
     const { control } = form;
-    const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+    const { writeAndLeave } = useFormWriter(form);
 
     const date = useController({
         control,
@@ -62,17 +60,6 @@ export function useSitForm({ property, stand, sit, initialInterval }: SitFormOpt
             },
         },
     });
-
-    async function writeAndLeave(write: Promise<unknown>) {
-        try {
-            await write;
-        } catch (error) {
-            form.setError('root', { message: getErrorMessage(error) });
-            return;
-        }
-        allowLeaving();
-        navigation.goBack();
-    }
 
     async function saveSit(values: SitFormValues) {
         const interval = getInterval(values);

@@ -1,20 +1,17 @@
-import { validateName } from '@leeside/core/validation';
 import { useRef } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { useStyles } from '../../theme';
 import {
-    Button,
     Card,
     ChipGroup,
     FieldError,
-    FormTextField,
-    Notice,
     Screen,
     SquareButton,
     Typography,
     useContentStyle,
 } from '../Common';
+import { NameField, SaveFooter } from '../RecordForm';
 import { STAND_TYPE_OPTIONS } from '../Stands/labels';
 import { StandLocationMap } from './StandLocationMap';
 import { createStyles } from './style';
@@ -52,16 +49,12 @@ export function StandForm(options: StandFormOptions) {
                 )
             }
             footer={
-                <>
-                    {errors.root?.message ? (
-                        <Notice tone="error" message={errors.root.message} />
-                    ) : null}
-                    <Button
-                        title="Save stand"
-                        loading={isSubmitting}
-                        onPress={() => void form.handleSubmit(saveStand, scrollToError)()}
-                    />
-                </>
+                <SaveFooter
+                    errorMessage={errors.root?.message}
+                    title="Save stand"
+                    loading={isSubmitting}
+                    onPress={() => void form.handleSubmit(saveStand, scrollToError)()}
+                />
             }
         >
             {/* Outside the ScrollView, so that panning the map never scrolls the form. */}
@@ -78,14 +71,7 @@ export function StandForm(options: StandFormOptions) {
                 keyboardShouldPersistTaps="handled"
             >
                 <Card>
-                    <FormTextField
-                        control={form.control}
-                        name="name"
-                        rules={{ validate: validateName }}
-                        label="Name"
-                        autoCapitalize="words"
-                        returnKeyType="done"
-                    />
+                    <NameField control={form.control} name="name" label="Name" />
                     <ChipGroup
                         label="Type"
                         options={STAND_TYPE_OPTIONS}

@@ -7,8 +7,8 @@ import { useHunts } from '../../hooks/useHunts';
 import { useLimitGate } from '../../hooks/useLimitGate';
 import { useWrites } from '../../hooks/useWrites';
 import type { RootNavigation } from '../../navigation/routes';
-import { getErrorMessage } from '../../services/errors';
-import { useConfirm, useDiscardGuard } from '../Common';
+import { useConfirm } from '../Common';
+import { useFormWriter } from '../RecordForm';
 
 export interface StandFormValues extends Pick<StandFields, 'name' | 'type' | 'goodWinds'> {
     location: LatLon | null;
@@ -39,7 +39,7 @@ export function useStandForm({ property, stand, initialValues }: StandFormOption
         defaultValues: toFormValues({ ...stand, ...initialValues }),
     });
     const { control } = form;
-    const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+    const { writeAndLeave } = useFormWriter(form);
 
     const location = useController({
         control,
@@ -58,17 +58,6 @@ export function useStandForm({ property, stand, initialValues }: StandFormOption
         rules: { validate: validateGoodWinds },
     });
 
-    async function writeAndLeave(write: Promise<unknown>, leave: () => void) {
-        try {
-            await write;
-        } catch (error) {
-            form.setError('root', { message: getErrorMessage(error) });
-            return;
-        }
-        allowLeaving();
-        leave();
-    }
-
     async function saveStand({ location: point, name, ...values }: StandFormValues) {
         if (!point) return;
         // The limit can be reached, or Pro can lapse, while the form is open.
@@ -77,7 +66,7 @@ export function useStandForm({ property, stand, initialValues }: StandFormOption
         const write = stand
             ? updateRecord('stands', stand.id, fields, stand)
             : createRecord('stands', { ...fields, propertyId: property.id });
-        await writeAndLeave(write, () => navigation.goBack());
+        await writeAndLeave(write);
     }
 
     async function removeStand({ id, name }: Stand) {

@@ -1,15 +1,10 @@
 import { isSameBoundary, type MapItem } from '@leeside/core/map-import';
 import { isRutRegionRequired, normalizeRutRegion } from '@leeside/core/rut';
-import { validateName } from '@leeside/core/validation';
-import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
 import { useLimitGate } from '../../../hooks/useLimitGate';
 import { usePreferences } from '../../../hooks/usePreferences';
-import { useStyles } from '../../../theme';
-import { Button, FormTextField, Notice } from '../../Common';
-import { RutRegionModal } from '../../PropertyEditor/RutRegionModal';
-import { StateField } from '../../PropertyEditor/StateField';
-import { createStyles } from '../style';
+import { Button, Notice } from '../../Common';
+import { NameAndStateFields } from '../../PropertyEditor/NameAndStateFields';
+import { useRutRegionPrompt } from '../../PropertyEditor/useRutRegionPrompt';
 import { getBoundaryNotice } from './boundary-notice';
 import type { DestinationForm, ImportTarget } from './useDestinationForm';
 
@@ -21,18 +16,16 @@ interface NewPropertyFieldsProps {
 
 export function NewPropertyFields({ items, destinationForm, onContinue }: NewPropertyFieldsProps) {
     const { form, properties, boundaryOption, state, selectProperty } = destinationForm;
-    const styles = useStyles(createStyles);
     const { units } = usePreferences();
     const checkLimit = useLimitGate();
-    const [isChoosingRegion, setIsChoosingRegion] = useState(false);
+    const { regionPrompt, openRegionPrompt } = useRutRegionPrompt(state, submitForm);
     const { item, polygon: boundary } = boundaryOption ?? {};
 
     /** `region` is undefined until the file or the user has given one. */
     async function continueWithProperty(name: string, region: string | null | undefined) {
         if (!boundary || !state || !(await checkLimit('properties'))) return;
         if (region === undefined && isRutRegionRequired(state)) {
-            Keyboard.dismiss();
-            setIsChoosingRegion(true);
+            openRegionPrompt();
             return;
         }
         const rutRegion = normalizeRutRegion(state, region ?? null);
@@ -40,7 +33,6 @@ export function NewPropertyFields({ items, destinationForm, onContinue }: NewPro
     }
 
     function submitForm(region = item?.settings.rutRegion) {
-        setIsChoosingRegion(false);
         void form.handleSubmit(({ name }) => continueWithProperty(name.trim(), region))();
     }
 
@@ -64,21 +56,12 @@ export function NewPropertyFields({ items, destinationForm, onContinue }: NewPro
         <>
             {boundaryNotice ? <Notice message={boundaryNotice} /> : null}
             {boundary && (
-                <View style={styles.fieldRow}>
-                    <FormTextField
-                        control={form.control}
-                        name="name"
-                        rules={{ validate: validateName }}
-                        label="Property name"
-                        autoCapitalize="words"
-                        returnKeyType="done"
-                        style={styles.fill}
-                    />
-                    <StateField
-                        value={state}
-                        onChange={(code) => form.setValue('chosenState', code)}
-                    />
-                </View>
+                <NameAndStateFields
+                    control={form.control}
+                    name="name"
+                    state={state}
+                    onStateChange={(code) => form.setValue('chosenState', code)}
+                />
             )}
             {boundary && !state && (
                 <Notice message="This isn’t in a US state. Check the file, or choose the state." />
@@ -90,13 +73,7 @@ export function NewPropertyFields({ items, destinationForm, onContinue }: NewPro
                 disabled={!boundary || !state}
                 onPress={submitForm}
             />
-            {isChoosingRegion && state ? (
-                <RutRegionModal
-                    state={state}
-                    onSelect={submitForm}
-                    onClose={() => setIsChoosingRegion(false)}
-                />
-            ) : null}
+            {regionPrompt}
         </>
     );
 }

@@ -6,7 +6,7 @@ import {
     type RecordKind,
     type WindSuggester,
 } from '@leeside/core/map-import';
-import { validateGoodWinds, validateName } from '@leeside/core/validation';
+import { validateGoodWinds } from '@leeside/core/validation';
 import { useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -16,11 +16,11 @@ import {
     ChipGroup,
     type ChipOption,
     FieldError,
-    FormTextField,
     ModalCard,
     Typography,
 } from '../../Common';
 import { FEATURE_KIND_LABELS } from '../../Features';
+import { NameField } from '../../RecordForm';
 import { WindCompass } from '../../StandEditor/WindCompass';
 import { STAND_TYPE_OPTIONS } from '../../Stands/labels';
 import type { ImportTarget } from '../destination/useDestinationForm';
@@ -132,14 +132,7 @@ export function ItemModal({ entry, target, suggestWinds, onClose }: ItemModalPro
                     />
                 </>
             )}
-            <FormTextField
-                control={control}
-                name="name"
-                rules={{ validate: validateName }}
-                label="Name"
-                autoCapitalize="words"
-                returnKeyType="done"
-            />
+            <NameField control={control} name="name" label="Name" />
         </ModalCard>
     );
 }

@@ -1,7 +1,8 @@
 import type { ChoiceOverrides, ItemChoice, PlanEntry } from '@leeside/core/map-import';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useWrites } from '../../../hooks/useWrites';
-import { Button, Loading, Notice, Screen } from '../../Common';
+import { Loading, Screen } from '../../Common';
+import { SaveFooter } from '../../RecordForm';
 import type { ImportTarget } from '../destination/useDestinationForm';
 import type { NamedMapFile } from '../file/ReadingProgress';
 import { PlanEditor } from './PlanEditor';
@@ -36,16 +37,14 @@ export function ReviewStep({
     }
 
     const footer = plan && (
-        <>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-            <Button
-                title={getSaveTitle(plan, isNewProperty)}
-                loading={isRunning}
-                onPress={() =>
-                    runAction(() => saveImport(writes, target, plan, suggestWinds).then(onSaved))
-                }
-            />
-        </>
+        <SaveFooter
+            errorMessage={errorMessage}
+            title={getSaveTitle(plan, isNewProperty)}
+            loading={isRunning}
+            onPress={() =>
+                runAction(() => saveImport(writes, target, plan, suggestWinds).then(onSaved))
+            }
+        />
     );
 
     return (
