@@ -1,21 +1,19 @@
-import { useEffect, useRef } from 'react';
-import { FlatList, ScrollView, useWindowDimensions } from 'react-native';
-import { useStyles } from '../../theme';
-import { PhotoImage } from '../Vault';
-import { createStyles } from './style';
-
-/** A ScrollView pinches on iOS only. The zoom button works everywhere. */
-const MAX_PINCH_SCALE = 4;
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoPagerProps {
     photoIds: string[];
     index: number;
+    /** A drag then moves the photo instead of turning the page. */
+    isZoomed: boolean;
     onChange: (index: number) => void;
+    onZoomChange: (isZoomed: boolean) => void;
 }
 
-export function PhotoPager({ photoIds, index, onChange }: PhotoPagerProps) {
-    const styles = useStyles(createStyles);
-    const { width, height } = useWindowDimensions();
+export function PhotoPager({ photoIds, index, isZoomed, onChange, onZoomChange }: PhotoPagerProps) {
+    const { width, height: windowHeight } = useWindowDimensions();
+    const [height, setHeight] = useState(windowHeight);
     const listRef = useRef<FlatList<string>>(null);
     const scrolledIndex = useRef(index);
 
@@ -35,9 +33,12 @@ export function PhotoPager({ photoIds, index, onChange }: PhotoPagerProps) {
 
     return (
         <FlatList
+            // After a rotation, the old scroll offset would belong to another photo.
+            key={width}
             ref={listRef}
             horizontal
             pagingEnabled
+            scrollEnabled={!isZoomed}
             tabIndex={0}
             showsHorizontalScrollIndicator={false}
             data={photoIds}
@@ -49,20 +50,15 @@ export function PhotoPager({ photoIds, index, onChange }: PhotoPagerProps) {
                 length: width,
                 offset: width * itemIndex,
             })}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             onScroll={({ nativeEvent }) => reportOffset(nativeEvent.contentOffset.x)}
             renderItem={({ item }) => (
-                <ScrollView
-                    maximumZoomScale={MAX_PINCH_SCALE}
-                    alwaysBounceVertical={false}
-                    style={{ width }}
-                >
-                    <PhotoImage
-                        photoId={item}
-                        size="full"
-                        contentFit="contain"
-                        style={[styles.photo, { height }]}
-                    />
-                </ScrollView>
+                <ZoomablePhoto
+                    photoId={item}
+                    viewport={{ width, height }}
+                    isZoomed={isZoomed && item === photoIds[index]}
+                    onZoomChange={onZoomChange}
+                />
             )}
         />
     );

@@ -12,7 +12,6 @@ import { PhotoPager } from './PhotoPager';
 import { createStyles } from './style';
 import { usePhotoActions } from './usePhotoActions';
 import { useShownPhoto } from './useShownPhoto';
-import { ZoomedPhoto } from './ZoomedPhoto';
 
 /** Every photo of one buck, full screen, in the order of his timeline. */
 export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoViewer'>) {
@@ -32,15 +31,13 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
     return (
         <View style={styles.page}>
             <StatusBar style="light" />
-            {isZoomed ? (
-                <ZoomedPhoto key={photo.id} photoId={photo.id} />
-            ) : (
-                <PhotoPager
-                    photoIds={photos.map(({ id }) => id)}
-                    index={index}
-                    onChange={showPhoto}
-                />
-            )}
+            <PhotoPager
+                photoIds={photos.map(({ id }) => id)}
+                index={index}
+                isZoomed={isZoomed}
+                onChange={showPhoto}
+                onZoomChange={setIsZoomed}
+            />
             <FloatingHeader
                 actions={
                     <>

@@ -5,15 +5,11 @@ import { DARK_PALETTE, SPACING } from '../../theme';
 export function createStyles() {
     return StyleSheet.create({
         page: { flex: 1, backgroundColor: DARK_PALETTE.page },
-        photo: { backgroundColor: DARK_PALETTE.page },
+        viewport: { overflow: 'hidden' },
         footer: {
-            position: 'absolute',
-            bottom: 0,
-            width: '100%',
             gap: SPACING.sm,
             paddingHorizontal: SPACING.xl,
             paddingVertical: SPACING.md,
-            backgroundColor: DARK_PALETTE.page,
         },
         pagingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
         caption: { flex: 1, alignItems: 'center' },
