@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { Button, Card, Notice, SquareButton, Typography } from '../Common';
+import { Button, Card, ErrorNotice, SquareButton, Typography } from '../Common';
 import { PhotoGrid, type LocalYear } from '../Vault';
 import { ScoreRow } from './ScoreRow';
 import { createStyles } from './style';
@@ -59,7 +59,7 @@ export function YearCard({ buck, year, onOpenPhoto }: YearCardProps) {
                     />
                 )}
             </View>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             {year.scores.map((score) => (
                 <ScoreRow
                     key={score.kind + score.buckYearId}

@@ -1,7 +1,7 @@
 import { formatCount } from '@leeside/core/units';
 import { FormProvider } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { Button, Card, Notice, Screen, SquareButton, Typography } from '../Common';
+import { Button, Card, ErrorNotice, Screen, SquareButton, Typography } from '../Common';
 import { BuckIdentityFields, PickedPhotoGroups, PickerNotice, usePhotoPicker } from '../Vault';
 import { useBuckForm, type BuckFormOptions } from './useBuckForm';
 
@@ -37,7 +37,7 @@ export function BuckForm(options: BuckFormOptions) {
             }
             footer={
                 <>
-                    {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+                    <ErrorNotice message={errorMessage} />
                     <Button
                         title={isPhotosOnly ? 'Save photos' : 'Save buck'}
                         disabled={isPreparing}

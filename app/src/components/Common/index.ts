@@ -26,6 +26,7 @@ export * from './controls/Touchable';
 export * from './feedback/ConfirmProvider';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorBoundary';
+export * from './feedback/ErrorNotice';
 export * from './feedback/Loading';
 export * from './feedback/MissingRecordScreen';
 export * from './feedback/ModalCard';

@@ -1,7 +1,7 @@
 import { useServerActions } from '../../hooks/useServerActions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Backdrop } from '../Artwork';
-import { Button, FrostedLayout, Notice, Typography } from '../Common';
+import { Button, ErrorNotice, FrostedLayout, Typography } from '../Common';
 import { CodeField } from '../SignIn/CodeField';
 import { useAccountForm } from '../SignIn/useAccountForm';
 
@@ -26,7 +26,7 @@ export function JoinScreen({ navigation }: RootScreenProps<'Join'>) {
                 returnKeyType="go"
                 onSubmitEditing={form.submitForm}
             />
-            {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
+            <ErrorNotice message={form.requestError} />
             <Button title="Join property" loading={form.isSubmitting} onPress={form.submitForm} />
         </FrostedLayout>
     );

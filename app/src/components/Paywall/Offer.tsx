@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { BillingService } from '../../services/billing.service';
 import { useStyles } from '../../theme';
-import { Button, Loading, Notice, Typography } from '../Common';
+import { Button, ErrorNotice, Loading, Notice, Typography } from '../Common';
 import { ProductPicker } from './ProductPicker';
 import { createStyles } from './style';
 import { useProducts } from './useProducts';
@@ -53,7 +53,7 @@ export function Offer({ billing }: { billing: BillingService }) {
     return (
         <>
             <ProductPicker products={products} selectedId={product.id} onSelect={setSelectedId} />
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             <Button
                 title="Subscribe"
                 loading={isRunning}

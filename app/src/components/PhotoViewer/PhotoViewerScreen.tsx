@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { FloatingHeader, Notice, SquareButton } from '../Common';
+import { ErrorNotice, FloatingHeader, SquareButton } from '../Common';
 import { YearModal } from '../Vault';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
@@ -60,7 +60,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
                 }
             />
             <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
-                {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+                <ErrorNotice message={errorMessage} />
                 <View style={styles.pagingRow}>
                     <SquareButton
                         icon="chevron-left"

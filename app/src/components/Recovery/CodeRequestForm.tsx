@@ -1,6 +1,6 @@
 import { normalizeEmail } from '@leeside/core/validation';
 import { useSession } from '../../hooks/useSession';
-import { Button, Notice, Typography } from '../Common';
+import { Button, ErrorNotice, Typography } from '../Common';
 import { EmailField } from '../SignIn/EmailField';
 import { useAccountForm } from '../SignIn/useAccountForm';
 
@@ -25,7 +25,7 @@ export function CodeRequestForm({ initialEmail, onRequested }: CodeRequestFormPr
                 returnKeyType="send"
                 onSubmitEditing={form.submitForm}
             />
-            {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
+            <ErrorNotice message={form.requestError} />
             <Button title="Send code" loading={form.isSubmitting} onPress={form.submitForm} />
         </>
     );

@@ -1,13 +1,9 @@
-import {
-    MIN_PASSWORD_LENGTH,
-    RECOVERY_CODE_LIFETIME_MINUTES,
-    validatePassword,
-} from '@leeside/core/validation';
+import { MIN_PASSWORD_LENGTH, RECOVERY_CODE_LIFETIME_MINUTES } from '@leeside/core/validation';
 import { useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
-import { Button, Notice, Typography } from '../Common';
+import { Button, ErrorNotice, Notice, Typography } from '../Common';
 import { CodeField } from '../SignIn/CodeField';
 import { PasswordField } from '../SignIn/PasswordField';
 import { createStyles } from '../SignIn/style';
@@ -49,11 +45,10 @@ export function NewPasswordForm({ email }: { email: string }) {
                 name="password"
                 label="New password"
                 hint={`At least ${MIN_PASSWORD_LENGTH} characters. Other phones get signed out.`}
-                rules={{ validate: validatePassword }}
-                autoComplete="new-password"
+                isNew
                 onSubmitEditing={form.submitForm}
             />
-            {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
+            <ErrorNotice message={form.requestError} />
             <Button
                 title="Save and sign in"
                 loading={form.isSubmitting}
@@ -61,7 +56,7 @@ export function NewPasswordForm({ email }: { email: string }) {
                 style={styles.submitButton}
             />
             {wasResent && <Notice tone="info" message="Sent again. Only the newest code works." />}
-            {resend.errorMessage ? <Notice tone="error" message={resend.errorMessage} /> : null}
+            <ErrorNotice message={resend.errorMessage} />
             <Button
                 variant="link"
                 title="Send a new code"

@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useStyles } from '../../theme';
-import { ChipGroup, MenuCard, Notice, MenuRow, SwitchRow } from '../Common';
+import { ChipGroup, ErrorNotice, MenuCard, MenuRow, SwitchRow } from '../Common';
 import { needsExactAlarmGrant, openExactAlarmSettings } from './exact-alarms';
 import { ReminderNotice } from './ReminderNotice';
 import { createStyles } from './style';
@@ -69,9 +69,7 @@ export function ReminderSettingsCard() {
                 />
             )}
             {(areSitRemindersEnabled || areMorningAlertsEnabled) && <ReminderNotice />}
-            {errorMessage ? (
-                <Notice tone="error" message={errorMessage} style={styles.detail} />
-            ) : null}
+            <ErrorNotice message={errorMessage} style={styles.detail} />
         </MenuCard>
     );
 }

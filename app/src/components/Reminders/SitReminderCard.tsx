@@ -11,7 +11,7 @@ import { usePlanClaims } from '../../hooks/usePlanClaims';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useStyles } from '../../theme';
-import { MenuCard, MenuRow, Notice } from '../Common';
+import { ErrorNotice, MenuCard, MenuRow } from '../Common';
 import { ReminderNotice } from './ReminderNotice';
 import { SitReminderRow } from './SitReminderRow';
 import { createStyles } from './style';
@@ -95,9 +95,7 @@ export function SitReminderCard({ standId, hour, timeZone }: SitReminderCardProp
                 />
             ))}
             {entries.some(({ origin }) => origin !== 'selected') && <ReminderNotice />}
-            {errorMessage ? (
-                <Notice tone="error" message={errorMessage} style={styles.detail} />
-            ) : null}
+            <ErrorNotice message={errorMessage} style={styles.detail} />
         </MenuCard>
     );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { RootNavigation } from '../../navigation/routes';
-import { MenuCard, MenuRow, Notice } from '../Common';
+import { ErrorNotice, MenuCard, MenuRow } from '../Common';
 import { useSignOut } from '../Sync';
 import { DeleteAccountRow } from './DeleteAccountRow';
 
@@ -34,7 +34,7 @@ export function AccountCard() {
                 />
                 <DeleteAccountRow />
             </MenuCard>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
         </>
     );
 }

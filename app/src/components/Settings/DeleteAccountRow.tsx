@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { useUserData } from '../../hooks/useUserData';
 import { useStyles } from '../../theme';
-import { MenuRow, Notice, useConfirm } from '../Common';
+import { ErrorNotice, MenuRow, useConfirm } from '../Common';
 import { createStyles } from './style';
 
 function describeDeletion({ user, properties, memberships }: Snapshot): string {
@@ -57,9 +57,7 @@ export function DeleteAccountRow() {
                 loading={isRunning}
                 onPress={() => runAction(confirmDeletion)}
             />
-            {errorMessage ? (
-                <Notice tone="error" message={errorMessage} style={styles.menuFootnote} />
-            ) : null}
+            <ErrorNotice message={errorMessage} style={styles.menuFootnote} />
         </>
     );
 }

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@leeside/core/model';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePreferences } from '../../hooks/usePreferences';
-import { MenuCard, MenuRow, Notice } from '../Common';
+import { ErrorNotice, MenuCard, MenuRow } from '../Common';
 
 const UNIT_OPTIONS: readonly { value: UnitSystem; title: string; examples: string }[] = [
     { value: 'imperial', title: 'Imperial', examples: 'Acres, yards, mph, °F' },
@@ -24,7 +24,7 @@ export function UnitsCard() {
                     />
                 ))}
             </MenuCard>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
         </>
     );
 }

@@ -1,9 +1,9 @@
-import { MIN_PASSWORD_LENGTH, validateName, validatePassword } from '@leeside/core/validation';
+import { MIN_PASSWORD_LENGTH, validateName } from '@leeside/core/validation';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Backdrop } from '../Artwork';
-import { Button, FormTextField, FrostedLayout, Notice, Typography } from '../Common';
+import { Button, ErrorNotice, FormTextField, FrostedLayout, Typography } from '../Common';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 import { createStyles } from './style';
@@ -40,11 +40,10 @@ export function RegisterScreen({ route }: RootScreenProps<'Register'>) {
                 name="password"
                 label="Password"
                 hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-                rules={{ validate: validatePassword }}
-                autoComplete="new-password"
+                isNew
                 onSubmitEditing={form.submitForm}
             />
-            {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
+            <ErrorNotice message={form.requestError} />
             <Button
                 title="Create account"
                 loading={form.isSubmitting}

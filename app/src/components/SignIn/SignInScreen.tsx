@@ -3,7 +3,7 @@ import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { Backdrop } from '../Artwork';
-import { Button, FrostedLayout, Notice, Touchable, Typography } from '../Common';
+import { Button, ErrorNotice, FrostedLayout, Touchable, Typography } from '../Common';
 import { Brand } from './Brand';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
@@ -28,11 +28,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
                 control={form.control}
                 name="password"
                 label="Password"
-                rules={{ required: 'Enter your password.' }}
-                autoComplete="current-password"
                 onSubmitEditing={form.submitForm}
             />
-            {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
+            <ErrorNotice message={form.requestError} />
             <Button
                 title="Sign in"
                 loading={form.isSubmitting}

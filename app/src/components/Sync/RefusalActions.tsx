@@ -7,7 +7,7 @@ import type { RootNavigation } from '../../navigation/routes';
 import type { FieldValues, ServerRecord } from '../../services/sync/collections';
 import { getConflictingRecord, type QueuedWrite } from '../../services/sync/queued-write';
 import { useStyles } from '../../theme';
-import { Button, Notice, useConfirm } from '../Common';
+import { Button, ErrorNotice, useConfirm } from '../Common';
 import { MoveRecordButton } from './MoveRecordButton';
 import { createStyles } from './style';
 
@@ -31,12 +31,11 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
     const { retryWrite, discardWrite, restoreRecord, updateRecord } = useWrites();
     const { runAction, errorMessage } = useAsyncAction();
     const { id, collection, operation, record, fields, refusal } = write;
-    const errorNotice = errorMessage && <Notice tone="error" message={errorMessage} />;
 
     if (getConflictingRecord(write)) {
         return (
             <>
-                {errorNotice}
+                <ErrorNotice message={errorMessage} />
                 <View style={styles.columns}>
                     <Button
                         title="Keep mine"
@@ -76,7 +75,7 @@ export function RefusalActions({ write, isOrphan, dependentCount }: RefusalActio
     const isDeleted = refusal?.statusCode === 404;
     return (
         <>
-            {errorNotice}
+            <ErrorNotice message={errorMessage} />
             {refusal?.statusCode === 402 && (
                 <Button
                     title="See Pro"

@@ -1,42 +1,31 @@
-import { useForm } from 'react-hook-form';
 import { useSession } from '../../hooks/useSession';
-import { getErrorMessage } from '../../services/errors';
-import { Button, FormTextField, ModalCard, Notice, Typography } from '../Common';
+import { Button, ErrorNotice, ModalCard, Typography } from '../Common';
+import { PasswordField } from '../SignIn/PasswordField';
+import { useAccountForm } from '../SignIn/useAccountForm';
 
 /** Signs the same user in again, which keeps their cache and queue. */
 export function RenewSessionModal({ onClose }: { onClose: () => void }) {
     const { user, signIn } = useSession();
-    const { control, handleSubmit, setError, formState } = useForm({
-        defaultValues: { email: user?.email ?? '', password: '' },
-    });
-    const { errors, isSubmitting } = formState;
-    const submitForm = handleSubmit((credentials) =>
-        signIn(credentials).then(onClose, (error: unknown) =>
-            setError('root', { message: getErrorMessage(error) })
-        )
+    const form = useAccountForm({ email: user?.email ?? '', password: '' }, (credentials) =>
+        signIn(credentials).then(onClose)
     );
     return (
         <ModalCard
             title="Sign in again"
             onClose={onClose}
             footer={
-                <Button title="Sign in" loading={isSubmitting} onPress={() => void submitForm()} />
+                <Button title="Sign in" loading={form.isSubmitting} onPress={form.submitForm} />
             }
         >
             <Typography>{user?.email}</Typography>
-            <FormTextField
-                control={control}
+            <PasswordField
+                control={form.control}
                 name="password"
-                rules={{ required: 'Enter your password.' }}
                 label="Password"
                 hint="Forgot it? Sign out in Settings and ask for a code. Your changes are kept."
-                secureTextEntry
-                autoCapitalize="none"
-                autoComplete="current-password"
-                returnKeyType="go"
-                onSubmitEditing={() => void submitForm()}
+                onSubmitEditing={form.submitForm}
             />
-            {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
+            <ErrorNotice message={form.requestError} />
         </ModalCard>
     );
 }

@@ -6,7 +6,15 @@ import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useStyles } from '../../theme';
-import { Button, Card, InlineAction, Notice, Screen, SquareButton, Typography } from '../Common';
+import {
+    Button,
+    Card,
+    ErrorNotice,
+    InlineAction,
+    Screen,
+    SquareButton,
+    Typography,
+} from '../Common';
 import { YearField } from '../Vault';
 import { LiveGrossScore, LiveScoreParts } from './LiveScore';
 import { MeasureField, MeasurePair } from './MeasureFields';
@@ -46,7 +54,7 @@ export function TapeForm(options: TapeFormOptions) {
                 }
                 footer={
                     <>
-                        {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+                        <ErrorNotice message={errorMessage} />
                         <View style={styles.footerRow}>
                             <LiveGrossScore />
                             <Button

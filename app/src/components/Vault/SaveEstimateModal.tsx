@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecords } from '../../hooks/useRecords';
-import { Button, MenuRow, ModalCard, Notice } from '../Common';
+import { Button, ErrorNotice, MenuRow, ModalCard, Notice } from '../Common';
 import { formatScore, SOURCE_DISPLAYS } from './buck-labels';
 import { BuckIdentityFields } from './BuckIdentityFields';
 import { useEstimateForm, type EstimateFormOptions } from './useEstimateForm';
@@ -32,7 +32,7 @@ export function SaveEstimateModal({ onClose, ...options }: SaveEstimateModalProp
                             message={`This replaces that year’s estimate of ${formatScore(replacedEstimate)}.`}
                         />
                     )}
-                    {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+                    <ErrorNotice message={errorMessage} />
                     <Button
                         title="Save estimate"
                         loading={isRunning}

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { Button, ModalCard, Notice } from '../Common';
+import { Button, ErrorNotice, ModalCard } from '../Common';
 import { YearField } from './YearField';
 
 interface YearModalProps {
@@ -31,7 +31,7 @@ export function YearModal({ title, initialYear, onConfirm, onClose }: YearModalP
             }
         >
             <YearField control={form.control} />
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
         </ModalCard>
     );
 }
