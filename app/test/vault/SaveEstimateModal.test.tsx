@@ -36,7 +36,7 @@ test('saves the estimate and its photo to a new buck', async () => {
 test('names the estimate that it would replace', async () => {
     await renderModal(BUCK_ID);
 
-    expect(screen.getByText('This replaces that year’s estimate of 110.')).toBeOnTheScreen();
+    expect(screen.getByText('This replaces that year’s estimate of 110″.')).toBeOnTheScreen();
 });
 
 test("reuses the buck's record of that year", async () => {

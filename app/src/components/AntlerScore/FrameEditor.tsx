@@ -7,7 +7,7 @@ import { Button, ModalWindow, Screen, SquareButton, Typography } from '../Common
 import { FramedPhoto } from './FramedPhoto';
 import { createStyles } from './style';
 
-const TITLE = 'Frame the buck';
+const TITLE = 'Frame him';
 const RESIZE_FACTOR = 1.2;
 
 interface FrameEditorProps {

@@ -25,13 +25,13 @@ export function BuckActions({ buckId }: { buckId: string }) {
                     variant="secondary"
                     title="Score a photo"
                     onPress={() => navigation.navigate('AntlerScore', { buckId })}
-                    style={styles.fill}
+                    style={styles.button}
                 />
                 <Button
                     title="Add photos"
                     loading={isPreparing}
                     onPress={() => void addPhotos()}
-                    style={styles.fill}
+                    style={styles.button}
                 />
             </View>
         </>

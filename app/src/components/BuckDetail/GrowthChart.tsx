@@ -1,5 +1,5 @@
 import type { ScoredYear } from '@leeside/core/vault';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useStyles } from '../../theme';
@@ -37,9 +37,19 @@ export function GrowthChart({ scoredYears, selectedYear, onSelect }: GrowthChart
     const styles = useStyles(createStyles);
     const scrollRef = useRef<ScrollView>(null);
     const [viewportWidth, setViewportWidth] = useState(0);
-    const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / scoredYears.length);
+    // Only whole columns are in view, because a clipped "132" reads as "32".
+    const fittingCount = Math.max(1, Math.floor(viewportWidth / MIN_COLUMN_WIDTH));
+    const visibleCount = Math.min(fittingCount, scoredYears.length);
+    const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / visibleCount);
     const scale = createGrowthScale(scoredYears);
     const kinds = [...new Set(scoredYears.map(({ score }) => score.kind))];
+
+    const selectedIndex = scoredYears.filter(({ year }) => year < selectedYear).length;
+    const scrollX = (selectedIndex - Math.floor(visibleCount / 2)) * columnWidth;
+    const centerSelection = useCallback(() => {
+        scrollRef.current?.scrollTo({ x: scrollX, animated: false });
+    }, [scrollX]);
+    useEffect(centerSelection, [centerSelection]);
 
     return (
         <ChartPanel>
@@ -55,8 +65,9 @@ export function GrowthChart({ scoredYears, selectedYear, onSelect }: GrowthChart
                     ref={scrollRef}
                     horizontal
                     alwaysBounceHorizontal={false}
+                    snapToInterval={columnWidth}
                     onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-                    onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+                    onContentSizeChange={centerSelection}
                     style={styles.fill}
                 >
                     <View aria-hidden style={styles.plot}>

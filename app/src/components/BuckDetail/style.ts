@@ -8,7 +8,8 @@ const LABEL_ROW_HEIGHT = 26;
 export function createStyles(palette: Palette) {
     return StyleSheet.create({
         fill: { flex: 1 },
-        buttons: { flexDirection: 'row', gap: SPACING.sm },
+        buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+        button: { flexGrow: 1 },
         titleRow: {
             flexDirection: 'row',
             flexWrap: 'wrap',
@@ -16,7 +17,7 @@ export function createStyles(palette: Palette) {
             justifyContent: 'space-between',
             columnGap: SPACING.sm,
         },
-        title: { flexShrink: 1 },
+        title: { maxWidth: '100%' },
         coverPhoto: { height: '38%' },
         coverArtwork: { height: '32%' },
 

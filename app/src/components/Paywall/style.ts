@@ -27,7 +27,7 @@ export function createStyles(palette: Palette) {
             padding: SPACING.md,
             borderWidth: 2,
             borderRadius: RADIUS.card,
-            borderColor: palette.card,
+            borderColor: palette.divider,
             backgroundColor: palette.card,
         },
         selectedProduct: { borderColor: palette.selection },

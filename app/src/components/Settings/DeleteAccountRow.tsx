@@ -15,7 +15,7 @@ function describeDeletion({ user, properties, memberships }: Snapshot): string {
                 (item) => item.propertyId === id && item.role === 'member'
             );
             return members.length > 0
-                ? [`• ${name} (${formatCount(members.length, 'member')})`]
+                ? [`•\u00A0${name} (${formatCount(members.length, 'member')})`]
                 : [];
         });
     return [

@@ -22,7 +22,9 @@ export function SettingsScreen() {
                 <Card style={styles.profile}>
                     <Avatar name={user.displayName} />
                     <View style={styles.profileText}>
-                        <Typography variant="cardTitle">{user.displayName}</Typography>
+                        <Typography variant="cardTitle" numberOfLines={2}>
+                            {user.displayName}
+                        </Typography>
                         <Typography color="caption">{user.email}</Typography>
                     </View>
                 </Card>

@@ -5,6 +5,7 @@ import { useStyles } from '../../theme';
 import { Card, Typography } from '../Common';
 import { ChangeHeading } from './ChangeHeading';
 import { CopyComparison } from './CopyComparison';
+import { EMPTY_DETAIL_TEXT } from './describe-record';
 import type { WriteDescription } from './describe-write';
 import { RefusalActions } from './RefusalActions';
 import { createStyles } from './style';
@@ -25,7 +26,9 @@ interface RefusalCardProps {
 export function RefusalCard({ write, description, dependentCount }: RefusalCardProps) {
     const styles = useStyles(createStyles);
     const { heading, details, serverDetails, isOrphan } = description;
-    const extraDetails = details.filter(({ text }) => text !== heading.title);
+    const extraDetails = details.filter(
+        ({ text }) => text !== heading.title && text !== EMPTY_DETAIL_TEXT
+    );
     return (
         <Card>
             <ChangeHeading {...heading} />

@@ -7,6 +7,8 @@ import { formatEighths } from '@leeside/core/vault';
 import type { CollectionName, ServerRecord } from '../../services/sync/collections';
 import type { IconName } from '../Common';
 
+export const EMPTY_DETAIL_TEXT = 'None';
+
 export interface RecordDetail {
     label: string;
     text: string;
@@ -91,7 +93,7 @@ const DESCRIBERS: {
         details: [
             { label: 'Time', text: formatPeriod(hunt, timeZone) },
             { label: 'Deer seen', text: formatNumber(hunt.deerSeen) },
-            { label: 'Notes', text: hunt.notes || 'None' },
+            { label: 'Notes', text: hunt.notes || EMPTY_DETAIL_TEXT },
         ],
     }),
     features: (feature, { units }) => ({
@@ -126,12 +128,15 @@ const DESCRIBERS: {
         name: String(year),
         details: [
             { label: 'Year', text: String(year) },
-            { label: 'Estimate', text: estScore === null ? 'None' : formatNumber(estScore) },
+            {
+                label: 'Estimate',
+                text: estScore === null ? EMPTY_DETAIL_TEXT : formatNumber(estScore),
+            },
             {
                 label: 'Tape sheet',
                 text: measurements
                     ? `${formatEighths(computeGrossScore(measurements))}″ gross`
-                    : 'None',
+                    : EMPTY_DETAIL_TEXT,
             },
         ],
     }),

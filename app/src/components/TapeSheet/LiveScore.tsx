@@ -28,14 +28,14 @@ export function LiveScoreParts() {
     const rack = useLiveRack();
     const { spreadCredit, beams, tines, mass } = computeGrossScoreParts(rack);
     const parts = { Spread: spreadCredit, Beams: beams, Tines: tines, Mass: mass };
+    const figures = Object.entries(parts).map(([label, inches]) => ({
+        label,
+        value: formatEighths(inches),
+    }));
     return (
         <Card title="How it adds up">
-            <FigureRow
-                figures={Object.entries(parts).map(([label, inches]) => ({
-                    label,
-                    value: formatEighths(inches),
-                }))}
-            />
+            <FigureRow figures={figures.slice(0, 2)} />
+            <FigureRow figures={figures.slice(2)} />
             {beams > 0 && spreadCredit < rack.insideSpread && (
                 <Notice
                     tone="info"

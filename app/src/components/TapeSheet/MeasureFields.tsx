@@ -4,7 +4,7 @@ import { useFormContext, type FieldPathByValue } from 'react-hook-form';
 import { Keyboard, Platform, View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useStyles } from '../../theme';
-import { FormTextField, Typography } from '../Common';
+import { CompactText, FormTextField, Typography } from '../Common';
 import { createStyles } from './style';
 import { CIRCUMFERENCE_INDEXES, type TapeFormValues } from './tape-form-values';
 
@@ -71,13 +71,15 @@ export function MeasureField({ name, label, kind }: MeasureProps<FieldName>) {
 export function MeasurePair({ name, label, kind }: MeasureProps<PairName>) {
     const styles = useStyles(createStyles);
     return (
-        <View style={styles.pair}>
-            <View style={styles.fill}>
-                <MeasureField name={`${name}.left`} label={`Left ${label}`} kind={kind} />
+        <CompactText>
+            <View style={styles.pair}>
+                <View style={styles.fill}>
+                    <MeasureField name={`${name}.left`} label={`Left ${label}`} kind={kind} />
+                </View>
+                <View style={styles.fill}>
+                    <MeasureField name={`${name}.right`} label={`Right ${label}`} kind={kind} />
+                </View>
             </View>
-            <View style={styles.fill}>
-                <MeasureField name={`${name}.right`} label={`Right ${label}`} kind={kind} />
-            </View>
-        </View>
+        </CompactText>
     );
 }

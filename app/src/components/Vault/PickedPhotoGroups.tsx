@@ -34,7 +34,7 @@ export function PickedPhotoGroups({ photos, onChange }: PickedPhotoGroupsProps) 
                 style={styles.tile}
             >
                 <Image
-                    alt=""
+                    accessibilityLabel=""
                     source={{ uri: photo.uri }}
                     cachePolicy="memory"
                     style={styles.fill}

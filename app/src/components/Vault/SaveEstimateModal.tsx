@@ -29,7 +29,7 @@ export function SaveEstimateModal({ onClose, ...options }: SaveEstimateModalProp
                 <>
                     {replacedEstimate && (
                         <Notice
-                            message={`This replaces that year’s estimate of ${formatScore(replacedEstimate)}.`}
+                            message={`This replaces that year’s estimate of ${formatScore(replacedEstimate)}″.`}
                         />
                     )}
                     <ErrorNotice message={errorMessage} />

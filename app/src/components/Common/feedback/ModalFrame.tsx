@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStyles } from '../../../theme';
+import { CompactText } from '../content/CompactText';
 import { Typography } from '../content/Typography';
 import { SquareButton } from '../controls/SquareButton';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
@@ -27,9 +28,13 @@ export function ModalFrame({ visible, title, onClose, footer, children }: ModalF
                     />
                     <View onAccessibilityEscape={onClose} style={styles.modalCard}>
                         <View style={styles.modalHeader}>
-                            <Typography variant="modalTitle" style={styles.modalTitle}>
-                                {title}
-                            </Typography>
+                            <View style={styles.modalTitle}>
+                                <CompactText>
+                                    <Typography variant="modalTitle" numberOfLines={3}>
+                                        {title}
+                                    </Typography>
+                                </CompactText>
+                            </View>
                             <SquareButton
                                 variant="link"
                                 icon="close"
@@ -45,7 +50,11 @@ export function ModalFrame({ visible, title, onClose, footer, children }: ModalF
                         >
                             {children}
                         </ScrollView>
-                        {footer ? <View style={styles.modalFooter}>{footer}</View> : null}
+                        {footer ? (
+                            <View style={styles.modalFooter}>
+                                <CompactText>{footer}</CompactText>
+                            </View>
+                        ) : null}
                     </View>
                 </SafeAreaView>
             </KeyboardAvoider>

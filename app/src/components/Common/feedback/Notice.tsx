@@ -29,15 +29,17 @@ export function Notice({ message, tone = 'warning', icon, action, style }: Notic
     useAnnouncement(isError ? message : undefined);
     return (
         <View style={[styles.notice, { backgroundColor: palette[fill] }, style]}>
-            <Icon name={icon ?? defaultIcon} size={22} color={color} />
-            <Typography
-                role={isError ? 'alert' : undefined}
-                variant="chip"
-                color={color}
-                style={styles.noticeMessage}
-            >
-                {message}
-            </Typography>
+            <View style={styles.noticeBody}>
+                <Icon name={icon ?? defaultIcon} size={22} color={color} />
+                <Typography
+                    role={isError ? 'alert' : undefined}
+                    variant="chip"
+                    color={color}
+                    style={styles.noticeMessage}
+                >
+                    {message}
+                </Typography>
+            </View>
             {action && (
                 <Touchable onPress={() => action.onPress()} style={styles.noticeAction}>
                     <Typography variant="chip" color={color} style={styles.noticeActionTitle}>

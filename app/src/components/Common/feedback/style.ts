@@ -5,15 +5,23 @@ export function createStyles(palette: Palette) {
     return StyleSheet.create({
         notice: {
             flexDirection: 'row',
-            alignItems: 'center',
-            gap: SPACING.sm,
+            flexWrap: 'wrap',
+            justifyContent: 'flex-end',
+            columnGap: SPACING.sm,
             paddingHorizontal: SPACING.md,
             borderRadius: RADIUS.card,
+        },
+        // An action that would leave the message less width than this wraps below it.
+        noticeBody: {
+            flex: 1,
+            minWidth: '70%',
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: SPACING.sm,
         },
         noticeMessage: { flex: 1, paddingVertical: SPACING.md, fontFamily: FONT_FAMILY.medium },
         noticeAction: {
             minWidth: SIZE.touchTarget,
-            maxWidth: '40%',
             minHeight: SIZE.touchTarget,
             alignItems: 'center',
             justifyContent: 'center',
@@ -48,6 +56,7 @@ export function createStyles(palette: Palette) {
             flexShrink: 1,
             width: '100%',
             maxWidth: SIZE.maxPanelWidth,
+            paddingBottom: SPACING.md,
             borderRadius: RADIUS.card,
             backgroundColor: palette.card,
             overflow: 'hidden',
@@ -59,7 +68,17 @@ export function createStyles(palette: Palette) {
             paddingBottom: 0,
         },
         modalTitle: { flex: 1, paddingVertical: SPACING.sm },
-        modalContent: { gap: SPACING.md, padding: SPACING.xl, paddingTop: SPACING.xs },
-        modalFooter: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.xs },
+        modalContent: {
+            gap: SPACING.md,
+            paddingHorizontal: SPACING.xl,
+            paddingTop: SPACING.xs,
+            paddingBottom: SPACING.sm,
+        },
+        modalFooter: {
+            gap: SPACING.sm,
+            paddingHorizontal: SPACING.xl,
+            paddingTop: SPACING.md,
+            paddingBottom: SPACING.sm,
+        },
     });
 }

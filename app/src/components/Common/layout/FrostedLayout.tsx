@@ -3,7 +3,7 @@ import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette, useStyles } from '../../../theme';
-import { FloatingHeader } from './FloatingHeader';
+import { BackButton } from '../controls/BackButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { createStyles } from './style';
 import { useContentStyle } from './useContentStyle';
@@ -16,6 +16,7 @@ interface FrostedLayoutProps extends PropsWithChildren {
     backdrop: ReactNode;
     /** Displayed on the backdrop, above the panel. */
     header?: ReactNode;
+    /** The button scrolls with the panel, so that it never covers a field. */
     showBack?: boolean;
 }
 
@@ -33,13 +34,15 @@ export function FrostedLayout({ backdrop, header, showBack, children }: FrostedL
             <BlurTargetView ref={backdropRef} style={StyleSheet.absoluteFill}>
                 {backdrop}
             </BlurTargetView>
-            {showBack && <FloatingHeader />}
             <KeyboardAvoider style={{ paddingTop: insets.top }}>
                 <ScrollView
                     contentContainerStyle={[contentStyle, styles.frostedColumn]}
                     keyboardShouldPersistTaps="handled"
                 >
-                    <View style={[styles.frostedHeader, { maxHeight }]}>{header}</View>
+                    <View style={[styles.frostedHeader, { maxHeight }]}>
+                        {showBack && <BackButton />}
+                        {header}
+                    </View>
                     <BlurView
                         blurTarget={backdropRef}
                         blurMethod="dimezisBlurViewSdk31Plus"
