@@ -18,7 +18,13 @@ export function createStyles(palette: Palette) {
             columnGap: SPACING.sm,
         },
         title: { maxWidth: '100%' },
-        coverPhoto: { height: '38%' },
+        // At a tablet's full width, the crop would cut off the rack.
+        coverPhoto: {
+            width: '100%',
+            maxWidth: SIZE.maxContentWidth - 2 * SPACING.xl,
+            height: '38%',
+            alignSelf: 'center',
+        },
         coverArtwork: { height: '32%' },
 
         chart: { flexDirection: 'row' },

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
-import { SquareButton, Typography } from '../Common';
+import { CompactText, SquareButton, Typography } from '../Common';
 import { createStyles } from './style';
 import { useHorizontalScrub } from './useHorizontalScrub';
 
@@ -71,14 +71,16 @@ export function ChartSlider(props: ChartSliderProps) {
                     onPress={() => selectIndex(selectedIndex - 1)}
                     style={styles.stepButton}
                 />
-                <View accessible style={styles.summary}>
-                    <Typography variant="cardTitle" color="onControl" align="center">
-                        {props.summary}
-                    </Typography>
-                    <Typography variant="caption" color="onControl" align="center">
-                        {props.caption}
-                    </Typography>
-                </View>
+                <CompactText>
+                    <View accessible style={styles.summary}>
+                        <Typography variant="cardTitle" color="onControl" align="center">
+                            {props.summary}
+                        </Typography>
+                        <Typography variant="caption" color="onControl" align="center">
+                            {props.caption}
+                        </Typography>
+                    </View>
+                </CompactText>
                 <SquareButton
                     variant="selected"
                     icon="chevron-right"
