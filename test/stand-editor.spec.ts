@@ -5,11 +5,11 @@ test.beforeEach(async ({ page, user, property, standIns }) => {
     await signIn(page, user);
     await openProperty(page, property, 'Stands');
     await page.getByRole('button', { name: 'Add stand' }).click();
+    await page.locator('canvas:visible').last().click();
     await page.getByLabel('Name', { exact: true }).fill('Creek Crossing');
 });
 
 test('a stand placed on the map is listed with its best hour', async ({ page, user, property }) => {
-    await page.locator('canvas:visible').last().click();
     await page.getByRole('checkbox', { name: 'NW', exact: true }).click();
     await page.getByRole('button', { name: 'Save stand' }).click();
 

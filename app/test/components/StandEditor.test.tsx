@@ -1,9 +1,10 @@
-import { getDestination } from '@leeside/core/geo';
+import { getDestination, toPosition } from '@leeside/core/geo';
 import type { LatLon } from '@leeside/core/model';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StandEditorScreen } from '../../src/components/StandEditor/StandEditorScreen';
 import type { RootStackParamList } from '../../src/navigation/routes';
 import { getCurrentLocation } from '../../src/services/location.service';
+import { MAP_COLORS } from '../../src/theme/map-colors';
 import {
     buildHunt,
     buildProperty,
@@ -12,7 +13,7 @@ import {
     PROPERTY_ID,
     STAND_ID,
 } from '../support/builders';
-import { dragMarker, pressMap } from '../support/maplibre-actions';
+import { dragMarker, listDrawnGeometries, pressMap } from '../support/maplibre-actions';
 import { type RenderOptions, renderWithProviders } from '../support/render';
 import { analyzeSanctuaryGround } from '../support/stand-fixtures';
 
@@ -66,12 +67,27 @@ describe('a new stand', () => {
         ]);
     });
 
+    test('asks only for its point until it is placed', async () => {
+        await renderEditor();
+
+        expect(screen.getByText('Tap the map to place it')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: 'Save stand' })).toBeNull();
+    });
+
+    test('is placed among the other stands', async () => {
+        await renderEditor({}, { snapshot: { stands: [buildStand(NEARBY_POINT)] } });
+
+        expect(listDrawnGeometries(MAP_COLORS.stand, 'circle')).toEqual([
+            { type: 'Point', coordinates: toPosition(NEARBY_POINT) },
+        ]);
+    });
+
     test('shows an error for each missing field and is not saved', async () => {
         const { getRecords } = await renderEditor();
+        await act(async () => pressMap(NEARBY_POINT));
         await pressControl('Save stand');
 
         expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
-            'The stand needs a spot. Tap the map.',
             'Enter a name.',
             'Choose at least one good wind.',
         ]);

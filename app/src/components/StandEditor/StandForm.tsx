@@ -27,6 +27,8 @@ export function StandForm(options: StandFormOptions) {
     const { errors, isSubmitting } = form.formState;
     const scrollViewRef = useRef<ScrollView>(null);
     const windsOffsetRef = useRef(0);
+    // Until the stand is placed, the map fills the screen, so that a gloved finger can pick the spot.
+    const isPlaced = location.field.value !== null;
 
     function scrollToError({ name, goodWinds: winds }: FieldErrors<StandFormValues>) {
         if (name || winds)
@@ -49,57 +51,62 @@ export function StandForm(options: StandFormOptions) {
                 )
             }
             footer={
-                <SaveFooter
-                    errorMessage={errors.root?.message}
-                    title="Save stand"
-                    loading={isSubmitting}
-                    onPress={() => void form.handleSubmit(saveStand, scrollToError)()}
-                />
+                isPlaced && (
+                    <SaveFooter
+                        errorMessage={errors.root?.message}
+                        title="Save stand"
+                        loading={isSubmitting}
+                        onPress={() => void form.handleSubmit(saveStand, scrollToError)()}
+                    />
+                )
             }
         >
             {/* Outside the ScrollView, so that panning the map never scrolls the form. */}
             <StandLocationMap
                 property={property}
+                standId={stand?.id}
                 location={location.field.value}
                 error={location.fieldState.error?.message}
                 onChange={location.field.onChange}
             />
-            <ScrollView
-                ref={scrollViewRef}
-                style={styles.fields}
-                contentContainerStyle={contentStyle}
-                keyboardShouldPersistTaps="handled"
-            >
-                <Card>
-                    <NameField control={form.control} name="name" label="Name" />
-                    <ChipGroup
-                        label="Type"
-                        options={STAND_TYPE_OPTIONS}
-                        value={type.field.value}
-                        onChange={type.field.onChange}
-                    />
-                </Card>
-                <Card
-                    title="Good winds"
-                    onLayout={({ nativeEvent }) => {
-                        windsOffsetRef.current = nativeEvent.layout.y;
-                    }}
+            {isPlaced && (
+                <ScrollView
+                    ref={scrollViewRef}
+                    style={styles.fields}
+                    contentContainerStyle={contentStyle}
+                    keyboardShouldPersistTaps="handled"
                 >
-                    <Typography color="caption">
-                        Tap each direction that the wind can blow from when you sit here.
-                    </Typography>
-                    <FieldError message={goodWinds.fieldState.error?.message} />
-                    <WindSuggestion
-                        propertyId={property.id}
-                        location={location.fieldState.invalid ? null : location.field.value}
-                        onAccept={goodWinds.field.onChange}
-                    />
-                    <WindCompass
-                        value={goodWinds.field.value}
-                        onChange={goodWinds.field.onChange}
-                    />
-                </Card>
-            </ScrollView>
+                    <Card>
+                        <NameField control={form.control} name="name" label="Name" />
+                        <ChipGroup
+                            label="Type"
+                            options={STAND_TYPE_OPTIONS}
+                            value={type.field.value}
+                            onChange={type.field.onChange}
+                        />
+                    </Card>
+                    <Card
+                        title="Good winds"
+                        onLayout={({ nativeEvent }) => {
+                            windsOffsetRef.current = nativeEvent.layout.y;
+                        }}
+                    >
+                        <Typography color="caption">
+                            Tap each direction that the wind can blow from when you sit here.
+                        </Typography>
+                        <FieldError message={goodWinds.fieldState.error?.message} />
+                        <WindSuggestion
+                            propertyId={property.id}
+                            location={location.fieldState.invalid ? null : location.field.value}
+                            onAccept={goodWinds.field.onChange}
+                        />
+                        <WindCompass
+                            value={goodWinds.field.value}
+                            onChange={goodWinds.field.onChange}
+                        />
+                    </Card>
+                </ScrollView>
+            )}
         </Screen>
     );
 }

@@ -1,12 +1,20 @@
 import { expandBounds, getBounds, toPosition } from '@leeside/core/geo';
 import type { LatLon, Property } from '@leeside/core/model';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useFeatures } from '../../hooks/useFeatures';
-import { useStyles } from '../../theme';
-import { CompactText, Notice, SquareButton, Tag } from '../Common';
+import { useStands } from '../../hooks/useStands';
+import { SIZE, useStyles } from '../../theme';
+import { CompactText, FieldError, SquareButton, Tag, useContentStyle } from '../Common';
 import { FeatureLayer } from '../Features';
-import { BoundaryLayer, MapCanvas, type MapHandle, PropertyRelief, StandMarker } from '../Map';
+import {
+    BoundaryLayer,
+    MapCanvas,
+    type MapHandle,
+    PropertyRelief,
+    StandDots,
+    StandMarker,
+} from '../Map';
 import { createStyles } from './style';
 import { useDevicePlacement } from './useDevicePlacement';
 
@@ -15,16 +23,27 @@ const STAND_VIEW_RADIUS_M = 250;
 
 interface StandLocationMapProps {
     property: Property;
+    /** Undefined for a new stand. */
+    standId: string | undefined;
     location: LatLon | null;
     error: string | undefined;
     onChange: (location: LatLon) => void;
 }
 
-export function StandLocationMap({ property, location, error, onChange }: StandLocationMapProps) {
+export function StandLocationMap({
+    property,
+    standId,
+    location,
+    error,
+    onChange,
+}: StandLocationMapProps) {
     const styles = useStyles(createStyles);
+    const contentStyle = useContentStyle();
     const mapRef = useRef<MapHandle>(null);
     const { boundary } = property;
     const features = useFeatures(property.id);
+    const stands = useStands(property.id);
+    const otherStands = useMemo(() => stands.filter(({ id }) => id !== standId), [stands, standId]);
     const device = useDevicePlacement(boundary, (point) => {
         onChange(point);
         mapRef.current?.flyTo(point);
@@ -38,15 +57,22 @@ export function StandLocationMap({ property, location, error, onChange }: StandL
         onChange(point);
     }
 
-    const placementHint = location ? 'Tap the map to move it' : 'Tap the map to place the stand';
-    const errorMessage = device.error ?? error;
+    const placementHint = location ? 'Tap the map to move it' : 'Tap the map to place it';
     return (
-        <View style={styles.mapSection}>
+        <View style={[contentStyle, styles.mapSection, location && styles.mapAboveFields]}>
             <View style={styles.mapFrame}>
-                <MapCanvas ref={mapRef} initialBounds={initialBounds} onPress={moveStand}>
+                <MapCanvas
+                    // Placing the stand shrinks the map, which then mounts again around the stand.
+                    key={location ? 'stand' : 'property'}
+                    ref={mapRef}
+                    initialBounds={initialBounds}
+                    padding={{ top: location ? 0 : SIZE.squareButton }}
+                    onPress={moveStand}
+                >
                     <PropertyRelief propertyId={property.id} />
                     <BoundaryLayer boundary={boundary} />
                     <FeatureLayer features={features} />
+                    <StandDots stands={otherStands} />
                     {location && <StandMarker location={location} onDragEnd={moveStand} />}
                 </MapCanvas>
                 <View style={styles.mapHint}>
@@ -68,7 +94,9 @@ export function StandLocationMap({ property, location, error, onChange }: StandL
                     />
                 )}
             </View>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <CompactText>
+                <FieldError message={device.error ?? error} />
+            </CompactText>
         </View>
     );
 }

@@ -6,16 +6,8 @@ export const COMPASS_BUTTON_PCT = 15.7;
 
 export function createStyles(palette: Palette) {
     return StyleSheet.create({
-        mapSection: {
-            flex: 2,
-            width: '100%',
-            maxWidth: SIZE.maxContentWidth,
-            alignSelf: 'center',
-            gap: SPACING.sm,
-            paddingHorizontal: SPACING.xl,
-            paddingTop: SPACING.sm,
-            paddingBottom: SPACING.xs,
-        },
+        mapSection: { flexGrow: 3, flexBasis: 0, gap: SPACING.xs, paddingTop: SPACING.sm },
+        mapAboveFields: { paddingBottom: SPACING.xs },
         mapFrame: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
         mapHint: {
             position: 'absolute',
@@ -25,7 +17,7 @@ export function createStyles(palette: Palette) {
             pointerEvents: 'none',
         },
         locateButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
-        fields: { flexGrow: 3, flexBasis: 0 },
+        fields: { flexGrow: 5, flexBasis: 0 },
 
         // Extends into the card's padding, which keeps the buttons above 44 points on small phones.
         compassFrame: { alignItems: 'center', marginHorizontal: -SPACING.sm },

@@ -45,10 +45,7 @@ export function useStandForm({ property, stand, initialValues }: StandFormOption
         control,
         name: 'location',
         rules: {
-            validate: (value) =>
-                value
-                    ? validateStandLocation(value, property.boundary)
-                    : 'The stand needs a spot. Tap the map.',
+            validate: (point) => point !== null && validateStandLocation(point, property.boundary),
         },
     });
     const type = useController({ control, name: 'type' });
