@@ -113,6 +113,28 @@ it('offers to draw parking when there is none', async () => {
     ]);
 });
 
+describe('a stand outside the boundary', () => {
+    const stands = [buildStand(getDestination(PROPERTY_CENTER, 90, 2000))];
+
+    it('can be moved by the owner', async () => {
+        const { navigationActions } = await renderWalkIn([PARKING], { snapshot: { stands } });
+
+        fireEvent.press(await findText('Move the stand'));
+
+        expect(navigationActions).toMatchObject([
+            { payload: { name: 'StandEditor', params: { standId: STAND_ID } } },
+        ]);
+    });
+
+    it('sends a member to the owner', async () => {
+        const properties = [buildProperty({ role: 'member' })];
+        await renderWalkIn([PARKING], { snapshot: { stands, properties } });
+
+        expect(await findText(/Ask the owner to move it/)).toBeOnTheScreen();
+        expect(screen.queryByText('Move the stand')).toBeNull();
+    });
+});
+
 it('asks for a scouting run before the first one', async () => {
     await renderWalkIn([PARKING], { analyses: {}, snapshot: { runs: [] } });
 

@@ -1,3 +1,4 @@
+import { toPosition } from '@leeside/core/geo';
 import type { Property, Stand } from '@leeside/core/model';
 import { findWeatherHour } from '@leeside/core/score';
 import type { TimeInterval } from '@leeside/core/time';
@@ -23,6 +24,7 @@ import {
 import { WindReadout } from '../MapTab/controls/WindReadout';
 import { FlowLayer } from '../MapTab/layers/FlowLayer';
 import { OutsideMask } from '../MapTab/layers/OutsideMask';
+import { CAMERA_BUTTONS_HEIGHT } from '../MapTab/style';
 import { useCardLayout } from '../MapTab/useCardLayout';
 import { EndpointMarkers } from './EndpointMarkers';
 import { InferredGroundLayer } from './InferredGroundLayer';
@@ -58,7 +60,7 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
     const { cardBottom, handleCardLayout, mapInsets } = useCardLayout();
     const padding = { top: insets.top + HEADER_HEIGHT, bottom: mapInsets.padding.bottom };
     const { mapRef, bounds, viewport, setViewport } = useWalkCamera(
-        leg?.path ?? property.boundary.coordinates[0],
+        leg?.path ?? [...property.boundary.coordinates[0], toPosition(stand)],
         padding.bottom
     );
     const showRoute = () => mapRef.current?.fitBounds(bounds);
@@ -69,7 +71,7 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                 ref={mapRef}
                 initialBounds={bounds}
                 padding={padding}
-                bottomMargin={mapInsets.bottomMargin}
+                bottomMargin={CAMERA_BUTTONS_HEIGHT}
                 onViewportChange={setViewport}
             >
                 {analysis && <ReliefLayer analysis={analysis} />}
@@ -137,7 +139,8 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                                 />
                             ) : (
                                 <NoWalkPanel
-                                    propertyId={property.id}
+                                    property={property}
+                                    standId={stand.id}
                                     hasAnalysis={analysis !== undefined}
                                     failure={result}
                                 />
