@@ -15,6 +15,7 @@ import { createInMemoryApi, createSharedProperty } from '../support/online';
 import { renderOnDevice, renderWithProviders } from '../support/render';
 
 jest.mock('../../src/services/location.service');
+jest.useFakeTimers();
 
 const OTHER_USER_ID = '00000000-0000-4000-8000-0000000000bb';
 const JOINED_PROPERTY = buildProperty({ role: 'member', ownerId: OTHER_USER_ID });

@@ -20,6 +20,7 @@ import { renderWithProviders } from '../support/render';
 
 jest.mock('expo-document-picker');
 jest.mock('../../src/services/document-bytes');
+jest.useFakeTimers();
 
 const WAIT_OPTIONS = { timeout: 20_000 };
 const BOUNDARY = buildGpxArea('Miller Farm', FARM_CORNERS);
