@@ -62,6 +62,13 @@ describe('drawing a boundary', () => {
         expect(screen.getByText('80 acres')).toBeOnTheScreen();
     });
 
+    it('says how to remove a selected vertex', async () => {
+        await renderEditor();
+        await drawCorners(CORNERS);
+        pressMarker('Corner 2');
+        expect(screen.getByText(/^Tap the trash can to remove this corner/)).toBeOnTheScreen();
+    });
+
     it('gives the reason for an invalid shape', async () => {
         await renderEditor();
         await drawCorners([CORNERS[0], CORNERS[2], CORNERS[1], CORNERS[3]]);

@@ -2,6 +2,7 @@ import { exportMap, exportSits, type MapFormat } from '@leeside/core/map-export'
 import type { Property } from '@leeside/core/model';
 import { formatCount } from '@leeside/core/units';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeatures } from '../../hooks/useFeatures';
 import { useHunts } from '../../hooks/useHunts';
@@ -36,7 +37,7 @@ const FORMAT_OPTIONS: FormatOption[] = [
     {
         format: 'gpx',
         title: 'GPX',
-        subtitle: 'The map, for GPS units and apps',
+        subtitle: 'The map, for a GPS or an app',
         icon: 'crosshairs-gps',
     },
     { format: 'kml', title: 'KML', subtitle: 'The map, for Google Earth', icon: 'earth' },
@@ -79,7 +80,10 @@ function ExportForm({ property }: { property: Property }) {
 
     return (
         <FrostedLayout backdrop={<Backdrop />} showBack>
-            <Typography variant="modalTitle">Export {property.name}</Typography>
+            <View>
+                <Typography variant="modalTitle">Export</Typography>
+                <Typography numberOfLines={1}>{property.name}</Typography>
+            </View>
             <Card role="radiogroup" aria-label="Format" style={styles.formats}>
                 {FORMAT_OPTIONS.map((option) => (
                     <MenuRow

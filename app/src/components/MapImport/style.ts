@@ -10,8 +10,8 @@ export function createStyles(palette: Palette) {
         fill: { flex: 1 },
         menu: { gap: 0, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
         // A map inside a scrolling form ignores touches, so a drag over it scrolls the form.
-        stillMap: { ...mapFrame, height: 190, pointerEvents: 'none' },
-        itemMap: { ...mapFrame, height: 130, pointerEvents: 'none' },
+        stillMap: { ...mapFrame, pointerEvents: 'none' },
+        itemMap: { height: 130 },
 
         reviewMapSection: {
             flex: 2,

@@ -1,7 +1,7 @@
 import { expandBounds, getBounds, getVertices } from '@leeside/core/geo';
 import { getItemBounds, type MapItem } from '@leeside/core/map-import';
 import { formatCount } from '@leeside/core/units';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../../theme';
 import { Backdrop } from '../../Artwork';
 import { Button, Card, FrostedLayout, Notice, Typography } from '../../Common';
@@ -16,6 +16,8 @@ import type { DestinationForm, ImportTarget } from './useDestinationForm';
 
 const SHAPE_NOUNS = { Point: 'pin', LineString: 'line', Polygon: 'area' };
 const ITEM_MARGIN_M = 100;
+/** The map's share of the window height. It keeps Continue visible on a small phone. */
+const MAP_FRACTION = 0.22;
 
 function describeContents(items: readonly MapItem[]): string {
     return Object.entries(SHAPE_NOUNS)
@@ -34,6 +36,7 @@ interface DestinationStepProps {
 
 export function DestinationStep({ mapFile, destinationForm, onContinue }: DestinationStepProps) {
     const styles = useStyles(createStyles);
+    const mapHeight = Math.round(useWindowDimensions().height * MAP_FRACTION);
     const { property, boundaryOption } = destinationForm;
     const boundary = property?.boundary ?? boundaryOption?.polygon;
     const bounds = boundary
@@ -52,7 +55,7 @@ export function DestinationStep({ mapFile, destinationForm, onContinue }: Destin
                 bounds={bounds}
                 boundary={boundary}
                 propertyId={property?.id}
-                style={styles.stillMap}
+                style={[styles.stillMap, { height: mapHeight }]}
             >
                 <ItemLayer variant="plain" items={mapFile.items} />
             </PreviewMap>

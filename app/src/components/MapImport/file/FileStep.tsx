@@ -52,7 +52,7 @@ export function FileStep({ onRead }: { onRead: (mapFile: NamedMapFile) => void }
                     <Card style={styles.menu}>
                         <MenuRow
                             icon="numeric-1-circle"
-                            title="Export from the other app"
+                            title="Export from that app"
                             subtitle="As GPX, KML, KMZ or GeoJSON"
                         />
                         <MenuRow
@@ -63,7 +63,7 @@ export function FileStep({ onRead }: { onRead: (mapFile: NamedMapFile) => void }
                         <MenuRow
                             icon="numeric-3-circle"
                             title="Check it on the map"
-                            subtitle="Nothing is saved until you say so"
+                            subtitle="You choose what is saved"
                         />
                     </Card>
                     {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}

@@ -2,7 +2,7 @@ import type { PlanEntry, WindSuggester } from '@leeside/core/map-import';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStyles } from '../../../theme';
-import { InlineAction, TextField, Typography, useContentStyle } from '../../Common';
+import { CompactText, InlineAction, TextField, Typography, useContentStyle } from '../../Common';
 import { matchesQuery } from '../search';
 import { createStyles } from '../style';
 import { EntryRow } from './EntryRow';
@@ -71,7 +71,7 @@ export function EntryList({
                     returnKeyType="search"
                 />
             )}
-            {actions}
+            <CompactText>{actions}</CompactText>
         </View>
     );
 

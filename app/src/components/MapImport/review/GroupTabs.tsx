@@ -5,8 +5,6 @@ import { Touchable, Typography } from '../../Common';
 import { createStyles } from '../style';
 import { type Group, GROUP_LABELS, GROUPS } from './groups';
 
-const MAX_FONT_SCALE = 1.4;
-
 interface GroupTabsProps {
     counts: Record<Group, number>;
     value: Group;
@@ -19,10 +17,7 @@ export function GroupTabs({ counts, value, onChange }: GroupTabsProps) {
         <View role="tablist" style={styles.tabs}>
             {GROUPS.map((group) => {
                 const isSelected = group === value;
-                const textProps = {
-                    color: isSelected ? 'text' : 'caption',
-                    maxFontSizeMultiplier: MAX_FONT_SCALE,
-                } as const;
+                const color = isSelected ? 'text' : 'caption';
                 return (
                     <Touchable
                         key={group}
@@ -32,10 +27,10 @@ export function GroupTabs({ counts, value, onChange }: GroupTabsProps) {
                         onPress={() => onChange(group)}
                         style={[styles.tab, isSelected && styles.selectedTab]}
                     >
-                        <Typography variant="cardTitle" {...textProps}>
+                        <Typography variant="cardTitle" color={color}>
                             {formatNumber(counts[group])}
                         </Typography>
-                        <Typography variant="caption" {...textProps}>
+                        <Typography variant="caption" color={color}>
                             {GROUP_LABELS[group]}
                         </Typography>
                     </Touchable>

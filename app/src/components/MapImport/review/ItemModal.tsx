@@ -103,7 +103,7 @@ export function ItemModal({ entry, target, suggestWinds, onClose }: ItemModalPro
                 ])}
                 boundary={target.boundary}
                 propertyId={target.id}
-                style={styles.itemMap}
+                style={[styles.stillMap, styles.itemMap]}
             >
                 <ItemLayer variant="selected" items={selectedItems} />
             </PreviewMap>

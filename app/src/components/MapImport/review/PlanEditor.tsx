@@ -8,6 +8,7 @@ import type {
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../../theme';
+import { CompactText } from '../../Common';
 import type { ImportTarget } from '../destination/useDestinationForm';
 import { createStyles } from '../style';
 import { EntryList } from './EntryList';
@@ -57,7 +58,9 @@ export function PlanEditor({ target, plan, skipped, suggestWinds, onChange }: Pl
             {/* Outside the list, so that panning the map never scrolls it. */}
             <View style={styles.reviewMapSection}>
                 <ReviewMap target={target} plan={plan} onOpen={setOpenItemId} />
-                <GroupTabs counts={counts} value={group} onChange={setGroup} />
+                <CompactText>
+                    <GroupTabs counts={counts} value={group} onChange={setGroup} />
+                </CompactText>
             </View>
             {group === 'leftOut' ? (
                 <LeftOutList items={leftOutItems} />

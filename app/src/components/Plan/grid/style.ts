@@ -60,8 +60,8 @@ export function createStyles(palette: Palette) {
             flexDirection: 'row',
             alignItems: 'center',
             gap: SPACING.sm,
-            minWidth: '33%',
-            paddingRight: SPACING.sm,
+            minWidth: '32%',
+            flexGrow: 1,
         },
         legendSwatch: {
             padding: SPACING.xs,
