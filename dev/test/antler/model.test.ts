@@ -8,12 +8,14 @@ import {
     type Trial,
 } from '../../src/antler/evaluation/trials';
 import { Random } from '../../src/antler/random';
+import { TextureBank } from '../../src/antler/render/textures';
 
 /** Used by neither training nor calibration. The samples are small, so the bounds are loose. */
 const SEED = 4_000_000;
 const PLAIN_COUNT = 40;
 const OTHER_COUNT = 8;
 
+const textures = new TextureBank(SEED);
 let plainTrials: BuckTrial[];
 let estimatedTrials: BuckTrial[];
 
@@ -30,7 +32,7 @@ function computeMeanConfidence(trials: Trial[]): number {
 }
 
 beforeAll(async () => {
-    plainTrials = (await runTrials('plain', SEED, PLAIN_COUNT)).filter(isBuckTrial);
+    plainTrials = (await runTrials('plain', SEED, PLAIN_COUNT, textures)).filter(isBuckTrial);
     estimatedTrials = plainTrials.filter(({ reading }) => isReadable(reading));
 }, 180_000);
 
@@ -58,6 +60,6 @@ test.each([
     'branches',
     'empty',
 ] as const)('confidence falls for the photo kind "%s"', async (kind) => {
-    const trials = await runTrials(kind, SEED, OTHER_COUNT);
+    const trials = await runTrials(kind, SEED, OTHER_COUNT, textures);
     expect(computeMeanConfidence(trials)).toBeLessThan(computeMeanConfidence(plainTrials) * 0.75);
 });

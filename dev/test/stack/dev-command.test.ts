@@ -32,6 +32,14 @@ function stopCommand(signal: NodeJS.Signals) {
     return command.finished;
 }
 
+async function expectCleanStop(signal: NodeJS.Signals, expectedExitCode: number | null) {
+    const { exitCode } = await stopCommand(signal);
+
+    const ports = PORT_NAMES.map((name) => Number(environment[name]));
+    expect(exitCode).toBe(expectedExitCode);
+    expect(await Promise.all(ports.map((port) => probePort(port)))).toEqual(ports);
+}
+
 async function getSampleSnapshot() {
     const { api } = await new ApiClient(apiUrl).signIn(SAMPLE_LOGIN);
     return api.get<Snapshot>('/sync');
@@ -72,21 +80,17 @@ describe('on its first start', () => {
         await seedSampleData(apiUrl);
         expect(await getSampleSnapshot()).toEqual(expectedSnapshot);
     });
+
+    // This test comes last, because it stops the command that the others use.
+    test('SIGINT leaves no process on its ports', () => expectCleanStop('SIGINT', 0));
 });
 
-describe('when stopped', () => {
+describe('on a later start', () => {
     beforeEach(startCommand);
     afterEach(() => stopCommand('SIGTERM'));
 
     test.each([
-        ['SIGINT', 0],
         ['SIGTERM', 0],
         ['SIGKILL', null],
-    ] as const)('by %s, leaves no process on its ports', async (signal, expectedExitCode) => {
-        const { exitCode } = await stopCommand(signal);
-
-        const ports = PORT_NAMES.map((name) => Number(environment[name]));
-        expect(exitCode).toBe(expectedExitCode);
-        expect(await Promise.all(ports.map((port) => probePort(port)))).toEqual(ports);
-    });
+    ] as const)('%s leaves no process on its ports', expectCleanStop);
 });

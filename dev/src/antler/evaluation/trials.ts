@@ -21,9 +21,9 @@ export interface BuckTrial extends Trial {
 export async function runTrials(
     kind: PhotoKind,
     firstSeed: number,
-    count: number
+    count: number,
+    textures = new TextureBank(firstSeed)
 ): Promise<Trial[]> {
-    const textures = new TextureBank(firstSeed);
     const trials: Trial[] = [];
     for (let seed = firstSeed; seed < firstSeed + count; seed++) {
         const { jpeg, ...truth } = await renderEvaluationPhoto(kind, seed, textures);

@@ -31,7 +31,9 @@ function createFractalNoise(random: Random): GrayImage {
     const persistence = random.drawUniform(0.65, 1.1);
     for (let side = 6, gain = 1; side <= TEXTURE_SIDE; side *= 2, gain *= persistence) {
         const lattice = createGrayImage({ width: side, height: side });
-        lattice.data = lattice.data.map(() => random.drawUniform(-gain, gain));
+        for (let index = 0; index < lattice.data.length; index++) {
+            lattice.data[index] = random.drawUniform(-gain, gain);
+        }
         const octave = resizeImage(lattice, TEXTURE_SIZE).data;
         for (let index = 0; index < octave.length; index++) {
             image.data[index] += octave[index];
@@ -44,7 +46,9 @@ function createTexture(random: Random, kind: TextureKind): GrayImage {
     const image = createFractalNoise(random);
     const illumination = image.data.slice();
     const baseGain = random.drawUniform(0.2, 1);
-    image.data = image.data.map((value) => value * baseGain);
+    for (let index = 0; index < image.data.length; index++) {
+        image.data[index] *= baseGain;
+    }
     const clumping = random.drawUniform(0.1, 1);
     function drawStroke(angleDeviation: number, length: number, radius: number): Stroke {
         const x = random.drawUniform(0, TEXTURE_SIDE);
