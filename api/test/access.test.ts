@@ -1,6 +1,7 @@
 import type { Express } from 'express';
 import { ACCESS_TABLE, type AccessFixture, ROLES } from './support/access-table';
 import { createClaim } from './support/claims';
+import { setUpServer } from './support/fixtures';
 import {
     createFeature,
     createHunt,
@@ -10,19 +11,17 @@ import {
     grantPro,
     removeMember,
 } from './support/records';
-import { startTestApi, type TestApi } from './support/test-api';
+import { startTestApi } from './support/test-api';
 import { createVaultRecords } from './support/vault';
 
 type Method = 'get' | 'post' | 'put' | 'delete';
 
-let api: TestApi;
+const api = setUpServer(() => startTestApi({ environment: { RUN_CONCURRENCY: '0' } }));
 let readOnlyFixture: Awaited<ReturnType<typeof createFixture>>;
 
 beforeAll(async () => {
-    api = await startTestApi({ environment: { RUN_CONCURRENCY: '0' } });
     readOnlyFixture = await createFixture();
 });
-afterAll(() => api.stop());
 
 /** Omits Swagger UI's pages, and the wildcard route on which Nest mounts middleware. */
 function listRegisteredRoutes(): string[] {

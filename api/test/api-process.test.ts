@@ -4,9 +4,10 @@ import { Agent } from 'node:http';
 import type { Photo } from '@leeside/core/model';
 import supertest from 'supertest';
 import { isResponding, probePort } from '../../dev/src/network';
+import { setUpServer } from './support/fixtures';
+import { waitForValue } from './support/polling';
 import { lockTable, startProcess, stopProcess } from './support/processes';
-import { waitUntil } from './support/scouting';
-import { JWT_SECRET, startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { JWT_SECRET, startTestApi, type TestUser } from './support/test-api';
 import {
     BUCK_FIELDS,
     createBuckYear,
@@ -16,18 +17,14 @@ import {
 } from './support/vault';
 
 /** Shares its database and photos with each API process, and outlives them. */
-let api: TestApi;
+const api = setUpServer(() => startTestApi({ environment: { LOG_LEVEL: 'silent' } }));
 let user: TestUser;
 const children: ChildProcess[] = [];
 
-beforeAll(async () => {
-    api = await startTestApi({ environment: { LOG_LEVEL: 'silent' } });
-});
 beforeEach(async () => {
     user = await api.registerUser();
 });
 afterEach(() => Promise.all(children.splice(0).map((child) => stopProcess(child, 'SIGKILL'))));
-afterAll(() => api.stop());
 
 async function startApiProcess(settings: Record<string, string> = {}) {
     const port = await probePort();
@@ -42,7 +39,7 @@ async function startApiProcess(settings: Record<string, string> = {}) {
     });
     children.push(child);
     const waitForReadiness = (expected: boolean) =>
-        waitUntil(
+        waitForValue(
             () => isResponding(`${url}/health/ready`),
             (isReady) => isReady === expected
         );

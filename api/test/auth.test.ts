@@ -1,13 +1,9 @@
 import { JwtService } from '@nestjs/jwt';
 import { countByStatus, sendInParallel } from './support/concurrency';
-import { startTestApi, TEST_PASSWORD, type TestApi, type TestUser } from './support/test-api';
+import { setUpServer } from './support/fixtures';
+import { startTestApi, TEST_PASSWORD, type TestUser } from './support/test-api';
 
-let api: TestApi;
-
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
+const api = setUpServer(startTestApi);
 
 function register(email: string, overrides = {}) {
     return api.http

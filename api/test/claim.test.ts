@@ -1,48 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import type { Claim, Property, Stand } from '@leeside/core/model';
+import type { Claim, Stand } from '@leeside/core/model';
 import { RetentionService } from '../src/retention/retention.service';
 import { buildClaimTimes, createClaim, postClaim } from './support/claims';
 import { countByStatus, sendInParallel } from './support/concurrency';
+import { setUpFixture, setUpServer } from './support/fixtures';
 import {
     createHunt,
     createMember,
-    createOwner,
     createProperty,
+    createSharedStand,
     createStand,
     getSnapshot,
     removeMember,
 } from './support/records';
-import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { startTestApi } from './support/test-api';
 
-let api: TestApi;
-let owner: TestUser;
-let member: TestUser;
-let property: Property;
-let stand: Stand;
-
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
-beforeEach(async () => {
-    ({ owner, property } = await createOwner(api));
-    member = await createMember(api, property);
-    stand = await createStand(owner, property.id);
-});
+const api = setUpServer(startTestApi);
+const farm = setUpFixture(() => createSharedStand(api));
 
 async function listClaims(): Promise<Claim[]> {
-    return (await getSnapshot(owner)).claims;
+    return (await getSnapshot(farm.owner)).claims;
 }
 
 function putClaim({ id, version }: Claim, changes: object) {
-    return member.http.put(`/claims/${id}`).send({ version, ...changes });
+    return farm.member.http.put(`/claims/${id}`).send({ version, ...changes });
 }
 
 test('shows a claim to the other members', async () => {
-    const { id } = await createClaim(member, stand.id);
+    const { id } = await createClaim(farm.member, farm.stand.id);
 
     expect(await listClaims()).toEqual([
-        { id, version: 1, standId: stand.id, userId: member.id, ...buildClaimTimes() },
+        { id, version: 1, standId: farm.stand.id, userId: farm.member.id, ...buildClaimTimes() },
     ]);
 });
 
@@ -50,7 +38,7 @@ describe('a stand that is claimed', () => {
     let claim: Claim;
 
     beforeEach(async () => {
-        claim = await createClaim(owner, stand.id);
+        claim = await createClaim(farm.owner, farm.stand.id);
     });
 
     test.each([
@@ -60,7 +48,11 @@ describe('a stand that is claimed', () => {
         ['a part of it', 1, 2],
         ['all of it and more', -1, 4],
     ])('refuses a claim on %s, and names the holder', async (_name, startHour, endHour) => {
-        const response = await postClaim(member, stand.id, buildClaimTimes(startHour, endHour));
+        const response = await postClaim(
+            farm.member,
+            farm.stand.id,
+            buildClaimTimes(startHour, endHour)
+        );
 
         expect(response.body).toEqual({
             statusCode: 409,
@@ -70,29 +62,29 @@ describe('a stand that is claimed', () => {
     });
 
     test('refuses a second claim by its holder', async () => {
-        const response = await postClaim(owner, stand.id).expect(409);
+        const response = await postClaim(farm.owner, farm.stand.id).expect(409);
 
         expect(response.body.message).toBe('You have already claimed Oak Flat for that time.');
     });
 
     test('accepts a claim that starts as it ends', async () => {
-        expect((await postClaim(member, stand.id, buildClaimTimes(3))).status).toBe(201);
+        expect((await postClaim(farm.member, farm.stand.id, buildClaimTimes(3))).status).toBe(201);
     });
 
     test('does not block another stand', async () => {
-        const otherStand = await createStand(owner, property.id);
+        const otherStand = await createStand(farm.owner, farm.property.id);
 
-        expect((await postClaim(member, otherStand.id)).status).toBe(201);
+        expect((await postClaim(farm.member, otherStand.id)).status).toBe(201);
     });
 
     test('is free once it is released', async () => {
-        await owner.http.delete(`/claims/${claim.id}`).expect(204);
+        await farm.owner.http.delete(`/claims/${claim.id}`).expect(204);
 
-        expect((await postClaim(member, stand.id)).status).toBe(201);
+        expect((await postClaim(farm.member, farm.stand.id)).status).toBe(201);
     });
 
     test('refuses an edit that extends another claim into it', async () => {
-        const laterClaim = await createClaim(member, stand.id, buildClaimTimes(3));
+        const laterClaim = await createClaim(farm.member, farm.stand.id, buildClaimTimes(3));
 
         expect((await putClaim(laterClaim, buildClaimTimes(2))).status).toBe(409);
     });
@@ -103,12 +95,12 @@ describe('a switch', () => {
     let otherStand: Stand;
 
     beforeEach(async () => {
-        firstClaim = await createClaim(member, stand.id);
-        otherStand = await createStand(owner, property.id);
+        firstClaim = await createClaim(farm.member, farm.stand.id);
+        otherStand = await createStand(farm.owner, farm.property.id);
     });
 
     const postSwitch = (standId: string, overrides = {}) =>
-        postClaim(member, standId, { isSwitch: true, ...overrides });
+        postClaim(farm.member, standId, { isSwitch: true, ...overrides });
 
     test('replaces the hunter’s overlapping claim', async () => {
         const response = await postSwitch(otherStand.id, buildClaimTimes(1));
@@ -117,7 +109,7 @@ describe('a switch', () => {
     });
 
     test('replaces a claim on another property', async () => {
-        const memberStand = await createStand(member, (await createProperty(member)).id);
+        const memberStand = await createStand(farm.member, (await createProperty(farm.member)).id);
 
         await postSwitch(memberStand.id).expect(201);
 
@@ -125,7 +117,7 @@ describe('a switch', () => {
     });
 
     test('keeps the first claim when the second is refused', async () => {
-        await createClaim(owner, otherStand.id);
+        await createClaim(farm.owner, otherStand.id);
 
         await postSwitch(otherStand.id).expect(409);
 
@@ -139,7 +131,7 @@ describe('a switch', () => {
     });
 
     test('keeps a partner’s claim for the same time', async () => {
-        await createClaim(owner, otherStand.id, { isSwitch: true });
+        await createClaim(farm.owner, otherStand.id, { isSwitch: true });
 
         expect(await listClaims()).toContainEqual(firstClaim);
     });
@@ -147,7 +139,7 @@ describe('a switch', () => {
     test('releases nothing more when it is repeated', async () => {
         const id = randomUUID();
         await postSwitch(otherStand.id, { id }).expect(201);
-        const laterClaim = await createClaim(member, stand.id);
+        const laterClaim = await createClaim(farm.member, farm.stand.id);
 
         await postSwitch(otherStand.id, { id }).expect(201);
 
@@ -157,9 +149,11 @@ describe('a switch', () => {
 
 describe('concurrent requests', () => {
     test('one of eight members who claim a stand at once gets it', async () => {
-        const members = await sendInParallel(8, () => createMember(api, property));
+        const members = await sendInParallel(8, () => createMember(api, farm.property));
 
-        const responses = await sendInParallel(8, (index) => postClaim(members[index], stand.id));
+        const responses = await sendInParallel(8, (index) =>
+            postClaim(members[index], farm.stand.id)
+        );
 
         expect(countByStatus(responses)).toEqual({ 201: 1, 409: 7 });
         expect(await listClaims()).toHaveLength(1);
@@ -168,18 +162,22 @@ describe('concurrent requests', () => {
     test('repeats of one claim do not conflict with each other', async () => {
         const id = randomUUID();
 
-        const responses = await sendInParallel(8, () => postClaim(member, stand.id, { id }));
+        const responses = await sendInParallel(8, () =>
+            postClaim(farm.member, farm.stand.id, { id })
+        );
 
         expect(countByStatus(responses)).toEqual({ 201: 8 });
         expect(await listClaims()).toMatchObject([{ id }]);
     });
 
     test('no claim survives the archival of its stand', async () => {
-        await createHunt(owner, stand.id);
+        await createHunt(farm.owner, farm.stand.id);
 
         await Promise.all([
-            sendInParallel(6, (index) => postClaim(member, stand.id, buildClaimTimes(3 * index))),
-            owner.http.delete(`/stands/${stand.id}`).expect(204),
+            sendInParallel(6, (index) =>
+                postClaim(farm.member, farm.stand.id, buildClaimTimes(3 * index))
+            ),
+            farm.owner.http.delete(`/stands/${farm.stand.id}`).expect(204),
         ]);
 
         expect(await listClaims()).toEqual([]);
@@ -188,14 +186,17 @@ describe('concurrent requests', () => {
 
 describe('an edit', () => {
     test('can overlap the claim’s own earlier time', async () => {
-        const response = await putClaim(await createClaim(member, stand.id), buildClaimTimes(1));
+        const response = await putClaim(
+            await createClaim(farm.member, farm.stand.id),
+            buildClaimTimes(1)
+        );
 
         expect(response.body).toMatchObject({ version: 2, ...buildClaimTimes(1) });
     });
 
     test('cannot move the claim to another stand', async () => {
-        const claim = await createClaim(member, stand.id);
-        const otherStand = await createStand(owner, property.id);
+        const claim = await createClaim(farm.member, farm.stand.id);
+        const otherStand = await createStand(farm.owner, farm.property.id);
 
         expect((await putClaim(claim, { standId: otherStand.id })).status).toBe(400);
     });
@@ -206,43 +207,47 @@ test.each([
     ['A sit can last at most 24 hours.', 0, 25],
     ['A sit can be claimed at most 14 days ahead.', 14 * 24, 14 * 24 + 3],
 ])('refuses bad times: %s', async (message, startHour, endHour) => {
-    const response = await postClaim(member, stand.id, buildClaimTimes(startHour, endHour));
+    const response = await postClaim(
+        farm.member,
+        farm.stand.id,
+        buildClaimTimes(startHour, endHour)
+    );
 
     expect(response.body).toEqual({ statusCode: 400, message });
 });
 
 test('accepts a claim that arrives after its sit', async () => {
-    expect((await postClaim(member, stand.id, buildClaimTimes(-48))).status).toBe(201);
+    expect((await postClaim(farm.member, farm.stand.id, buildClaimTimes(-48))).status).toBe(201);
 });
 
 test('refuses a claim on an archived stand', async () => {
-    await createHunt(owner, stand.id);
-    await owner.http.delete(`/stands/${stand.id}`).expect(204);
+    await createHunt(farm.owner, farm.stand.id);
+    await farm.owner.http.delete(`/stands/${farm.stand.id}`).expect(204);
 
-    expect((await postClaim(member, stand.id)).status).toBe(404);
+    expect((await postClaim(farm.member, farm.stand.id)).status).toBe(404);
 });
 
 test('deletes only the claims of a member who leaves', async () => {
-    await createClaim(member, stand.id);
-    const ownerClaim = await createClaim(owner, stand.id, buildClaimTimes(3));
+    await createClaim(farm.member, farm.stand.id);
+    const ownerClaim = await createClaim(farm.owner, farm.stand.id, buildClaimTimes(3));
 
-    await removeMember(member, property.id, member).expect(204);
+    await removeMember(farm.member, farm.property.id, farm.member).expect(204);
 
     expect(await listClaims()).toEqual([ownerClaim]);
 });
 
 test('does not restore a released claim when its create is repeated', async () => {
-    const { id } = await createClaim(member, stand.id);
-    await member.http.delete(`/claims/${id}`).expect(204);
+    const { id } = await createClaim(farm.member, farm.stand.id);
+    await farm.member.http.delete(`/claims/${id}`).expect(204);
 
-    await postClaim(member, stand.id, { id }).expect(404);
+    await postClaim(farm.member, farm.stand.id, { id }).expect(404);
 
     expect(await listClaims()).toEqual([]);
 });
 
 test('keeps a claim for a week after it ends', async () => {
-    await createClaim(member, stand.id, buildClaimTimes(-9 * 24));
-    const recentClaim = await createClaim(member, stand.id, buildClaimTimes(-7 * 24));
+    await createClaim(farm.member, farm.stand.id, buildClaimTimes(-9 * 24));
+    const recentClaim = await createClaim(farm.member, farm.stand.id, buildClaimTimes(-7 * 24));
 
     await api.app.get(RetentionService).deleteExpiredRows();
 

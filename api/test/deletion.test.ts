@@ -1,5 +1,6 @@
 import { RetentionService } from '../src/retention/retention.service';
 import { sendInParallel } from './support/concurrency';
+import { setUpServer } from './support/fixtures';
 import {
     createFeature,
     createHunt,
@@ -11,14 +12,9 @@ import {
     grantPro,
     HUNT_FIELDS,
 } from './support/records';
-import { startTestApi, type TestApi } from './support/test-api';
+import { startTestApi } from './support/test-api';
 
-let api: TestApi;
-
-beforeAll(async () => {
-    api = await startTestApi({ environment: { RUN_CONCURRENCY: '0' } });
-});
-afterAll(() => api.stop());
+const api = setUpServer(() => startTestApi({ environment: { RUN_CONCURRENCY: '0' } }));
 
 /** Searches every table but `tombstones`, so a table added later is covered too. */
 async function listTablesContaining(ids: string[]): Promise<string[]> {

@@ -1,6 +1,7 @@
 import { createSquare } from '@leeside/core/geo';
 import type { Feature, Property } from '@leeside/core/model';
 import { countByStatus, sendInParallel } from './support/concurrency';
+import { setUpServer } from './support/fixtures';
 import {
     CENTER,
     createFeature,
@@ -9,18 +10,14 @@ import {
     createProperty,
     TRAIL_FIELDS,
 } from './support/records';
-import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { startTestApi, type TestUser } from './support/test-api';
 
 const ZONE = createSquare(CENTER, 2);
 
-let api: TestApi;
+const api = setUpServer(startTestApi);
 let owner: TestUser;
 let property: Property;
 
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
 beforeEach(async () => {
     ({ owner, property } = await createOwner(api));
 });

@@ -1,44 +1,30 @@
-import type { Property, Stand } from '@leeside/core/model';
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@leeside/core/time';
 import { FORECAST_HOUR } from './support/collections';
+import { setUpFixture, setUpServer } from './support/fixtures';
 import {
     createHunt,
-    createMember,
-    createOwner,
     createProperty,
+    createSharedStand,
     createStand,
     HUNT_FIELDS,
 } from './support/records';
-import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { startTestApi } from './support/test-api';
 
-let api: TestApi;
-let owner: TestUser;
-let property: Property;
-let stand: Stand;
-
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
-beforeEach(async () => {
-    ({ owner, property } = await createOwner(api));
-    stand = await createStand(owner, property.id);
-});
+const api = setUpServer(startTestApi);
+const farm = setUpFixture(() => createSharedStand(api));
 
 const getTimestampIn = (offsetMs: number) => toTimestamp(Date.now() + offsetMs);
 
 test('optional fields default to null', async () => {
-    const hunt = await createHunt(owner, stand.id);
+    const hunt = await createHunt(farm.owner, farm.stand.id);
 
     expect(hunt).toMatchObject({ notes: null, forecast: null, predictedScore: null });
 });
 
 test('attributes a hunt log to the caller, whatever userId it carries', async () => {
-    const member = await createMember(api, property);
+    const hunt = await createHunt(farm.member, farm.stand.id, { userId: farm.owner.id });
 
-    const hunt = await createHunt(member, stand.id, { userId: owner.id });
-
-    expect(hunt.userId).toBe(member.id);
+    expect(hunt.userId).toBe(farm.member.id);
 });
 
 test.each([
@@ -47,13 +33,15 @@ test.each([
     '2025-11-08 06:15:00.000000-06',
     ' 2025-11-08t12:15:00z ',
 ])('converts the time "%s" to UTC', async (start) => {
-    const hunt = await createHunt(owner, stand.id, { start });
+    const hunt = await createHunt(farm.owner, farm.stand.id, { start });
 
     expect(hunt.start).toBe('2025-11-08T12:15:00.000Z');
 });
 
 test('stores only the known members of a forecast', async () => {
-    const hunt = await createHunt(owner, stand.id, { forecast: { ...FORECAST_HOUR, extra: 1 } });
+    const hunt = await createHunt(farm.owner, farm.stand.id, {
+        forecast: { ...FORECAST_HOUR, extra: 1 },
+    });
 
     expect(hunt.forecast).toEqual(FORECAST_HOUR);
 });
@@ -61,7 +49,7 @@ test('stores only the known members of a forecast', async () => {
 test('tolerates a client clock that runs five minutes fast', async () => {
     const interval = { start: getTimestampIn(-HOUR_MS), end: getTimestampIn(5 * MINUTE_MS) };
 
-    expect(await createHunt(owner, stand.id, interval)).toMatchObject(interval);
+    expect(await createHunt(farm.owner, farm.stand.id, interval)).toMatchObject(interval);
 });
 
 test.each([
@@ -76,9 +64,9 @@ test.each([
     ['deer seen', { deerSeen: -1 }],
     ['at most 2000 characters', { notes: 'x'.repeat(2001) }],
 ])('refuses invalid input with "%s"', async (expectedMessage, overrides) => {
-    const response = await owner.http
+    const response = await farm.owner.http
         .post('/hunts')
-        .send({ ...HUNT_FIELDS, standId: stand.id, ...overrides });
+        .send({ ...HUNT_FIELDS, standId: farm.stand.id, ...overrides });
 
     expect(response.body).toEqual({
         statusCode: 400,
@@ -87,9 +75,9 @@ test.each([
 });
 
 test('checks an edited start against the stored end', async () => {
-    const hunt = await createHunt(owner, stand.id);
+    const hunt = await createHunt(farm.owner, farm.stand.id);
 
-    const response = await owner.http
+    const response = await farm.owner.http
         .put(`/hunts/${hunt.id}`)
         .send({ version: 1, start: '2025-11-08T16:00:00.000Z' });
 
@@ -97,29 +85,30 @@ test('checks an edited start against the stored end', async () => {
 });
 
 test("lists every member's logs of one stand, newest first", async () => {
-    const member = await createMember(api, property);
-    const otherStand = await createStand(owner, property.id);
-    const earlierHunt = await createHunt(owner, stand.id);
-    const laterHunt = await createHunt(member, stand.id, { start: '2025-11-08T13:00:00.000Z' });
-    await createHunt(owner, otherStand.id);
+    const otherStand = await createStand(farm.owner, farm.property.id);
+    const earlierHunt = await createHunt(farm.owner, farm.stand.id);
+    const laterHunt = await createHunt(farm.member, farm.stand.id, {
+        start: '2025-11-08T13:00:00.000Z',
+    });
+    await createHunt(farm.owner, otherStand.id);
 
-    const response = await member.http.get('/hunts').query({ standId: stand.id });
+    const response = await farm.member.http.get('/hunts').query({ standId: farm.stand.id });
 
     expect(response.body).toEqual([laterHunt, earlierHunt]);
 });
 
 test('accepts a log for an archived stand', async () => {
-    await createHunt(owner, stand.id);
-    await owner.http.delete(`/stands/${stand.id}`).expect(204);
+    await createHunt(farm.owner, farm.stand.id);
+    await farm.owner.http.delete(`/stands/${farm.stand.id}`).expect(204);
 
-    expect(await createHunt(owner, stand.id)).toMatchObject({ standId: stand.id });
+    expect(await createHunt(farm.owner, farm.stand.id)).toMatchObject({ standId: farm.stand.id });
 });
 
 test('moves a log to another stand on the property', async () => {
-    const hunt = await createHunt(owner, stand.id);
-    const otherStand = await createStand(owner, property.id);
+    const hunt = await createHunt(farm.owner, farm.stand.id);
+    const otherStand = await createStand(farm.owner, farm.property.id);
 
-    const response = await owner.http
+    const response = await farm.owner.http
         .put(`/hunts/${hunt.id}`)
         .send({ version: 1, standId: otherStand.id });
 
@@ -127,12 +116,11 @@ test('moves a log to another stand on the property', async () => {
 });
 
 test('refuses to move a log to another property', async () => {
-    const member = await createMember(api, property);
-    const memberProperty = await createProperty(member);
-    const memberStand = await createStand(member, memberProperty.id);
-    const hunt = await createHunt(member, stand.id);
+    const memberProperty = await createProperty(farm.member);
+    const memberStand = await createStand(farm.member, memberProperty.id);
+    const hunt = await createHunt(farm.member, farm.stand.id);
 
-    const response = await member.http
+    const response = await farm.member.http
         .put(`/hunts/${hunt.id}`)
         .send({ version: 1, standId: memberStand.id });
 

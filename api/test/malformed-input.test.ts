@@ -1,13 +1,8 @@
 import { CLAIM_COLLECTION } from './support/claims';
 import { COLLECTIONS } from './support/collections';
+import { setUpServer } from './support/fixtures';
 import { grantPro } from './support/records';
-import {
-    type HttpClient,
-    startTestApi,
-    TEST_PASSWORD,
-    type TestApi,
-    type TestUser,
-} from './support/test-api';
+import { type HttpClient, startTestApi, TEST_PASSWORD, type TestUser } from './support/test-api';
 
 /** JSON text, because `JSON.stringify` cannot produce all of these. */
 const MALFORMED_VALUES = [
@@ -29,15 +24,13 @@ const MALFORMED_VALUES = [
     '{"type":"LineString","coordinates":[]}',
 ];
 
-let api: TestApi;
+const api = setUpServer(startTestApi);
 let user: TestUser;
 
 beforeAll(async () => {
-    api = await startTestApi();
     user = await api.registerUser();
     await grantPro(api, user);
 });
-afterAll(() => api.stop());
 
 /** Sends `validBody` with each field in turn set to each malformed value, and lists the 5xx. */
 async function listServerErrors(

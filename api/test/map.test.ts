@@ -1,8 +1,9 @@
 import { ConfigService } from '@nestjs/config';
 import { MAP_SETTINGS_SCHEMA } from '../src/map/map.settings';
 import { readSettings } from '../src/settings/read-settings';
+import { setUpServer } from './support/fixtures';
 import { grantPro } from './support/records';
-import { startTestApi, type TestApi } from './support/test-api';
+import { startTestApi } from './support/test-api';
 
 const environment = {
     TOPO_TILE_URL: 'https://tiles.example/topo/{z}/{y}/{x}',
@@ -10,12 +11,7 @@ const environment = {
     SATELLITE_TILE_URL: 'https://tiles.example/satellite/{z}/{y}/{x}',
 };
 
-let api: TestApi;
-
-beforeAll(async () => {
-    api = await startTestApi({ environment });
-});
-afterAll(() => api.stop());
+const api = setUpServer(() => startTestApi({ environment }));
 
 describe('the topo style', () => {
     it('is public, and names the configured tiles up to zoom 16', async () => {

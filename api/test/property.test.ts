@@ -1,13 +1,9 @@
 import { createPolygon, createSquare } from '@leeside/core/geo';
+import { setUpServer } from './support/fixtures';
 import { CENTER, createOwner, createProperty, PROPERTY_FIELDS } from './support/records';
-import { startTestApi, type TestApi } from './support/test-api';
+import { startTestApi } from './support/test-api';
 
-let api: TestApi;
-
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
+const api = setUpServer(startTestApi);
 
 describe('POST /properties', () => {
     test('returns the property with its derived fields and defaults', async () => {

@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { COLLECTIONS } from './support/collections';
 import { countByStatus, sendInParallel } from './support/concurrency';
-import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { setUpServer } from './support/fixtures';
+import { startTestApi, type TestUser } from './support/test-api';
 
-let api: TestApi;
-
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
+const api = setUpServer(startTestApi);
 
 describe.each(COLLECTIONS)('$path', ({ path, createFields, textField }) => {
     let user: TestUser;

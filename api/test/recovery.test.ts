@@ -1,17 +1,14 @@
 import { RecoveryService } from '../src/recovery/recovery.service';
 import { countByStatus, sendInParallel } from './support/concurrency';
-import { startTestApi, TEST_PASSWORD, type TestApi, type TestUser } from './support/test-api';
+import { setUpServer } from './support/fixtures';
+import { startTestApi, TEST_PASSWORD, type TestUser } from './support/test-api';
 
 const NEW_PASSWORD = 'a brand new password';
 const WRONG_CODE = '00000000';
 
-let api: TestApi;
+const api = setUpServer(startTestApi);
 let user: TestUser;
 
-beforeAll(async () => {
-    api = await startTestApi();
-});
-afterAll(() => api.stop());
 beforeEach(async () => {
     user = await api.registerUser();
 });

@@ -1,15 +1,14 @@
 import { RUT_CALENDARS, toMonthDay } from '@leeside/core/rut';
 import type { RutCalendarDto } from '../src/rut/interfaces/rut-calendar.dto';
-import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { setUpServer } from './support/fixtures';
+import { startTestApi, type TestUser } from './support/test-api';
 
-let api: TestApi;
+const api = setUpServer(startTestApi);
 let user: TestUser;
 
 beforeAll(async () => {
-    api = await startTestApi();
     user = await api.registerUser();
 });
-afterAll(() => api.stop());
 
 test('serves the calendars that the app bundles', async () => {
     const calendars: RutCalendarDto[] = (await user.http.get('/rut-calendars')).body;

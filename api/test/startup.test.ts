@@ -1,6 +1,6 @@
 import { createTemporaryDatabase, dropDatabase } from '../../dev/src/database';
 import { MIGRATIONS } from '../migrations';
-import { waitUntil } from './support/scouting';
+import { waitForValue } from './support/polling';
 import { startTestApi, type TestApi } from './support/test-api';
 
 const WEB_ORIGIN = 'https://app.example.com';
@@ -84,7 +84,7 @@ describe('three APIs started together on an empty database', () => {
              WHERE datname = current_database() AND pid <> pg_backend_pid()`
         );
 
-        const response = await waitUntil(
+        const response = await waitForValue(
             async () => http.get('/sync'),
             ({ status }) => status !== 503
         );

@@ -1,5 +1,6 @@
 import { HuntService } from '../src/hunt/hunt.service';
 import { createClaim } from './support/claims';
+import { setUpServer } from './support/fixtures';
 import {
     createFeature,
     createHunt,
@@ -12,15 +13,11 @@ import {
     removeMember,
 } from './support/records';
 import { startRun } from './support/scouting';
-import { startTestApi, type TestApi, type TestUser } from './support/test-api';
+import { startTestApi, type TestUser } from './support/test-api';
 import { createVaultRecords } from './support/vault';
 
-let api: TestApi;
+const api = setUpServer(() => startTestApi({ environment: { RUN_CONCURRENCY: '0' } }));
 
-beforeAll(async () => {
-    api = await startTestApi({ environment: { RUN_CONCURRENCY: '0' } });
-});
-afterAll(() => api.stop());
 afterEach(() => jest.restoreAllMocks());
 
 async function createPopulatedProperty(owner: TestUser) {

@@ -1,6 +1,6 @@
 import { type Fault, FAULTS, type Service } from '../../../dev/src/stand-ins';
+import { setUpServer } from '../support/fixtures';
 import { createFarm, getRunCount, scoutFarm, startScoutingApi } from '../support/scouting';
-import type { TestApi } from '../support/test-api';
 
 type DataService = Exclude<Service, 'tiles'>;
 
@@ -19,12 +19,7 @@ const REASON_BY_FAULT: Record<Fault, string> = {
     nonsense: 'sent data that could not be read. Try again later.',
 };
 
-let sharedApi: TestApi;
-
-beforeAll(async () => {
-    sharedApi = await startScoutingApi();
-});
-afterAll(() => sharedApi.stop());
+const sharedApi = setUpServer(startScoutingApi);
 
 async function scoutWithFault(service: DataService, fault: Fault) {
     const api =

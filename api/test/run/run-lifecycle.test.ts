@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@leeside/core/time';
 import { type RunClaim, RunLifecycle } from '../../src/run/processing/run-lifecycle';
 import { MAX_ATTEMPT_COUNT } from '../../src/run/run-queue';
+import { setUpServer } from '../support/fixtures';
 import {
     createFarm,
     type Farm,
@@ -9,17 +10,15 @@ import {
     startRun,
     startScoutingApi,
 } from '../support/scouting';
-import type { TestApi } from '../support/test-api';
 
 const RESULT = { bytes: Buffer.from('binary'), sources: [], notices: [] };
 
-let api: TestApi;
+const api = setUpServer(() => startScoutingApi({ RUN_CONCURRENCY: '0' }));
 let lifecycle: RunLifecycle;
 let farm: Farm;
 let runId: string;
 
 beforeAll(async () => {
-    api = await startScoutingApi({ RUN_CONCURRENCY: '0' });
     lifecycle = api.app.get(RunLifecycle);
 });
 beforeEach(async () => {
@@ -27,7 +26,6 @@ beforeEach(async () => {
     farm = await createFarm(api);
     runId = (await startRun(farm.owner, farm.property.id)).id;
 });
-afterAll(() => api.stop());
 
 async function claimRun(): Promise<RunClaim> {
     const claim = await lifecycle.claimNextRun();

@@ -2,21 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { FREE_LIMITS } from '@leeside/core/limits';
 import type { Property } from '@leeside/core/model';
 import { RunQueue } from '../../src/run/run-queue';
+import { setUpServer } from '../support/fixtures';
 import { createMember, createProperty, getSnapshot, grantPro } from '../support/records';
 import { createFarm, getRunCount, postRun, startRun, startScoutingApi } from '../support/scouting';
-import type { TestApi, TestUser } from '../support/test-api';
+import type { TestUser } from '../support/test-api';
 
-let api: TestApi;
+const api = setUpServer(() => startScoutingApi({ RUN_CONCURRENCY: '0', LOG_LEVEL: 'silent' }));
 let owner: TestUser;
 let property: Property;
 
-beforeAll(async () => {
-    api = await startScoutingApi({ RUN_CONCURRENCY: '0', LOG_LEVEL: 'silent' });
-});
 beforeEach(async () => {
     ({ owner, property } = await createFarm(api));
 });
-afterAll(() => api.stop());
 
 async function startRuns(count: number): Promise<void> {
     await Promise.all(Array.from({ length: count }, () => startRun(owner, property.id)));

@@ -4,6 +4,7 @@ import { isRunOutdated } from '@leeside/core/run';
 import { decodeAnalysis, MODEL_IDS, type TerrainAnalysis } from '@leeside/core/terrain';
 import type { RunCellDto } from '../../src/run/interfaces/run-cell.dto';
 import { RunTerrainEntity } from '../../src/run/interfaces/run-terrain.entity';
+import { setUpServer } from '../support/fixtures';
 import { createFeature, getSnapshot, TRAIL_FIELDS } from '../support/records';
 import {
     createFarm,
@@ -13,14 +14,8 @@ import {
     startScoutingApi,
     waitForRun,
 } from '../support/scouting';
-import type { TestApi } from '../support/test-api';
 
-let api: TestApi;
-
-beforeAll(async () => {
-    api = await startScoutingApi();
-});
-afterAll(() => api.stop());
+const api = setUpServer(startScoutingApi);
 
 describe('a finished run', () => {
     let farm: Farm;

@@ -1,5 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { RunEntity } from '../../src/run/interfaces/run.entity';
+import { setUpServer } from '../support/fixtures';
+import { waitForValue } from '../support/polling';
 import { lockTable, startProcess, stopProcess } from '../support/processes';
 import {
     createFarm,
@@ -9,25 +11,19 @@ import {
     startRun,
     startScoutingApi,
     waitForRun,
-    waitUntil,
 } from '../support/scouting';
-import type { TestApi } from '../support/test-api';
 
 const HEARTBEAT_TIMEOUT_MS = 2000;
 
-let api: TestApi;
+const api = setUpServer(() => startScoutingApi({ RUN_CONCURRENCY: '0', LOG_LEVEL: 'silent' }));
 let farm: Farm;
 let runId: string;
 const workers: ChildProcess[] = [];
 
-beforeAll(async () => {
-    api = await startScoutingApi({ RUN_CONCURRENCY: '0', LOG_LEVEL: 'silent' });
-});
 afterEach(async () => {
     await Promise.all(workers.splice(0).map((worker) => stopProcess(worker, 'SIGKILL')));
     await api.dataSource.query('DELETE FROM runs');
 });
-afterAll(() => api.stop());
 
 function startWorker(settings: Record<string, string> = {}): ChildProcess {
     const worker = startProcess('worker', {
@@ -64,7 +60,7 @@ describe('a worker process', () => {
         await startStalledWorker();
         const readRow = () => api.dataSource.manager.findOneByOrFail(RunEntity, { id: runId });
         const startMs = (await readRow()).lastActiveAt.getTime();
-        const row = await waitUntil(
+        const row = await waitForValue(
             readRow,
             ({ lastActiveAt }) => lastActiveAt.getTime() > startMs + 1.5 * HEARTBEAT_TIMEOUT_MS
         );

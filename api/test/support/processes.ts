@@ -2,7 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { Client } from 'pg';
-import { waitUntil } from './scouting';
+import { waitForValue } from './polling';
 
 /** Starts a compiled production entry point with no settings but `settings`. */
 export function startProcess(entryPoint: 'main' | 'worker', settings: Record<string, string>) {
@@ -26,7 +26,7 @@ export async function lockTable(databaseUrl: string, tableName: string) {
              WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`
         );
     return {
-        waitForWriter: () => waitUntil(listWaiters, ({ rows }) => rows.length > 0),
+        waitForWriter: () => waitForValue(listWaiters, ({ rows }) => rows.length > 0),
         cutOtherConnections: () =>
             client.query(
                 `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity

@@ -67,6 +67,13 @@ export async function createMember(api: TestApi, property: Property): Promise<Te
     return member;
 }
 
+/** Registers the owner and one member of a property that has one stand. */
+export async function createSharedStand(api: TestApi) {
+    const { owner, property } = await createOwner(api);
+    const member = await createMember(api, property);
+    return { owner, member, property, stand: await createStand(owner, property.id) };
+}
+
 export function removeMember(caller: TestUser, propertyId: string, member: TestUser) {
     return caller.http.delete(`/properties/${propertyId}/members/${member.id}`);
 }

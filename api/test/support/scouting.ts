@@ -1,11 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createSquare } from '@leeside/core/geo';
 import type { LatLon, Property, ScoutingRun } from '@leeside/core/model';
+import { waitForValue } from './polling';
 import { createProperty, getSnapshot } from './records';
 import { startTestApi, type TestApi, type TestUser } from './test-api';
-
-const POLL_INTERVAL_MS = 50;
-const WAIT_TIMEOUT_MS = 45_000;
 
 export interface Farm {
     owner: TestUser;
@@ -28,22 +25,6 @@ export async function createFarm(api: TestApi): Promise<Farm> {
     return { owner, property, location };
 }
 
-/** Calls `readValue` until `isExpected` accepts its result, and returns that result. */
-export async function waitUntil<T>(
-    readValue: () => T | Promise<T>,
-    isExpected: (value: T) => boolean
-): Promise<T> {
-    const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-    for (;;) {
-        const value = await readValue();
-        if (isExpected(value)) return value;
-        if (Date.now() > deadlineMs) {
-            throw new Error(`Timed out. The last value was ${JSON.stringify(value).slice(0, 400)}`);
-        }
-        await sleep(POLL_INTERVAL_MS);
-    }
-}
-
 export function postRun(user: TestUser, propertyId: string) {
     return user.http.post(`/properties/${propertyId}/runs`);
 }
@@ -63,7 +44,7 @@ export function waitForRun(
     id: string,
     isExpected = (run: ScoutingRun) => run.finishedAt !== null
 ): Promise<ScoutingRun> {
-    return waitUntil(() => getRun(user, id), isExpected);
+    return waitForValue(() => getRun(user, id), isExpected);
 }
 
 /** Starts a run, and returns it once it is done or has failed. */

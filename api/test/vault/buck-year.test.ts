@@ -1,6 +1,7 @@
 import type { AntlerMeasurements, RackMeasurements } from '@leeside/core/model';
+import { setUpServer } from '../support/fixtures';
 import { getSnapshot } from '../support/records';
-import { startTestApi, type TestApi, type TestUser } from '../support/test-api';
+import { startTestApi, type TestUser } from '../support/test-api';
 import { createBuck, createBuckYear, createPhoto, createVaultRecords } from '../support/vault';
 
 const ESTIMATE = { estScore: 131.5, estLow: 120, estHigh: 144, confidence: 0.7 };
@@ -11,14 +12,12 @@ const ANTLER: AntlerMeasurements = {
 };
 const RACK: RackMeasurements = { insideSpread: 17.5, left: ANTLER, right: ANTLER };
 
-let api: TestApi;
+const api = setUpServer(() => startTestApi({ environment: { RUN_CONCURRENCY: '0' } }));
 let user: TestUser;
 
 beforeAll(async () => {
-    api = await startTestApi({ environment: { RUN_CONCURRENCY: '0' } });
     user = await api.registerUser();
 });
-afterAll(() => api.stop());
 
 test('stores an estimate and a tape sheet exactly', async () => {
     const { id } = await createBuckYear(user, { ...ESTIMATE, measurements: RACK });

@@ -4,7 +4,8 @@ import { request, type Server, type ServerResponse } from 'node:http';
 import { PhotoDirectory } from '../../src/photo-file/photo-directory';
 import { PhotoFileService } from '../../src/photo-file/photo-file.service';
 import { countByStatus, sendInParallel } from '../support/concurrency';
-import { startTestApi, type TestApi, type TestUser } from '../support/test-api';
+import { setUpServer } from '../support/fixtures';
+import { startTestApi, type TestUser } from '../support/test-api';
 import {
     createBuckYear,
     createImage,
@@ -16,14 +17,13 @@ import {
 const FILES_PER_PHOTO = 2;
 const ENVIRONMENT = { RUN_CONCURRENCY: '0', LOG_LEVEL: 'silent' };
 
-let api: TestApi;
+const api = setUpServer(() => startTestApi({ environment: ENVIRONMENT }));
 let user: TestUser;
 let file: Buffer;
 let fields: { id: string; buckYearId: string };
 let earlierFiles: string[];
 
 beforeAll(async () => {
-    api = await startTestApi({ environment: ENVIRONMENT });
     file = await createImage().jpeg().toBuffer();
 });
 beforeEach(async () => {
@@ -32,7 +32,6 @@ beforeEach(async () => {
     earlierFiles = await listPhotoFiles(api);
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => api.stop());
 
 async function listNewFiles(): Promise<string[]> {
     return (await listPhotoFiles(api)).filter((path) => !earlierFiles.includes(path));

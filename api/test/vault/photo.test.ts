@@ -1,20 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { MAX_UPLOAD_BYTES } from '../../src/photo/upload.interceptor';
-import { startTestApi, type TestApi, type TestUser } from '../support/test-api';
+import { setUpServer } from '../support/fixtures';
+import { startTestApi, type TestUser } from '../support/test-api';
 import { setRemainingAttempts } from '../support/throttles';
 import { createBuckYear, createImage, createPhoto, uploadPhoto } from '../support/vault';
 
-let api: TestApi;
+const api = setUpServer(() => startTestApi({ environment: { RUN_CONCURRENCY: '0' } }));
 let user: TestUser;
 let buckYearId: string;
 
 beforeAll(async () => {
-    api = await startTestApi({ environment: { RUN_CONCURRENCY: '0' } });
     user = await api.registerUser();
     buckYearId = (await createBuckYear(user)).id;
 });
-afterAll(() => api.stop());
 
 async function readStoredMetadata(file: Buffer, size = 'full') {
     const { id } = await createPhoto(user, buckYearId, file);

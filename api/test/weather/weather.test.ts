@@ -3,8 +3,9 @@ import type { Forecast } from '@leeside/core/model';
 import { findWeatherHour } from '@leeside/core/score';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@leeside/core/time';
 import { type Service } from '../../../dev/src/stand-ins';
+import { waitForValue } from '../support/polling';
 import { createProperty, getSnapshot } from '../support/records';
-import { createFarm, type Farm, scoutFarm, startScoutingApi, waitUntil } from '../support/scouting';
+import { createFarm, type Farm, scoutFarm, startScoutingApi } from '../support/scouting';
 import type { TestApi } from '../support/test-api';
 
 /** One request finds the forecast cell, and one reads its grid. */
@@ -114,7 +115,7 @@ describe('the cache', () => {
     it('leaves the only database connection free while the provider stalls', async () => {
         api.standIns.scenario.setFault('weather', 'slow', farm.location);
         const pendingForecast = getForecast();
-        await waitUntil(countRequests, (count) => count > 0);
+        await waitForValue(countRequests, (count) => count > 0);
         expect((await getSnapshot(farm.owner)).properties).toHaveLength(1);
         api.standIns.scenario.setFault('weather', null, farm.location);
         await pendingForecast;

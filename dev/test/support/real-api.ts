@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { DAY_MS, toTimestamp } from '@leeside/core/time';
 import type { ReceiptVerifier } from '../../../api/src/entitlement/receipt-verifier';
 import { startTestApi } from '../../../api/test/support/test-api';
 import { createAxiosTransport } from '../../../app/src/services/http-transport.service';
+import { startHttpServer } from '../../src/network';
 
 const RECEIPT_PREFIX = 'receipt-for-';
 
@@ -25,16 +23,14 @@ export type RealApi = Awaited<ReturnType<typeof startRealApi>>;
 
 /** Starts the API on PostgreSQL, with the app's own transport. Its data providers have no data. */
 export async function startRealApi() {
-    const provider = createServer((_request, response) => response.writeHead(404).end());
-    await once(provider.listen(0, '127.0.0.1').unref(), 'listening');
-    const providerUrl = `http://127.0.0.1:${(provider.address() as AddressInfo).port}`;
+    const provider = await startHttpServer((_request, response) => response.writeHead(404).end());
     const api = await startTestApi({
         receiptVerifier,
         environment: {
-            WEATHER_URL: providerUrl,
-            ELEVATION_URL: providerUrl,
-            CANOPY_URL: providerUrl,
-            LAND_COVER_URL: providerUrl,
+            WEATHER_URL: provider.url,
+            ELEVATION_URL: provider.url,
+            CANOPY_URL: provider.url,
+            LAND_COVER_URL: provider.url,
             LOG_LEVEL: 'silent',
         },
     });
@@ -47,7 +43,7 @@ export async function startRealApi() {
         },
         async stop() {
             await api.stop();
-            provider.close();
+            await provider.close();
         },
     };
 }

@@ -1,19 +1,15 @@
 import { buildClaimTimes } from '../../../api/test/support/claims';
+import { setUpServer } from '../../../api/test/support/fixtures';
 import { STAND_FIELDS } from '../../../app/test/support/builders';
 import { createSharedProperty } from '../../../app/test/support/online';
 import type { TestDevice } from '../../../app/test/support/test-device';
 import { runOffline } from '../support/device-actions';
-import { startRealApi, type RealApi } from '../support/real-api';
+import { startRealApi } from '../support/real-api';
 
-let api: RealApi;
+const api = setUpServer(startRealApi);
 let hunter: TestDevice;
 let partner: TestDevice;
 let standIds: string[];
-
-beforeAll(async () => {
-    api = await startRealApi();
-});
-afterAll(() => api.stop());
 
 function claimStand({ writes }: TestDevice, standId: string, isSwitch = false): Promise<string> {
     return writes.createRecord('claims', { standId, ...buildClaimTimes(), isSwitch });

@@ -1,18 +1,18 @@
 import { buildTimelines, type PhotoSize } from '@leeside/core/vault';
+import { setUpServer } from '../../../api/test/support/fixtures';
 import { endThrottleWindow, setRemainingAttempts } from '../../../api/test/support/throttles';
 import { createImage } from '../../../api/test/support/vault';
 import { registerDevice, TEST_PASSWORD } from '../../../app/test/support/online';
 import { TestDevice, unreachableTransport } from '../../../app/test/support/test-device';
-import { startRealApi, type RealApi } from '../support/real-api';
+import { startRealApi } from '../support/real-api';
 
-let api: RealApi;
+const api = setUpServer(startRealApi);
 let file: Uint8Array;
 let phone: TestDevice;
 let tablet: TestDevice;
 let buckId: string;
 
 beforeAll(async () => {
-    api = await startRealApi();
     file = new Uint8Array(await createImage().jpeg().toBuffer());
 });
 beforeEach(async () => {
@@ -22,7 +22,6 @@ beforeEach(async () => {
     await tablet.auth.signIn({ email: phone.userData.getUser().email, password: TEST_PASSWORD });
     await syncInTurn(phone, tablet);
 });
-afterAll(() => api.stop());
 
 /** Connects each device for one sync and its downloads. Between calls, devices are offline. */
 async function syncInTurn(...devices: TestDevice[]): Promise<void> {

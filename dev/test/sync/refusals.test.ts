@@ -1,18 +1,11 @@
+import { setUpFixture, setUpServer } from '../../../api/test/support/fixtures';
 import { PROPERTY_CENTER, STAND_FIELDS, TRAIL_FIELDS } from '../../../app/test/support/builders';
-import { createSharedProperty, type SharedProperty } from '../../../app/test/support/online';
+import { createSharedProperty } from '../../../app/test/support/online';
 import { listRefusals, logHunt, runOffline } from '../support/device-actions';
-import { startRealApi, type RealApi } from '../support/real-api';
+import { startRealApi } from '../support/real-api';
 
-let api: RealApi;
-let farm: SharedProperty;
-
-beforeAll(async () => {
-    api = await startRealApi();
-});
-beforeEach(async () => {
-    farm = await createSharedProperty(api.transport);
-});
-afterAll(() => api.stop());
+const api = setUpServer(startRealApi);
+const farm = setUpFixture(() => createSharedProperty(api.transport));
 
 function createStand(overrides = {}): Promise<string> {
     const fields = { ...STAND_FIELDS, propertyId: farm.propertyId, ...overrides };

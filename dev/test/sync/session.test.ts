@@ -1,23 +1,12 @@
+import { setUpFixture, setUpServer } from '../../../api/test/support/fixtures';
 import { PROPERTY_FIELDS } from '../../../app/test/support/builders';
-import {
-    createSharedProperty,
-    TEST_PASSWORD,
-    type SharedProperty,
-} from '../../../app/test/support/online';
+import { createSharedProperty, TEST_PASSWORD } from '../../../app/test/support/online';
 import { unreachableTransport } from '../../../app/test/support/test-device';
 import { logHunt, runOffline } from '../support/device-actions';
-import { startRealApi, type RealApi } from '../support/real-api';
+import { startRealApi } from '../support/real-api';
 
-let api: RealApi;
-let farm: SharedProperty;
-
-beforeAll(async () => {
-    api = await startRealApi();
-});
-beforeEach(async () => {
-    farm = await createSharedProperty(api.transport);
-});
-afterAll(() => api.stop());
+const api = setUpServer(startRealApi);
+const farm = setUpFixture(() => createSharedProperty(api.transport));
 
 test('the token is stored only in the secret store', () => {
     const { secretStorage, storage } = farm.owner;

@@ -1,8 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Snapshot } from '@leeside/core/model';
+import { setUpServer } from '../../../api/test/support/fixtures';
 import { PROPERTY_FIELDS } from '../../../app/test/support/builders';
 import { registerDevice } from '../../../app/test/support/online';
-import { startRealApi, type RealApi } from '../support/real-api';
+import { startRealApi } from '../support/real-api';
 import { getLabel, Ledger } from './simulation/ledger';
 import { SeededRandom } from './simulation/random';
 import { SimulatedUser } from './simulation/simulated-user';
@@ -15,7 +16,7 @@ const SIMULATION_TIMEOUT_MS = 600_000;
 
 const ledger = new Ledger();
 const random = new SeededRandom(SEED);
-let api: RealApi;
+const api = setUpServer(startRealApi);
 let users: SimulatedUser[];
 let serverSnapshots: Snapshot[];
 
@@ -68,7 +69,6 @@ function listServerRecords() {
 }
 
 beforeAll(async () => {
-    api = await startRealApi();
     users = await createUsers();
     await users[0].buyPro();
     for (let writeNumber = 1; writeNumber <= WRITE_COUNT; writeNumber++) {
@@ -82,8 +82,6 @@ beforeAll(async () => {
     serverSnapshots = (await Promise.all(responses)).map((response) => response.body);
     if (process.env.SIMULATION_SEED) console.table(ledger.counts);
 }, SIMULATION_TIMEOUT_MS);
-
-afterAll(() => api.stop());
 
 test.each([
     'dropped request',
