@@ -50,10 +50,14 @@ export async function createDatabase(databaseUrl: string): Promise<void> {
     });
 }
 
-/** Creates an empty database with a unique name on the configured server, and returns its URL. */
+/** Returns the URL of a database on the configured server that does not exist yet. */
+export function generateTemporaryDatabaseUrl(): string {
+    return replaceDatabaseName(getDatabaseUrl(), `leeside_test_${randomBytes(6).toString('hex')}`);
+}
+
+/** Creates an empty database, and returns its URL. */
 export async function createTemporaryDatabase(): Promise<string> {
-    const name = `leeside_test_${randomBytes(6).toString('hex')}`;
-    const databaseUrl = replaceDatabaseName(getDatabaseUrl(), name);
+    const databaseUrl = generateTemporaryDatabaseUrl();
     await createDatabase(databaseUrl);
     return databaseUrl;
 }

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-import { CODE_ALPHABET, CODE_LENGTH } from '@leeside/core/validation';
 import bcrypt from 'bcrypt';
 
 const BCRYPT_COST = 10;
@@ -13,10 +11,4 @@ export async function verifySecret(secret: string, hash: string | undefined): Pr
     if (hash !== undefined) return bcrypt.compare(secret, hash);
     await hashSecret(secret);
     return false;
-}
-
-/** Generates an invite code or a recovery code. */
-export function generateCode(): string {
-    const pickCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
-    return Array.from({ length: CODE_LENGTH }, pickCharacter).join('');
 }

@@ -2,7 +2,7 @@ import { ForbiddenException, Injectable, NotFoundException } from '@nestjs/commo
 import { getEditPermission } from '@leeside/core/access';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AccessService } from '../access/access.service';
-import { generateCode } from '../auth/secrets';
+import { generateCode } from '../auth/code';
 import type { PropertyDto } from '../property/interfaces/property.dto';
 import { PropertyEntity } from '../property/interfaces/property.entity';
 import { PropertyService } from '../property/property.service';

@@ -8,7 +8,7 @@ import {
 import { normalizeRutRegion, validateRutRegion } from '@leeside/core/rut';
 import { find as findTimeZones } from 'geo-tz';
 import { AccessService } from '../access/access.service';
-import { generateCode } from '../auth/secrets';
+import { generateCode } from '../auth/code';
 import { EntitlementService } from '../entitlement/entitlement.service';
 import { MembershipEntity } from '../membership/interfaces/membership.entity';
 import { CREATION_ORDER } from '../record/interfaces/record.entity';

@@ -8,8 +8,9 @@ import {
 import { MINUTE_MS } from '@leeside/core/time';
 import { formatCode, RECOVERY_CODE_LIFETIME_MINUTES } from '@leeside/core/validation';
 import { DataSource, LessThan, MoreThan } from 'typeorm';
+import { generateCode } from '../auth/code';
 import type { AuthDto } from '../auth/interfaces/auth.dto';
-import { generateCode, hashSecret, verifySecret } from '../auth/secrets';
+import { hashSecret, verifySecret } from '../auth/secrets';
 import { SessionService } from '../auth/session.service';
 import { MailService } from '../mail/mail.service';
 import { UserEntity } from '../user/interfaces/user.entity';

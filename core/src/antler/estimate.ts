@@ -2,7 +2,7 @@ import calibration from './data/calibration.json';
 import type { RackTraits } from './traits';
 
 /** Below this confidence the photo is unclear, and no estimate is shown or saved. */
-export const MIN_CONFIDENCE = 0.4;
+const MIN_CONFIDENCE = 0.4;
 
 /** What the model reads from a rack. The margins are distances from `logScore`. */
 export interface RackReading {

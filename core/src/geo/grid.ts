@@ -4,7 +4,7 @@ import { type Bounds, expandBounds, getBounds, getBoundsCenter } from './polygon
 
 export const CELL_SIZE_M = 30;
 /** Deer ignore property lines, so the grid extends this far beyond the boundary. */
-export const GRID_MARGIN_M = 500;
+const GRID_MARGIN_M = 500;
 
 /**
  * A north-up raster in EPSG:4326 whose cells measure `CELL_SIZE_M` on each side at its center

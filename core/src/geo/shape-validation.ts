@@ -6,7 +6,7 @@ import { getAcres, getVertices } from './polygon';
 
 export const MAX_BOUNDARY_VERTICES = 200;
 export const MAX_FEATURE_VERTICES = 500;
-export const MIN_BOUNDARY_ACRES = 1;
+const MIN_BOUNDARY_ACRES = 1;
 export const MAX_BOUNDARY_ACRES = 20_000;
 export const MAX_GRID_CELLS = 1_000_000;
 /** Web Mercator maps end at this latitude. */

@@ -14,7 +14,7 @@ import { getHourConditions, scoreCell } from '../terrain';
 import { listHours, type LocalDate } from '../time';
 
 /** An ordinary hunting wind, which leaves W at its starting value. */
-export const OUTLOOK_WIND_MPH = 8;
+const OUTLOOK_WIND_MPH = 8;
 
 /** T and D of one stand in one wind direction. */
 export interface WindFactors {

@@ -3,7 +3,7 @@ import { listSitReminders } from './sit-reminders';
 import type { Reminder, ReminderInputs } from './types';
 
 /** iOS keeps at most this many pending local notifications for an app. */
-export const MAX_SCHEDULED_REMINDERS = 64;
+const MAX_SCHEDULED_REMINDERS = 64;
 
 /** Lists the reminders that should be pending at `nowMs`, soonest first. */
 export function listReminders(inputs: ReminderInputs): Reminder[] {

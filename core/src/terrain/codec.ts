@@ -11,7 +11,7 @@ import type { TerrainAnalysis } from './types';
 const SIGNATURE = 0x5345454c; // "LEES"
 const HEADER_BYTES = 12;
 /** Increase this whenever a layer is added, removed, reordered or given another meaning. */
-export const ANALYSIS_FORMAT_VERSION = 1;
+const ANALYSIS_FORMAT_VERSION = 1;
 
 const LAYER_TYPES: {
     [Name in keyof TerrainLayers]: new (

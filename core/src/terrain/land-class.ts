@@ -17,7 +17,7 @@ interface LandClassTraits {
 }
 
 /** Keyed by NLCD class. */
-export const LAND_CLASSES: Partial<Record<number, LandClassTraits>> = {
+const LAND_CLASSES: Partial<Record<number, LandClassTraits>> = {
     [OPEN_WATER_CLASS]: { groundName: 'the water', concealmentPct: 0, forage: 0 },
     12: { groundName: 'the snowfield', concealmentPct: 0, forage: 0 },
     21: { groundName: 'the clearing', concealmentPct: 0, forage: 20 },

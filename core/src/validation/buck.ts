@@ -2,7 +2,7 @@ import type { BuckYearFields } from '../model';
 import { isIntegerInRange, isNumberInRange } from './number';
 
 export const MIN_BUCK_YEAR = 1900;
-export const MAX_BUCK_YEAR = 2100;
+const MAX_BUCK_YEAR = 2100;
 export const MAX_TINE_COUNT = 20;
 const MAX_ESTIMATE = 1000;
 

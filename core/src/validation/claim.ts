@@ -1,7 +1,7 @@
 import { DAY_MS, type TimeInterval } from '../time';
 import { validateSitEnd } from './hunt';
 
-export const MAX_CLAIM_LEAD_DAYS = 14;
+const MAX_CLAIM_LEAD_DAYS = 14;
 
 /** Accepts a past interval, because a claim made offline can reach the server after its sit. */
 export function validateClaimInterval(

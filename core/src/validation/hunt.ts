@@ -5,8 +5,8 @@ import { validateText } from './text';
 import { isTimestamp } from './timestamp';
 
 export const MAX_DEER_SEEN = 999;
-export const MAX_NOTES_LENGTH = 2000;
-export const MAX_SIT_HOURS = 24;
+const MAX_NOTES_LENGTH = 2000;
+const MAX_SIT_HOURS = 24;
 
 export function validateSitStart(startMs: number, nowMs: number): string | undefined {
     return startMs > nowMs ? 'The sit can’t start in the future.' : undefined;

@@ -1,7 +1,7 @@
 import { isIntegerInRange } from './number';
 import { isCalendarDate } from './timestamp';
 
-export const MAX_LIGHT_OFFSET_MINUTES = 120;
+const MAX_LIGHT_OFFSET_MINUTES = 120;
 
 /** Checks `minutesBeforeSunrise` or `minutesAfterSunset`. */
 export function validateLightOffset(value: unknown): string | undefined {

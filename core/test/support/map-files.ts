@@ -47,7 +47,7 @@ export function buildGpx(...records: string[]): string {
     return `<gpx xmlns="http://www.topografix.com/GPX/1/1">\n${records.join('\n')}\n</gpx>`;
 }
 
-export function buildGpxPoints(tagName: string, positions: Position[], content = ''): string {
+function buildGpxPoints(tagName: string, positions: Position[], content = ''): string {
     return positions
         .map(([lon, lat]) => `<${tagName} lat="${lat}" lon="${lon}">${content}</${tagName}>`)
         .join('');

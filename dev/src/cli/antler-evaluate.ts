@@ -10,6 +10,7 @@ import { refineTrial, summarizeAccuracy, summarizeConfidence } from '../antler/e
 import { isBuckTrial, runTrials, type BuckTrial } from '../antler/evaluation/trials';
 import { Random } from '../antler/random';
 import { ROOT_DIRECTORY } from '../paths';
+import { runCommand } from '../run-command';
 
 /** Training uses seeds below 2,000,000, so these scenes and their textures are unseen. */
 const CALIBRATION_SEED = 2_000_000;
@@ -68,7 +69,4 @@ async function main(): Promise<void> {
     await (values.calibrate ? writeCalibration() : printEvaluation());
 }
 
-main().catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-});
+runCommand(main);

@@ -7,6 +7,7 @@ import { Random } from '../antler/random';
 import { TextureBank } from '../antler/render/textures';
 import { renderFinderSample, renderReaderSample } from '../antler/samples';
 import { DATA_DIRECTORY } from '../paths';
+import { runCommand } from '../run-command';
 
 const USAGE = 'Usage: npm run antler:render -- --network finder|reader --seed N --count N';
 const RENDERERS = { finder: renderFinderSample, reader: renderReaderSample };
@@ -45,9 +46,4 @@ function main(): void {
     console.log(`Wrote ${count} samples to ${outputPath}`);
 }
 
-try {
-    main();
-} catch (error) {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-}
+runCommand(main);

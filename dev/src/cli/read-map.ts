@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { assertFileSize, MapFileError, type MapItem, readMapFile } from '@leeside/core/map-import';
 import { completeTask } from '@leeside/core/task';
+import { CALLER_DIRECTORY } from '../paths';
 
 const SHAPE_NAMES = { Point: 'point', LineString: 'line', Polygon: 'area' };
 
@@ -18,8 +19,7 @@ function describeFile(path: string) {
 
 try {
     if (process.argv.length !== 3) throw new Error('Usage: npm run read-map -- FILE');
-    // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
-    const path = resolve(process.env.INIT_CWD ?? '', process.argv[2]);
+    const path = resolve(CALLER_DIRECTORY, process.argv[2]);
     console.log(JSON.stringify(describeFile(path), null, 2));
 } catch (error) {
     if (error instanceof MapFileError) console.log(JSON.stringify({ refused: error.message }));

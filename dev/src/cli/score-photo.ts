@@ -1,16 +1,16 @@
 import path from 'node:path';
 
 import { scorePhotoFile } from '../antler/score-file';
+import { CALLER_DIRECTORY } from '../paths';
+import { runCommand } from '../run-command';
 
 async function main(): Promise<void> {
     const files = process.argv.slice(2);
     if (files.length === 0) {
         throw new Error('Usage: npm run -s score-photo -- FILE...');
     }
-    // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
-    const workingDirectory = process.env.INIT_CWD ?? process.cwd();
     for (const file of files) {
-        const result = await scorePhotoFile(path.resolve(workingDirectory, file));
+        const result = await scorePhotoFile(path.resolve(CALLER_DIRECTORY, file));
         console.log(JSON.stringify({ file, ...result }));
         if ('error' in result) {
             process.exitCode = 1;
@@ -18,7 +18,4 @@ async function main(): Promise<void> {
     }
 }
 
-main().catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-});
+runCommand(main);

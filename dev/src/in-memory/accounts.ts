@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { generateCode } from '@leeside/api/auth/code';
 import type { AuthResponse, User } from '@leeside/core/model';
 import { DAY_MS, toTimestamp } from '@leeside/core/time';
 import {
@@ -8,7 +9,6 @@ import {
     validateName,
     validatePassword,
 } from '@leeside/core/validation';
-import { generateCode } from './code';
 import { assertValid, getOrRefuse, RefusalError, type RequestBody } from './refusal';
 
 const PRO_PERIOD_MS = 365 * DAY_MS;

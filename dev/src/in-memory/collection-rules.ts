@@ -1,3 +1,4 @@
+import { generateCode } from '@leeside/api/auth/code';
 import {
     getAcres,
     getCentroid,
@@ -9,7 +10,6 @@ import type { Property, Snapshot } from '@leeside/core/model';
 import { estimateTimeZone } from '@leeside/core/region';
 import { toTimestamp } from '@leeside/core/time';
 import * as rules from '@leeside/core/validation';
-import { generateCode } from './code';
 
 export type TableName = 'properties' | 'stands' | 'hunts' | 'features' | 'runs';
 export type Row<Name extends TableName = TableName> = Snapshot[Name][number];

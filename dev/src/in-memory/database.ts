@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { generateCode } from '@leeside/api/auth/code';
 import { getEditPermission, hasPermission, type Permission } from '@leeside/core/access';
 import {
     countRemaining,
@@ -9,7 +10,6 @@ import {
 import type { Membership, Property, Role, RunUsage, Snapshot, User } from '@leeside/core/model';
 import { toTimestamp } from '@leeside/core/time';
 import { normalizeCode, validateCode } from '@leeside/core/validation';
-import { generateCode } from './code';
 import { COLLECTION_RULES, type Row, type TableName } from './collection-rules';
 import { assertValid, getOrRefuse, RefusalError, type RequestBody } from './refusal';
 

@@ -1,8 +1,7 @@
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
-import { getDatabaseUrl, replaceDatabaseName } from '../../src/database';
+import { generateTemporaryDatabaseUrl } from '../../src/database';
 import { startHttpServer } from '../../src/network';
 import { DEV_DIRECTORY } from '../../src/paths';
 import { waitUntil } from '../../src/wait-until';
@@ -17,10 +16,9 @@ export function occupyPort() {
 export async function createDevEnvironment(): Promise<Record<string, string>> {
     const servers = await Promise.all(PORT_NAMES.map(occupyPort));
     await Promise.all(servers.map((server) => server.close()));
-    const databaseName = `leeside_test_${randomBytes(6).toString('hex')}`;
     return {
         ...Object.fromEntries(PORT_NAMES.map((name, index) => [name, `${servers[index].port}`])),
-        DATABASE_URL: replaceDatabaseName(getDatabaseUrl(), databaseName),
+        DATABASE_URL: generateTemporaryDatabaseUrl(),
         DEV_HOST: '',
         SITES_DIR: '',
     };

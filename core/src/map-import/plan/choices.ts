@@ -3,7 +3,7 @@ import { type CompassPoint, FEATURE_KINDS, type StandType } from '../../model';
 import type { MapItem, RecordKind } from '../types';
 
 /** A pin has no extent, so as a zone it is a square of about one terrain cell. */
-export const PIN_ZONE_ACRES = 0.3;
+const PIN_ZONE_ACRES = 0.3;
 
 const RECORD_KINDS: readonly RecordKind[] = ['stand', ...FEATURE_KINDS];
 
