@@ -1,7 +1,8 @@
 import { formatCount } from '@leeside/core/units';
 import { FormProvider } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { Button, Card, ErrorNotice, Screen, SquareButton, Typography } from '../Common';
+import { Button, Card, Screen, SquareButton, Typography } from '../Common';
+import { SaveFooter } from '../RecordForm';
 import { BuckIdentityFields, PickedPhotoGroups, PickerNotice, usePhotoPicker } from '../Vault';
 import { useBuckForm, type BuckFormOptions } from './useBuckForm';
 
@@ -36,15 +37,13 @@ export function BuckForm(options: BuckFormOptions) {
                 )
             }
             footer={
-                <>
-                    <ErrorNotice message={errorMessage} />
-                    <Button
-                        title={isPhotosOnly ? 'Save photos' : 'Save buck'}
-                        disabled={isPreparing}
-                        loading={form.formState.isSubmitting}
-                        onPress={() => runAction(submitForm)}
-                    />
-                </>
+                <SaveFooter
+                    errorMessage={errorMessage}
+                    title={isPhotosOnly ? 'Save photos' : 'Save buck'}
+                    disabled={isPreparing}
+                    loading={form.formState.isSubmitting}
+                    onPress={() => runAction(submitForm)}
+                />
             }
         >
             {!isPhotosOnly && (

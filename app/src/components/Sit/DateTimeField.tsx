@@ -1,4 +1,4 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { FieldError, Typography } from '../Common';
 import { DateTimeInput } from './DateTimeInput';
@@ -7,13 +7,12 @@ import type { DateTimeInputProps } from './types';
 
 interface DateTimeFieldProps extends Omit<DateTimeInputProps, 'isInvalid'> {
     error?: string;
-    style?: StyleProp<ViewStyle>;
 }
 
-export function DateTimeField({ error, style, ...inputProps }: DateTimeFieldProps) {
+export function DateTimeField({ error, ...inputProps }: DateTimeFieldProps) {
     const styles = useStyles(createStyles);
     return (
-        <View style={[styles.field, style]}>
+        <View style={styles.field}>
             <Typography aria-hidden variant="label">
                 {inputProps.label}
             </Typography>

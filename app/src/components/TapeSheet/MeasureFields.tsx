@@ -1,10 +1,11 @@
 import type { MeasureKind } from '@leeside/core/validation';
 import { MEASURE_UNIT_LABELS, validateMeasureText } from '@leeside/core/vault';
 import { useFormContext, type FieldPathByValue } from 'react-hook-form';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useStyles } from '../../theme';
-import { CompactText, FormTextField, Typography } from '../Common';
+import { FormTextField, Typography } from '../Common';
+import { FieldPair } from '../RecordForm';
 import { createStyles } from './style';
 import { CIRCUMFERENCE_INDEXES, type TapeFormValues } from './tape-form-values';
 
@@ -67,19 +68,12 @@ export function MeasureField({ name, label, kind }: MeasureProps<FieldName>) {
     );
 }
 
-/** One measure of both antlers, side by side. */
+/** One measure of both antlers. */
 export function MeasurePair({ name, label, kind }: MeasureProps<PairName>) {
-    const styles = useStyles(createStyles);
     return (
-        <CompactText>
-            <View style={styles.pair}>
-                <View style={styles.fill}>
-                    <MeasureField name={`${name}.left`} label={`Left ${label}`} kind={kind} />
-                </View>
-                <View style={styles.fill}>
-                    <MeasureField name={`${name}.right`} label={`Right ${label}`} kind={kind} />
-                </View>
-            </View>
-        </CompactText>
+        <FieldPair>
+            <MeasureField name={`${name}.left`} label={`Left ${label}`} kind={kind} />
+            <MeasureField name={`${name}.right`} label={`Right ${label}`} kind={kind} />
+        </FieldPair>
     );
 }

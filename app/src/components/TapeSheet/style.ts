@@ -4,7 +4,6 @@ import { SPACING } from '../../theme';
 export function createStyles() {
     return StyleSheet.create({
         fill: { flex: 1 },
-        pair: { flexDirection: 'row', gap: SPACING.md },
         unit: { paddingRight: SPACING.md },
         footerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     });

@@ -1,7 +1,7 @@
 import type { BuckFields } from '@leeside/core/model';
-import { validateName } from '@leeside/core/validation';
 import { useController, useFormContext } from 'react-hook-form';
-import { ChipGroup, FormTextField } from '../Common';
+import { ChipGroup } from '../Common';
+import { NameField } from '../RecordForm';
 import { SOURCE_OPTIONS } from './buck-labels';
 
 /** The name and source of a buck, bound to the enclosing FormProvider. */
@@ -10,15 +10,14 @@ export function BuckIdentityFields() {
     const { field: source } = useController({ control, name: 'source' });
     return (
         <>
-            <FormTextField
+            <NameField
                 control={control}
                 name="name"
-                rules={{ validate: validateName }}
+
                 label="Name"
                 placeholder="What you call him"
-                autoCapitalize="words"
+
                 autoCorrect={false}
-                returnKeyType="done"
             />
             <ChipGroup
                 label="Source"
