@@ -13,10 +13,8 @@ export function BuckIdentityFields() {
             <NameField
                 control={control}
                 name="name"
-
                 label="Name"
                 placeholder="What you call him"
-
                 autoCorrect={false}
             />
             <ChipGroup
