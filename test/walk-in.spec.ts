@@ -38,9 +38,7 @@ test('the plan leads to the way in and the way out', async ({ page, user, proper
 
     await openWalk(page);
 
-    await expect(
-        page.getByRole('heading', { name: /^Leave the truck by \d:\d\d AM$/ })
-    ).toBeVisible();
+    await expect(page.getByRole('heading', { name: /^Leave truck by \d:\d\d AM$/ })).toBeVisible();
     await expect(page.getByText(/^Park at County Road/)).toBeVisible();
     await expect.poll(() => countPixels(page, ROUTE_RGB)).toBeGreaterThan(50);
 
@@ -64,5 +62,5 @@ test('parking drawn without a signal gives a route at once', async ({
     await tapVertices(page, CORNER_POINTS);
     await page.getByRole('button', { name: 'Save zone' }).click();
 
-    await expect(page.getByRole('heading', { name: /^Leave the truck by/ })).toBeVisible();
+    await expect(page.getByRole('heading', { name: /^Leave truck by/ })).toBeVisible();
 });

@@ -58,20 +58,20 @@ function getDrawnRoute() {
 it('leads with the time to leave the truck', async () => {
     await renderWalkIn([PARKING]);
 
-    expect(await findText(/^Leave the truck by 5:\d\d AM$/)).toBeOnTheScreen();
+    expect(await findText(/^Leave truck by 5:\d\d AM$/)).toBeOnTheScreen();
     expect(screen.getByText('Park at North Gate · Settled by 6:00 AM')).toBeOnTheScreen();
 });
 
 it('draws the way in up to the stand', async () => {
     await renderWalkIn([PARKING]);
-    await findText(/^Leave the truck/);
+    await findText(/^Leave truck by/);
 
     expect(getDrawnRoute().at(-1)).toEqual(toPosition(PROPERTY_CENTER));
 });
 
 it('switches to the way out', async () => {
     await renderWalkIn([PARKING]);
-    await findText(/^Leave the truck/);
+    await findText(/^Leave truck by/);
 
     await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Way out' })));
 

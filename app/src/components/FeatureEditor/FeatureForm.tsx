@@ -8,7 +8,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useWrites } from '../../hooks/useWrites';
 import { getErrorMessage } from '../../services/errors';
 import { SIZE, useStyles } from '../../theme';
-import { Button, Notice, useConfirm } from '../Common';
+import { Button, ErrorNotice, Notice, useConfirm } from '../Common';
 import { describeRemoteness } from '../Features';
 import { NameField } from '../RecordForm';
 import { KindChips } from './KindChips';
@@ -103,7 +103,7 @@ export function FeatureForm({
                 </View>
             )}
             {remoteness ? <Notice message={`${remoteness}, so scouting won’t use it.`} /> : null}
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             <View style={styles.row}>
                 {!isExpanded && (
                     <Button

@@ -17,12 +17,12 @@ import { Backdrop } from '../Artwork';
 import {
     Button,
     Card,
+    ErrorNotice,
     FrostedLayout,
-    type IconName,
     MenuRow,
     MissingRecordScreen,
-    Notice,
     Typography,
+    type IconName,
 } from '../Common';
 import { createStyles } from './style';
 
@@ -97,7 +97,7 @@ function ExportForm({ property }: { property: Property }) {
             <Typography style={styles.summary}>
                 {format === 'csv' ? sitsSummary : mapSummary}
             </Typography>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             <Button
                 title={`Export ${title}`}
                 icon="export-variant"

@@ -8,7 +8,7 @@ import { useServerActions } from '../../hooks/useServerActions';
 import { DisplayableError } from '../../services/errors';
 import { shareFile } from '../../services/share-file.service';
 import { useStyles } from '../../theme';
-import { Button, Card, Notice, Typography, useConfirm } from '../Common';
+import { Button, Card, ErrorNotice, Typography, useConfirm } from '../Common';
 import { createInvitation } from './invitation';
 import { createStyles } from './style';
 
@@ -80,8 +80,8 @@ export function InviteCard({ property, inviteCode }: { property: Property; invit
                     style={styles.button}
                 />
             </View>
-            {sharing.errorMessage ? <Notice tone="error" message={sharing.errorMessage} /> : null}
-            {reset.errorMessage ? <Notice tone="error" message={reset.errorMessage} /> : null}
+            <ErrorNotice message={sharing.errorMessage} />
+            <ErrorNotice message={reset.errorMessage} />
             <Button
                 variant="link"
                 icon="refresh"

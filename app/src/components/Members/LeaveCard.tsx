@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServerActions } from '../../hooks/useServerActions';
 import type { RootNavigation } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { MenuCard, MenuRow, Notice, useConfirm } from '../Common';
+import { ErrorNotice, MenuCard, MenuRow, useConfirm } from '../Common';
 import { createStyles } from './style';
 
 export function LeaveCard({ property }: { property: Property }) {
@@ -39,9 +39,7 @@ export function LeaveCard({ property }: { property: Property }) {
                 loading={isRunning}
                 onPress={() => void confirmLeaving()}
             />
-            {errorMessage ? (
-                <Notice tone="error" message={errorMessage} style={styles.rowNotice} />
-            ) : null}
+            <ErrorNotice message={errorMessage} style={styles.rowNotice} />
         </MenuCard>
     );
 }

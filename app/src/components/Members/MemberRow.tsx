@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServerActions } from '../../hooks/useServerActions';
 import { useSession } from '../../hooks/useSession';
 import { useStyles } from '../../theme';
-import { Avatar, MenuRow, Notice, SquareButton, Tag, useConfirm } from '../Common';
+import { Avatar, ErrorNotice, MenuRow, SquareButton, Tag, useConfirm } from '../Common';
 import { createStyles } from './style';
 
 export function MemberRow({ property, member }: { property: Property; member: Membership }) {
@@ -52,9 +52,7 @@ export function MemberRow({ property, member }: { property: Property; member: Me
                 loading={isRunning}
                 trailing={isCurrentUser ? currentUserTag : removeButton}
             />
-            {errorMessage ? (
-                <Notice tone="error" message={errorMessage} style={styles.rowNotice} />
-            ) : null}
+            <ErrorNotice message={errorMessage} style={styles.rowNotice} />
         </>
     );
 }

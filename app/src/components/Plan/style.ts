@@ -31,7 +31,7 @@ export function createStyles(palette: Palette) {
         },
         hourTime: { minWidth: 48 },
 
-        claimText: { flex: 1, alignItems: 'flex-start', gap: 2 },
+        claimText: { flex: 1, gap: 2 },
         logPrompt: { ...row, gap: 0, padding: 0, paddingRight: SPACING.xs },
         logPromptButton: { ...row, flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
     });

@@ -5,7 +5,7 @@ import { useHunts } from '../../hooks/useHunts';
 import { useMemberships } from '../../hooks/useMemberships';
 import { useServerActions } from '../../hooks/useServerActions';
 import { useStands } from '../../hooks/useStands';
-import { MenuCard, MenuRow, Notice, useConfirm } from '../Common';
+import { ErrorNotice, MenuCard, MenuRow, useConfirm } from '../Common';
 
 interface DeletePropertyCardProps {
     property: Property;
@@ -39,7 +39,7 @@ export function DeletePropertyCard({ property, onDeleted }: DeletePropertyCardPr
 
     return (
         <>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             <MenuCard>
                 <MenuRow
                     destructive

@@ -1,4 +1,4 @@
-import { Button, type ButtonProps, Notice } from '../Common';
+import { Button, ErrorNotice, type ButtonProps } from '../Common';
 
 interface SaveFooterProps extends ButtonProps {
     /** Why the last attempt failed. */
@@ -8,7 +8,7 @@ interface SaveFooterProps extends ButtonProps {
 export function SaveFooter({ errorMessage, ...buttonProps }: SaveFooterProps) {
     return (
         <>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             <Button {...buttonProps} />
         </>
     );

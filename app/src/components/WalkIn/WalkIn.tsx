@@ -24,7 +24,6 @@ import {
 import { WindReadout } from '../MapTab/controls/WindReadout';
 import { FlowLayer } from '../MapTab/layers/FlowLayer';
 import { OutsideMask } from '../MapTab/layers/OutsideMask';
-import { CAMERA_BUTTONS_HEIGHT } from '../MapTab/style';
 import { useCardLayout } from '../MapTab/useCardLayout';
 import { EndpointMarkers } from './EndpointMarkers';
 import { InferredGroundLayer } from './InferredGroundLayer';
@@ -32,7 +31,7 @@ import { MapKeyModal } from './MapKeyModal';
 import { NoWalkPanel } from './NoWalkPanel';
 import { RiskMarkers } from './RiskMarkers';
 import { RouteLayer } from './RouteLayer';
-import { createStyles, HEADER_HEIGHT } from './style';
+import { createStyles, HEADER_HEIGHT, ROUTE_BOTTOM_MARGIN } from './style';
 import { useWalk } from './useWalk';
 import { useWalkCamera } from './useWalkCamera';
 import { type LegName, WalkPanel } from './WalkPanel';
@@ -71,7 +70,7 @@ export function WalkIn({ property, stand, interval }: WalkInProps) {
                 ref={mapRef}
                 initialBounds={bounds}
                 padding={padding}
-                bottomMargin={CAMERA_BUTTONS_HEIGHT}
+                bottomMargin={ROUTE_BOTTOM_MARGIN}
                 onViewportChange={setViewport}
             >
                 {analysis && <ReliefLayer analysis={analysis} />}

@@ -48,7 +48,7 @@ function describeSchedule(walk: Walk, legName: LegName, nowMs: number, timeZone:
     }
     const settled = formatClockTime(arrivalMs + STAND_SETUP_MS, timeZone);
     return {
-        title: isLate ? 'Leave the truck now' : `Leave the truck by ${departure}`,
+        title: isLate ? 'Leave the truck now' : `Leave truck by ${departure}`,
         subtitle: `Park at ${walk.parking.name} · Settled by ${settled}`,
     };
 }

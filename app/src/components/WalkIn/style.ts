@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { FONT_FAMILY, type Palette, SIZE, SPACING } from '../../theme';
 import { MAP_COLORS } from '../../theme/map-colors';
-import { CONTROL_MARGIN } from '../MapTab/style';
+import { CAMERA_BUTTONS_HEIGHT, CONTROL_MARGIN } from '../MapTab/style';
 
 export const HEADER_HEIGHT = SPACING.md + SIZE.squareButton;
+/** Keeps the southern pin, and the name below it, above the camera buttons. */
+export const ROUTE_BOTTOM_MARGIN = CAMERA_BUTTONS_HEIGHT + SPACING.lg;
 export const BADGE_SIZE = 24;
 
 export function createStyles(palette: Palette) {

@@ -4,7 +4,7 @@ import { pickDocument } from '../../../services/document.service';
 import { DisplayableError, getErrorMessage } from '../../../services/errors';
 import { useStyles } from '../../../theme';
 import { Backdrop } from '../../Artwork';
-import { Button, Card, FrostedLayout, MenuRow, Notice, Typography } from '../../Common';
+import { Button, Card, ErrorNotice, FrostedLayout, MenuRow, Typography } from '../../Common';
 import { createStyles } from '../style';
 import { type LoadedFile, type NamedMapFile, ReadingProgress } from './ReadingProgress';
 
@@ -66,7 +66,7 @@ export function FileStep({ onRead }: { onRead: (mapFile: NamedMapFile) => void }
                             subtitle="You choose what is saved"
                         />
                     </Card>
-                    {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+                    <ErrorNotice message={errorMessage} />
                     <Button
                         title="Choose a file"
                         icon="file-import-outline"
