@@ -1,5 +1,5 @@
 import type { AssessedSit } from '@leeside/core/plan';
-import { Button, Notice } from '../../Common';
+import { Button, ErrorNotice } from '../../Common';
 import type { Plan } from '../usePlan';
 import { OwnClaimStatus } from './OwnClaimStatus';
 import { useClaimActions } from './useClaimActions';
@@ -11,7 +11,7 @@ export function ClaimControl({ plan, sit }: { plan: Plan; sit: AssessedSit }) {
     const isExcluded = sit.rating === 'excluded';
     return (
         <>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             {ownClaim ? (
                 <OwnClaimStatus
                     claim={ownClaim}

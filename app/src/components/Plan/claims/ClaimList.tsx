@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useProperty } from '../../../hooks/useProperty';
 import { useStyles } from '../../../theme';
-import { Avatar, Button, Card, Notice, SquareButton, Tag, Typography } from '../../Common';
+import { Avatar, Button, Card, ErrorNotice, SquareButton, Tag, Typography } from '../../Common';
 import { createStyles } from '../style';
 import type { Plan } from '../usePlan';
 import { useClaimActions } from './useClaimActions';
@@ -39,7 +39,7 @@ function ClaimRow({ claim, nowMs }: { claim: PlanClaim; nowMs: number }) {
                     />
                 )}
             </View>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
         </>
     );
 }

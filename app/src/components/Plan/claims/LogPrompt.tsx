@@ -9,8 +9,8 @@ import { useStyles } from '../../../theme';
 import {
     Card,
     type ConfirmOptions,
+    ErrorNotice,
     Icon,
-    Notice,
     SquareButton,
     Touchable,
     Typography,
@@ -56,7 +56,7 @@ function LogPromptCard({ claim, interval, nowMs }: LogPromptCardProps) {
                     onPress={() => releaseClaim(claim, DISMISS_PROMPT)}
                 />
             </Card>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
         </>
     );
 }
