@@ -1,4 +1,3 @@
-import { UNSCORED } from '../terrain';
 import type { RasterTheme, Rgba } from './image';
 
 /**
@@ -23,7 +22,7 @@ export const SCORE_BAND_COLORS: Record<RasterTheme, readonly Rgba[]> = {
 };
 
 const BAND_COUNT = SCORE_BAND_COLORS.light.length;
-const MAX_SCORE = 100;
+export const MAX_SCORE = 100;
 const FIRST_BAND_QUANTILE = 0.6;
 const LAST_BAND_QUANTILE = 0.98;
 /** Ground below this score is never colored, even when it is the best that a property has. */
@@ -44,7 +43,7 @@ function findQuantile(histogram: Uint32Array, quantile: number): number {
 export function chooseBandMinimums(scores: Uint8Array, insideBoundary: Uint8Array): number[] {
     const histogram = new Uint32Array(MAX_SCORE + 1);
     for (let index = 0; index < scores.length; index++) {
-        if (insideBoundary[index] && scores[index] !== UNSCORED) histogram[scores[index]]++;
+        if (insideBoundary[index] && scores[index] <= MAX_SCORE) histogram[scores[index]]++;
     }
     const stepCount = BAND_COUNT - 1;
     const first = Math.min(

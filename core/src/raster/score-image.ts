@@ -1,7 +1,7 @@
 import type { GridSpec } from '../geo';
 import { UNSCORED } from '../terrain';
 import type { IndexedImage, RasterTheme, Rgba } from './image';
-import { SCORE_BAND_COLORS } from './score-bands';
+import { MAX_SCORE, SCORE_BAND_COLORS } from './score-bands';
 
 const TRANSPARENT: Rgba = [0, 0, 0, 0];
 const MAX_PIXELS_PER_CELL = 6;
@@ -15,20 +15,27 @@ function choosePixelsPerCell({ columnCount, rowCount }: GridSize): number {
     return Math.max(1, Math.min(MAX_PIXELS_PER_CELL, affordable));
 }
 
-/** For each pixel along one axis: its own cell, the next nearest cell, and that cell's weight. */
-function createAxisSamples(cellCount: number, pixelsPerCell: number) {
-    const length = cellCount * pixelsPerCell;
-    const cells = new Int32Array(length);
-    const neighbors = new Int32Array(length);
-    const weights = new Float64Array(length);
-    for (let pixel = 0; pixel < length; pixel++) {
-        const cell = Math.floor(pixel / pixelsPerCell);
-        const offset = (pixel + 0.5) / pixelsPerCell - (cell + 0.5);
-        cells[pixel] = cell;
-        neighbors[pixel] = Math.max(0, Math.min(cellCount - 1, cell + Math.sign(offset)));
-        weights[pixel] = Math.abs(offset);
+/**
+ * Fills `rowScores` with the scores at `offset` cells below the center of `row`. Its first and last
+ * entries stay `UNSCORED`, so that every column has two neighbors.
+ */
+function interpolateRow(
+    scores: Uint8Array,
+    { columnCount, rowCount }: GridSize,
+    row: number,
+    offset: number,
+    rowScores: Float64Array
+): void {
+    const neighborRow = Math.max(0, Math.min(rowCount - 1, row + Math.sign(offset)));
+    const ownStart = row * columnCount;
+    const neighborStart = neighborRow * columnCount;
+    const weight = Math.abs(offset);
+    for (let column = 0; column < columnCount; column++) {
+        const own = scores[ownStart + column];
+        const neighbor = scores[neighborStart + column];
+        const hasBoth = own <= MAX_SCORE && neighbor <= MAX_SCORE;
+        rowScores[column + 1] = hasBoth ? own + (neighbor - own) * weight : own;
     }
-    return { cells, neighbors, weights };
 }
 
 /**
@@ -46,32 +53,36 @@ export function renderScores(
     const pixelsPerCell = choosePixelsPerCell(grid);
     const width = columnCount * pixelsPerCell;
     const height = rowCount * pixelsPerCell;
-    const rows = createAxisSamples(rowCount, pixelsPerCell);
-    const { cells, neighbors, weights } = createAxisSamples(columnCount, pixelsPerCell);
     const data = new Uint8Array(width * height);
+    // From each pixel's center to its cell's, in cells.
+    const offsets = Float64Array.from(
+        { length: pixelsPerCell },
+        (_, pixel) => (pixel + 0.5) / pixelsPerCell - 0.5
+    );
     const paletteIndexByScore = Uint8Array.from(
-        { length: 101 },
+        { length: MAX_SCORE + 1 },
         (_, score) => bandMinimums.filter((minimum) => score >= minimum).length
     );
-    const rowScores = new Float64Array(columnCount);
+    const minColoredScore = bandMinimums[0] - 0.5;
+    const rowScores = new Float64Array(columnCount + 2).fill(UNSCORED);
 
     for (let y = 0; y < height; y++) {
-        const ownStart = rows.cells[y] * columnCount;
-        const neighborStart = rows.neighbors[y] * columnCount;
-        const rowWeight = rows.weights[y];
+        const row = Math.floor(y / pixelsPerCell);
+        interpolateRow(scores, grid, row, offsets[y % pixelsPerCell], rowScores);
         for (let column = 0; column < columnCount; column++) {
-            const own = scores[ownStart + column];
-            const neighbor = scores[neighborStart + column];
-            const hasBoth = own !== UNSCORED && neighbor !== UNSCORED;
-            rowScores[column] = hasBoth ? own + (neighbor - own) * rowWeight : own;
-        }
-        for (let x = 0; x < width; x++) {
-            const own = rowScores[cells[x]];
-            if (own === UNSCORED) continue;
-            const neighbor = rowScores[neighbors[x]];
-            const score = neighbor === UNSCORED ? own : own + (neighbor - own) * weights[x];
-            // Rounds without a call to Math.round, which is slow on an interpreter.
-            data[y * width + x] = paletteIndexByScore[(score + 0.5) | 0];
+            const own = rowScores[column + 1];
+            if (own > MAX_SCORE) continue;
+            const left = rowScores[column] > MAX_SCORE ? own : rowScores[column];
+            const right = rowScores[column + 2] > MAX_SCORE ? own : rowScores[column + 2];
+            if (own < minColoredScore && left < minColoredScore && right < minColoredScore)
+                continue;
+            const start = y * width + column * pixelsPerCell;
+            for (let pixel = 0; pixel < pixelsPerCell; pixel++) {
+                const offset = offsets[pixel];
+                const score = own + offset * (offset < 0 ? own - left : right - own);
+                // Rounds without a call to Math.round, which is slow on an interpreter.
+                data[start + pixel] = paletteIndexByScore[(score + 0.5) | 0];
+            }
         }
     }
     return { width, height, data, palette: [TRANSPARENT, ...SCORE_BAND_COLORS[theme]] };
