@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/src/chromium';
+import { findChromium, SKIP_GL_DRAWING_FLAG } from './dev/src/chromium';
 import { TEST_SERVER_READY_PATTERN, USES_DEV_SERVER } from './test/support/urls';
+
+function createLaunchOptions(...flags: string[]) {
+    return { executablePath: findChromium(), args: ['--disable-quic', ...flags] };
+}
 
 export default defineConfig({
     testDir: 'test',
@@ -21,8 +25,15 @@ export default defineConfig({
         timezoneId: 'America/Los_Angeles',
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',
-        launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
     },
+    projects: [
+        { name: 'pixels', grep: /@pixels/, use: { launchOptions: createLaunchOptions() } },
+        {
+            name: 'elements',
+            grepInvert: /@pixels/,
+            use: { launchOptions: createLaunchOptions(SKIP_GL_DRAWING_FLAG) },
+        },
+    ],
     webServer: USES_DEV_SERVER
         ? undefined
         : {

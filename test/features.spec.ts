@@ -14,48 +14,51 @@ const ZONE_POINTS = [
     [130, 270],
 ];
 
-test("a trail assigned to another property appears on that property's map", async ({
-    page,
-    user,
-    property,
-    location,
-}) => {
-    const lease = await createProperty(await registerUser(), getDestination(location, 0, 3000), {
-        name: 'River Lease',
-    });
-    await user.api.post('/properties/join', { code: lease.inviteCode });
-    const coordinates = [location, getDestination(location, 60, 300)].map(toPosition);
-    const trail = await user.api.post<Feature>('/features', {
-        propertyId: property.id,
-        kind: 'trail',
-        name: 'Logging Road',
-        geometry: { type: 'LineString', coordinates },
-    });
-    const badge = page.getByRole('button', { name: 'Trail: Logging Road' });
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
+test(
+    "a trail assigned to another property appears on that property's map",
+    { tag: '@pixels' },
+    async ({ page, user, property, location }) => {
+        const lease = await createProperty(
+            await registerUser(),
+            getDestination(location, 0, 3000),
+            {
+                name: 'River Lease',
+            }
+        );
+        await user.api.post('/properties/join', { code: lease.inviteCode });
+        const coordinates = [location, getDestination(location, 60, 300)].map(toPosition);
+        const trail = await user.api.post<Feature>('/features', {
+            propertyId: property.id,
+            kind: 'trail',
+            name: 'Logging Road',
+            geometry: { type: 'LineString', coordinates },
+        });
+        const badge = page.getByRole('button', { name: 'Trail: Logging Road' });
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
 
-    await page.getByRole('button', { name: 'Trails and zones' }).click();
-    await page.getByRole('button', { name: 'Edit Logging Road' }).click();
-    await page.getByRole('button', { name: `Property: ${property.name}` }).click();
-    await page.getByRole('radio', { name: lease.name }).click();
-    await page.getByRole('button', { name: 'Save trail' }).click();
-
-    await expect(page.getByRole('heading', { name: lease.name })).toBeVisible();
-    await expect(badge).toBeInViewport();
-    await expect.poll(() => countPixels(page, TRAIL_RGB)).toBeGreaterThan(50);
-    await expect
-        .poll(() => user.api.get<Feature>(`/features/${trail.id}`))
-        .toMatchObject({ propertyId: lease.id, geometry: trail.geometry });
-
-    await test.step('the list finds it again from the boundary, 3 km away', async () => {
-        await page.getByRole('button', { name: 'Show the whole property' }).click();
-        await expect(badge).toBeHidden();
         await page.getByRole('button', { name: 'Trails and zones' }).click();
-        await page.getByRole('button', { name: /^Logging Road .* off the property/ }).click();
+        await page.getByRole('button', { name: 'Edit Logging Road' }).click();
+        await page.getByRole('button', { name: `Property: ${property.name}` }).click();
+        await page.getByRole('radio', { name: lease.name }).click();
+        await page.getByRole('button', { name: 'Save trail' }).click();
+
+        await expect(page.getByRole('heading', { name: lease.name })).toBeVisible();
         await expect(badge).toBeInViewport();
-    });
-});
+        await expect.poll(() => countPixels(page, TRAIL_RGB)).toBeGreaterThan(50);
+        await expect
+            .poll(() => user.api.get<Feature>(`/features/${trail.id}`))
+            .toMatchObject({ propertyId: lease.id, geometry: trail.geometry });
+
+        await test.step('the list finds it again from the boundary, 3 km away', async () => {
+            await page.getByRole('button', { name: 'Show the whole property' }).click();
+            await expect(badge).toBeHidden();
+            await page.getByRole('button', { name: 'Trails and zones' }).click();
+            await page.getByRole('button', { name: /^Logging Road .* off the property/ }).click();
+            await expect(badge).toBeInViewport();
+        });
+    }
+);
 
 test('a drawn zone marks the run out of date and feeds the next run', async ({
     page,

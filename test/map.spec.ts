@@ -1,9 +1,8 @@
 import { getBearingDifference, RADIANS_PER_DEGREE } from '@leeside/core/geo';
 import { HOUR_MS, listHours, toTimestamp } from '@leeside/core/time';
 import type { Page } from '@playwright/test';
-import { decode } from 'fast-png';
 import { createStand, expect, openProperty, signIn, test } from './support';
-import { selectLayer } from './support/map';
+import { readScreenPixels, selectLayer } from './support/map';
 
 const CONE_OUTLINE_RGB = [0xf4, 0x69, 0x1e];
 const COLOR_TOLERANCE = 12;
@@ -16,7 +15,7 @@ const PRESS_POINT = { x: 130, y: 400 };
 async function listConeBearings(page: Page): Promise<number[]> {
     const pin = page.getByRole('button', { name: 'Stand: Test Stand' }).locator('[aria-hidden]');
     const box = (await pin.boundingBox())!;
-    const { data, width, channels } = decode(await page.screenshot());
+    const { data, width, channels } = await readScreenPixels(page);
     const bearings: number[] = [];
     for (let pixel = 0; pixel < data.length / channels; pixel++) {
         const east = (pixel % width) + 0.5 - (box.x + box.width / 2);
@@ -42,32 +41,42 @@ async function expectConeToward(page: Page, bearingDeg: number): Promise<void> {
     }).toPass({ timeout: 30_000 });
 }
 
-test('the scent cone points south in a north wind', async ({ page, user, property, standIns }) => {
-    await standIns.setForecast({ windFromDeg: 0, windMph: 8 });
-    await createStand(user, property);
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
+test(
+    'the scent cone points south in a north wind',
+    { tag: '@pixels' },
+    async ({ page, user, property, standIns }) => {
+        await standIns.setForecast({ windFromDeg: 0, windMph: 8 });
+        await createStand(user, property);
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
 
-    await expect(page.getByRole('button', { name: /^N 8 mph/ })).toBeVisible();
-    await expectConeToward(page, 180);
-});
+        await expect(page.getByRole('button', { name: /^N 8 mph/ })).toBeVisible();
+        await expectConeToward(page, 180);
+    }
+);
 
-test('the time slider turns the scent cone', async ({ page, user, property, standIns }) => {
-    const nowMs = Date.now();
-    const hours = listHours({ startMs: nowMs, endMs: nowMs + 3 * HOUR_MS }).map((hourStartMs) => ({
-        hourStart: toTimestamp(hourStartMs),
-        windFromDeg: 180,
-    }));
-    await standIns.setForecast({ windFromDeg: 270, windMph: 8, hours });
-    await createStand(user, property);
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
-    await expectConeToward(page, 0);
+test(
+    'the time slider turns the scent cone',
+    { tag: '@pixels' },
+    async ({ page, user, property, standIns }) => {
+        const nowMs = Date.now();
+        const hours = listHours({ startMs: nowMs, endMs: nowMs + 3 * HOUR_MS }).map(
+            (hourStartMs) => ({
+                hourStart: toTimestamp(hourStartMs),
+                windFromDeg: 180,
+            })
+        );
+        await standIns.setForecast({ windFromDeg: 270, windMph: 8, hours });
+        await createStand(user, property);
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
+        await expectConeToward(page, 0);
 
-    await page.getByRole('slider', { name: 'Forecast hour' }).click();
+        await page.getByRole('slider', { name: 'Forecast hour' }).click();
 
-    await expectConeToward(page, 90);
-});
+        await expectConeToward(page, 90);
+    }
+);
 
 test("a long-pressed cell's weighted factors sum to its score", async ({
     page,
@@ -98,20 +107,19 @@ test("a long-pressed cell's weighted factors sum to its score", async ({
     expect(Math.abs(weightedSum - score)).toBeLessThanOrEqual(1);
 });
 
-test('overlays are drawn while the map style does not answer', async ({
-    page,
-    user,
-    property,
-    standIns,
-}) => {
-    await page.route('**/map/styles/**', () => undefined);
-    await standIns.setForecast({ windFromDeg: 90, windMph: 8 });
-    await createStand(user, property);
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
+test(
+    'overlays are drawn while the map style does not answer',
+    { tag: '@pixels' },
+    async ({ page, user, property, standIns }) => {
+        await page.route('**/map/styles/**', () => undefined);
+        await standIns.setForecast({ windFromDeg: 90, windMph: 8 });
+        await createStand(user, property);
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
 
-    await expectConeToward(page, 270);
-});
+        await expectConeToward(page, 270);
+    }
+);
 
 test('a suggested site opens the Stand editor filled in', async ({ page, user, property }) => {
     await user.api.completeRun(property.id);

@@ -38,52 +38,59 @@ function listStoredTileUrls(page: Page): Promise<string[]> {
     );
 }
 
-test('a cold start offline shows the map, all five layers and an explanation', async ({
-    page,
-    urls,
-    user,
-    property,
-}) => {
-    await user.api.completeRun(property.id);
-    await servePlainTiles(page);
-    await signIn(page, user);
-    // The property is never opened with a connection.
-    await openOfflineMaps(page);
-    await expect(page.getByRole('heading', { name: 'Ready for no signal' })).toBeVisible(DOWNLOAD);
+test(
+    'a cold start offline shows the map, all five layers and an explanation',
+    { tag: '@pixels' },
+    async ({ page, urls, user, property }) => {
+        await user.api.completeRun(property.id);
+        await servePlainTiles(page);
+        await signIn(page, user);
+        // The property is never opened with a connection.
+        await openOfflineMaps(page);
+        await expect(page.getByRole('heading', { name: 'Ready for no signal' })).toBeVisible(
+            DOWNLOAD
+        );
 
-    await blockRequests(page, `${urls.api}/**`);
-    await blockRequests(page, '**/tiles/**');
-    await page.reload();
-    await openProperty(page, property, 'Map');
+        await blockRequests(page, `${urls.api}/**`);
+        await blockRequests(page, '**/tiles/**');
+        await page.reload();
+        await openProperty(page, property, 'Map');
 
-    await pickMapOption(page, 'Map only');
-    await expectBaseMap(page, 'topo');
-    const bareTilePixelCount = await countPixels(page, TILE_COLORS.topo);
-    for (const label of Object.values(MODEL_LABELS)) {
-        await selectLayer(page, label);
-        await expect
-            .poll(() => countPixels(page, TILE_COLORS.topo), `${label} covers part of the map`)
-            .toBeLessThan(0.9 * bareTilePixelCount);
+        await pickMapOption(page, 'Map only');
+        await expectBaseMap(page, 'topo');
+        const bareTilePixelCount = await countPixels(page, TILE_COLORS.topo);
+        for (const label of Object.values(MODEL_LABELS)) {
+            await selectLayer(page, label);
+            await expect
+                .poll(() => countPixels(page, TILE_COLORS.topo), `${label} covers part of the map`)
+                .toBeLessThan(0.9 * bareTilePixelCount);
+        }
+
+        await selectLayer(page, 'Deer Bedding');
+        await page.mouse.move(PROPERTY_CLIP.x, PROPERTY_CLIP.y);
+        await page.mouse.down();
+        const dialog = page.getByRole('dialog', { name: 'Deer Bedding' });
+        await expect(dialog.getByRole('group', { name: 'Slope', exact: true })).toContainText(
+            'weight'
+        );
     }
+);
 
-    await selectLayer(page, 'Deer Bedding');
-    await page.mouse.move(PROPERTY_CLIP.x, PROPERTY_CLIP.y);
-    await page.mouse.down();
-    const dialog = page.getByRole('dialog', { name: 'Deer Bedding' });
-    await expect(dialog.getByRole('group', { name: 'Slope', exact: true })).toContainText('weight');
-});
+test(
+    'relief fills the map where no tile is stored',
+    { tag: '@pixels' },
+    async ({ page, user, property }) => {
+        await user.api.completeRun(property.id);
+        await blockRequests(page, '**/tiles/**');
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
 
-test('relief fills the map where no tile is stored', async ({ page, user, property }) => {
-    await user.api.completeRun(property.id);
-    await blockRequests(page, '**/tiles/**');
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
+        await pickMapOption(page, 'Map only');
 
-    await pickMapOption(page, 'Map only');
-
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await expect.poll(() => countPixels(page, PAGE_RGB, PROPERTY_CLIP)).toBeLessThan(100);
-});
+        await expect(page.getByRole('dialog')).toBeHidden();
+        await expect.poll(() => countPixels(page, PAGE_RGB, PROPERTY_CLIP)).toBeLessThan(100);
+    }
+);
 
 test('an interrupted download goes on from the tiles that it has', async ({
     page,

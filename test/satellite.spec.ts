@@ -4,32 +4,36 @@ import { controlStore, subscribe } from './support/store';
 
 test.beforeEach(({ page }) => servePlainTiles(page));
 
-test('a free user gets the Paywall and then the satellite map', async ({
-    page,
-    user,
-    property,
-}) => {
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
-    await expectBaseMap(page, 'topo');
+test(
+    'a free user gets the Paywall and then the satellite map',
+    { tag: '@pixels' },
+    async ({ page, user, property }) => {
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
+        await expectBaseMap(page, 'topo');
 
-    await pickMapOption(page, 'Satellite');
-    await expect(page.getByText('The satellite map comes with Pro.')).toBeVisible();
-    await page.getByRole('button', { name: /^Subscribe/ }).click();
+        await pickMapOption(page, 'Satellite');
+        await expect(page.getByText('The satellite map comes with Pro.')).toBeVisible();
+        await page.getByRole('button', { name: /^Subscribe/ }).click();
 
-    await expectBaseMap(page, 'satellite');
-});
+        await expectBaseMap(page, 'satellite');
+    }
+);
 
-test('the map returns to topo after Pro lapses', async ({ page, user, property }) => {
-    await subscribe(user);
-    await signIn(page, user);
-    await openProperty(page, property, 'Map');
-    await pickMapOption(page, 'Satellite');
-    await expectBaseMap(page, 'satellite');
+test(
+    'the map returns to topo after Pro lapses',
+    { tag: '@pixels' },
+    async ({ page, user, property }) => {
+        await subscribe(user);
+        await signIn(page, user);
+        await openProperty(page, property, 'Map');
+        await pickMapOption(page, 'Satellite');
+        await expectBaseMap(page, 'satellite');
 
-    await controlStore(user, 'expire');
-    await page.reload();
-    await openProperty(page, property, 'Map');
+        await controlStore(user, 'expire');
+        await page.reload();
+        await openProperty(page, property, 'Map');
 
-    await expectBaseMap(page, 'topo');
-});
+        await expectBaseMap(page, 'topo');
+    }
+);

@@ -27,26 +27,32 @@ test.beforeEach(async ({ user, property, standIns }) => {
     await user.api.completeRun(property.id);
 });
 
-test('the plan leads to the way in and the way out', async ({ page, user, property, location }) => {
-    await user.api.post('/features', {
-        propertyId: property.id,
-        kind: 'parking',
-        name: 'County Road',
-        geometry: createSquare(getDestination(location, 180, 430), 0.2),
-    });
-    await openScoutedPlan(page, user, property);
+test(
+    'the plan leads to the way in and the way out',
+    { tag: '@pixels' },
+    async ({ page, user, property, location }) => {
+        await user.api.post('/features', {
+            propertyId: property.id,
+            kind: 'parking',
+            name: 'County Road',
+            geometry: createSquare(getDestination(location, 180, 430), 0.2),
+        });
+        await openScoutedPlan(page, user, property);
 
-    await openWalk(page);
+        await openWalk(page);
 
-    await expect(page.getByRole('heading', { name: /^Leave truck by \d:\d\d AM$/ })).toBeVisible();
-    await expect(page.getByText(/^Park at County Road/)).toBeVisible();
-    await expect.poll(() => countPixels(page, ROUTE_RGB)).toBeGreaterThan(50);
+        await expect(
+            page.getByRole('heading', { name: /^Leave truck by \d:\d\d AM$/ })
+        ).toBeVisible();
+        await expect(page.getByText(/^Park at County Road/)).toBeVisible();
+        await expect.poll(() => countPixels(page, ROUTE_RGB)).toBeGreaterThan(50);
 
-    await page.getByRole('radio', { name: 'Way out' }).click();
+        await page.getByRole('radio', { name: 'Way out' }).click();
 
-    await expect(page.getByText(/^Back at County Road by/)).toBeVisible();
-    await expect(page.getByText(/^Deer are likely bedded/)).toBeVisible();
-});
+        await expect(page.getByText(/^Back at County Road by/)).toBeVisible();
+        await expect(page.getByText(/^Deer are likely bedded/)).toBeVisible();
+    }
+);
 
 test('parking drawn without a signal gives a route at once', async ({
     page,

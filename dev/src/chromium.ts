@@ -10,6 +10,9 @@ const EXECUTABLE_NAMES = [
     'chrome.exe',
 ];
 
+/** Turns WebGL draw calls into no-ops. Without a GPU, each frame of a map takes about 100 ms. */
+export const SKIP_GL_DRAWING_FLAG = '--disable-gl-drawing-for-tests';
+
 export function findChromium(): string {
     const directories = (process.env.PATH ?? '').split(path.delimiter);
     const candidates = EXECUTABLE_NAMES.flatMap((name) =>

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import { decode, encode } from 'fast-png';
 
 const COLOR_TOLERANCE = 3;
@@ -8,13 +8,18 @@ export const PROPERTY_CLIP = { x: 70, y: 330, width: 100, height: 100 };
 /** Grays, because the topo style's saturation leaves them unchanged. */
 export const TILE_COLORS = { topo: [170, 170, 170], satellite: [60, 60, 60] };
 
+export async function readScreenPixels(page: Page, clip?: typeof PROPERTY_CLIP) {
+    expect(test.info().tags, 'the map is drawn only in tagged tests').toContain('@pixels');
+    return decode(await page.screenshot({ clip }));
+}
+
 /** Counts the screen's pixels of one color, within `clip` if it is given. */
 export async function countPixels(
     page: Page,
     rgb: number[],
     clip?: typeof PROPERTY_CLIP
 ): Promise<number> {
-    const { data, channels } = decode(await page.screenshot({ clip }));
+    const { data, channels } = await readScreenPixels(page, clip);
     let pixelCount = 0;
     for (let offset = 0; offset < data.length; offset += channels) {
         const isMatch = rgb.every(
