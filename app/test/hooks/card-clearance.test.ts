@@ -17,7 +17,7 @@ function renderClearance({ isPropertyFramed = true, hasSelection = false } = {})
 test('fits the property again when the card grows over it', () => {
     const { fitBounds, setCoveredHeight } = renderClearance();
     setCoveredHeight(200);
-    expect(fitBounds).toHaveBeenCalledWith(BOUNDS);
+    expect(fitBounds).toHaveBeenCalledWith(BOUNDS, 0);
 });
 
 test('keeps the camera still for growth that its margin absorbs', () => {

@@ -34,19 +34,20 @@ export function MapView({
     const [cameraStop, setCameraStop] = useState<CameraStop | null>(null);
 
     useImperativeHandle(ref, () => ({
-        fitBounds: (bounds) =>
-            setCameraStop({ bounds: toBoundsArray(bounds), padding: fitPadding }),
+        fitBounds: (bounds, duration = CAMERA_DURATION_MS) =>
+            setCameraStop({ bounds: toBoundsArray(bounds), padding: fitPadding, duration }),
         flyTo: (location, zoom) =>
-            setCameraStop({ center: toPosition(location), zoom, padding: fitPadding }),
+            setCameraStop({
+                center: toPosition(location),
+                zoom,
+                padding: fitPadding,
+                duration: CAMERA_DURATION_MS,
+            }),
     }));
 
     useEffect(() => {
         if (!isLoaded || !cameraStop) return;
-        void cameraRef.current?.setStop({
-            ...cameraStop,
-            duration: CAMERA_DURATION_MS,
-            easing: 'fly',
-        });
+        void cameraRef.current?.setStop({ ...cameraStop, easing: 'fly' });
     }, [isLoaded, cameraStop]);
 
     /** Android omits these fields when it cannot compute the visible region. */

@@ -15,6 +15,12 @@ setWorkerUrl('/maplibre-gl-worker.mjs');
 
 const CONTAINER_STYLE = { flex: 1 };
 
+function fitCanvasToContainer(map: MapLibreMap): void {
+    const { clientWidth, clientHeight } = map.getContainer();
+    const canvas = map.getCanvas();
+    if (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight) map.resize();
+}
+
 export function MapView({
     initialBounds,
     fitPadding,
@@ -34,11 +40,11 @@ export function MapView({
     const [loadedMap, setLoadedMap] = useState<WebMap | null>(null);
 
     useImperativeHandle(ref, () => ({
-        fitBounds(bounds) {
+        fitBounds(bounds, durationMs = CAMERA_DURATION_MS) {
             // A map that was just uncovered has not yet observed its new size.
             mapRef.current?.resize().fitBounds(toBoundsArray(bounds), {
                 padding: fitPadding,
-                duration: CAMERA_DURATION_MS,
+                duration: durationMs,
             });
         },
         flyTo(location, zoom) {
@@ -75,6 +81,7 @@ export function MapView({
             touchPitch: false,
             renderWorldCopies: false,
             attributionControl: false,
+            trackResize: false,
             clickTolerance: PRESS_TOLERANCE,
             transformRequest: redirectTileRequest,
         });
@@ -87,6 +94,9 @@ export function MapView({
             onPress: (location) => handlePress(location),
             onLongPress: (location) => handleLongPress(location),
         });
+        // A covered screen has no size, for which `trackResize` would redraw at a default one.
+        const resizeObserver = new ResizeObserver(() => fitCanvasToContainer(map));
+        resizeObserver.observe(containerRef.current);
         map.on('moveend', () => reportViewport(map));
         map.on('style.load', () => {
             setLoadedMap(webMap);
@@ -99,6 +109,7 @@ export function MapView({
 
         return () => {
             removePressListeners();
+            resizeObserver.disconnect();
             webMap.isRemoved = true;
             mapRef.current = null;
             map.remove();

@@ -25,7 +25,7 @@ export interface MapViewport {
 }
 
 export interface MapHandle {
-    fitBounds(bounds: Bounds): void;
+    fitBounds(bounds: Bounds, durationMs?: number): void;
     /** Keeps the current zoom when `zoom` is omitted. */
     flyTo(location: LatLon, zoom?: number): void;
 }

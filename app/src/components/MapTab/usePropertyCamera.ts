@@ -46,8 +46,8 @@ export function usePropertyCamera(boundary: Polygon) {
 type PropertyCamera = ReturnType<typeof usePropertyCamera>;
 
 /**
- * Fits the property again when `coveredHeight` grows over it. It leaves the camera alone while a
- * shape is selected, and once the user has moved away from the whole property.
+ * Fits the property again, without animation, when `coveredHeight` grows over it. It leaves the
+ * camera alone while a shape is selected, and once the user has moved away from the whole property.
  */
 export function useCardClearance(
     camera: Pick<PropertyCamera, 'mapRef' | 'bounds' | 'isPropertyFramed'>,
@@ -58,7 +58,7 @@ export function useCardClearance(
     const handleHeightChange = useEffectEvent((height: number) => {
         if (hasSelection || height <= clearedHeightRef.current + CARD_GROWTH_TOLERANCE) return;
         clearedHeightRef.current = height;
-        if (camera.isPropertyFramed) camera.mapRef.current?.fitBounds(camera.bounds);
+        if (camera.isPropertyFramed) camera.mapRef.current?.fitBounds(camera.bounds, 0);
     });
     useEffect(() => handleHeightChange(coveredHeight), [coveredHeight]);
 }

@@ -4,7 +4,7 @@ import { useRunsLeftLabel } from '../../../hooks/useRunsLeftLabel';
 import { useScouting } from '../../../hooks/useScouting';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { getErrorMessage } from '../../../services/errors';
-import { Button, Notice, Typography } from '../../Common';
+import { Button, ErrorNotice, Typography } from '../../Common';
 import { LayerSummary, type LayerSummaryProps } from './LayerSummary';
 import { ScoutingProgress } from './ScoutingProgress';
 import { StatusLine } from './StatusLine';
@@ -21,7 +21,7 @@ export function ScoutingPanel({ propertyId, hasAnalysis, ...summaryProps }: Scou
     const checkLimit = useLimitGate();
     const runsLeftLabel = useRunsLeftLabel();
     const [startError, setStartError] = useState<string | null>(null);
-    const errorMessage = startError ?? latestRun?.failureReason;
+    const errorMessage = startError ?? latestRun?.failureReason ?? undefined;
     const isDownloading = doneRun !== undefined && !hasAnalysis;
 
     function handleStart() {
@@ -55,7 +55,7 @@ export function ScoutingPanel({ propertyId, hasAnalysis, ...summaryProps }: Scou
 
     return (
         <>
-            {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+            <ErrorNotice message={errorMessage} />
             {isOutdated && (
                 <StatusLine
                     icon="alert-outline"
