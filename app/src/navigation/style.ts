@@ -12,7 +12,13 @@ export function createStyles(palette: Palette) {
         bottomTabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.maxContentWidth },
         bottomTab: { flex: 1, alignItems: 'center', paddingVertical: SPACING.sm },
 
-        topBar: { flexGrow: 0, flexShrink: 0 },
+        topBar: {
+            flexGrow: 0,
+            flexShrink: 0,
+            alignSelf: 'center',
+            width: '100%',
+            maxWidth: SIZE.maxContentWidth,
+        },
         topTabs: { flexGrow: 1, flexDirection: 'row' },
         topTab: { flexGrow: 1 },
         topTabLabel: {

@@ -40,6 +40,7 @@ export function StepperField({
                     selectTextOnFocus
                     inputMode="numeric"
                     returnKeyType="done"
+                    isInvalid={Boolean(error)}
                     style={styles.fill}
                     {...fieldProps}
                 />

@@ -1,7 +1,8 @@
 import { Input, type InputProps } from '@rneui/themed';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { usePalette, useStyles } from '../../../theme';
+import { MaxFontScaleContext } from '../content/CompactText';
 import { Typography } from '../content/Typography';
 import { FieldError } from './FieldError';
 import { createStyles } from './style';
@@ -11,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Pick<Inpu
     /** Help text below the field. `error` replaces it. */
     hint?: string;
     error?: string;
+    /** Marks the frame, for a parent that displays the error itself. */
+    isInvalid?: boolean;
     /** A control inside the field's trailing edge. */
     accessory?: ReactElement<object>;
     style?: StyleProp<ViewStyle>;
@@ -23,6 +26,7 @@ export function TextField({
     label,
     hint,
     error,
+    isInvalid = Boolean(error),
     accessory,
     style,
     onFocus,
@@ -31,6 +35,7 @@ export function TextField({
 }: TextFieldProps) {
     const styles = useStyles(createStyles);
     const palette = usePalette();
+    const maxFontScale = useContext(MaxFontScaleContext);
     const [isFocused, setIsFocused] = useState(false);
     return (
         <View style={[styles.field, style]}>
@@ -42,7 +47,7 @@ export function TextField({
                 accessibilityHint={error ?? hint}
                 keyboardAppearance={palette.scheme}
                 cursorColor={palette.selection}
-                maxFontSizeMultiplier={2}
+                maxFontSizeMultiplier={maxFontScale}
                 renderErrorMessage={false}
                 rightIcon={accessory}
                 rightIconContainerStyle={styles.inputAccessory}
@@ -50,7 +55,7 @@ export function TextField({
                 inputContainerStyle={[
                     styles.inputFrame,
                     isFocused && styles.focusedInputFrame,
-                    Boolean(error) && styles.invalidInputFrame,
+                    isInvalid && styles.invalidInputFrame,
                 ]}
                 inputStyle={[styles.input, inputProps.multiline && styles.multilineInput]}
                 onFocus={(event) => {
