@@ -1,6 +1,7 @@
 import type { TerrainAnalysis } from '@leeside/core/terrain';
 import { useMemo, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
+import { useAppSelector } from './useAppSelector';
 import { useUserData } from './useUserData';
 
 type AnalysesById = Partial<Record<string, TerrainAnalysis>>;
@@ -22,6 +23,11 @@ export function useTerrainAnalyses(propertyIds: string[]): AnalysesById {
         };
     }, [cache, idsKey]);
     return useSyncExternalStore(subscribe, getAnalyses);
+}
+
+/** Whether the property's analysis is on disk, whether or not it has been read yet. */
+export function useHasStoredTerrain(propertyId: string): boolean {
+    return useAppSelector((state) => propertyId in state.downloads.terrainFiles);
 }
 
 export function useTerrainAnalysis(propertyId: string | undefined): TerrainAnalysis | undefined {

@@ -42,12 +42,18 @@ export function MainTabs() {
             <Tabs.Screen
                 name="Plan"
                 component={PlanScreen}
-                options={createIconOptions('calendar-check', 'calendar-check-outline')}
+                options={{
+                    ...createIconOptions('calendar-check', 'calendar-check-outline'),
+                    lazy: false,
+                }}
             />
             <Tabs.Screen
                 name="Vault"
                 component={VaultScreen}
-                options={createIconOptions('image-multiple', 'image-multiple-outline')}
+                options={{
+                    ...createIconOptions('image-multiple', 'image-multiple-outline'),
+                    lazy: false,
+                }}
             />
             <Tabs.Screen
                 name="Settings"

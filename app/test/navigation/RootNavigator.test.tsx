@@ -1,5 +1,6 @@
 import type { Property } from '@leeside/core/model';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TAB_PRELOAD_DELAY_MS } from '../../src/navigation/TabScene';
 import { buildProperty, buildSnapshot } from '../support/builders';
 import { createInMemoryApi, createSharedProperty, registerDevice } from '../support/online';
 import { getTab, pressButton, pressTab, renderApp } from '../support/render-app';
@@ -33,6 +34,27 @@ test('signing out returns to Sign-in', async () => {
     await pressTab('Settings');
     await pressButton('Sign out');
     expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('the Plan tab', () => {
+    const queryPlanContent = () => screen.queryByText('Add stand', { includeHiddenElements: true });
+
+    test('is not rendered at launch', async () => {
+        await launchOffline();
+        expect(queryPlanContent()).toBeNull();
+    });
+
+    test('is preloaded after launch', async () => {
+        await launchOffline();
+        await act(() => jest.advanceTimersByTimeAsync(TAB_PRELOAD_DELAY_MS));
+        expect(queryPlanContent()).not.toBeNull();
+    });
+
+    test('opens before it is preloaded', async () => {
+        await launchOffline();
+        await pressTab('Plan');
+        expect(queryPlanContent()).toBeVisible();
+    });
 });
 
 describe('Property home', () => {

@@ -1,6 +1,7 @@
 export * from './content/Avatar';
 export * from './content/ChartLegend';
 export { CompactText } from './content/CompactText';
+export * from './content/Deferred';
 export * from './content/DetailTitle';
 export * from './content/FigureRow';
 export * from './content/Icon';

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useForecast } from '../../hooks/useForecast';
 import { useNow } from '../../hooks/useNow';
 import { usePlanClaims } from '../../hooks/usePlanClaims';
-import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
+import { useHasStoredTerrain, useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import type { RootNavigation } from '../../navigation/routes';
 import { selectPlanProperty } from '../../store/score-selectors';
 import { useStyles } from '../../theme';
@@ -20,10 +20,10 @@ import { createStyles } from './style';
 /** Undefined while a stored run is being read, because its terrain can change the answer. */
 function useLoadedScorer(property: Property) {
     const analysis = useTerrainAnalysis(property.id);
-    return useAppSelector((state) => {
-        const isLoading = !analysis && property.id in state.downloads.terrainFiles;
-        return isLoading ? undefined : selectPlanProperty(state, property, analysis).scorer;
-    });
+    const isLoading = useHasStoredTerrain(property.id) && !analysis;
+    return useAppSelector((state) =>
+        isLoading ? undefined : selectPlanProperty(state, property, analysis).scorer
+    );
 }
 
 /** The plan's answer for one property. Renders nothing when no stand is recommended. */

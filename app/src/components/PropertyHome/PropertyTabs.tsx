@@ -4,6 +4,7 @@ import type { PropertyTabParamList } from '../../navigation/routes';
 import { TabScene } from '../../navigation/TabScene';
 import { TopTabBar } from '../../navigation/TopTabBar';
 import { AssessmentTab } from '../Assessment/AssessmentTab';
+import { Deferred } from '../Common';
 import { MapTab } from '../MapTab/MapTab';
 import { MembersTab } from '../Members/MembersTab';
 import { StandsTab } from '../Stands/StandsTab';
@@ -19,9 +20,17 @@ export function PropertyTabs({ property }: { property: Property }) {
             tabBar={(props) => <TopTabBar {...props} />}
             screenLayout={({ children }) => <TabScene tabBarEdge="top">{children}</TabScene>}
         >
-            <Tabs.Screen name="Map">{() => <MapTab property={property} />}</Tabs.Screen>
-            <Tabs.Screen name="Stands">{() => <StandsTab property={property} />}</Tabs.Screen>
-            <Tabs.Screen name="Assessment">
+            <Tabs.Screen name="Map">
+                {() => (
+                    <Deferred>
+                        <MapTab property={property} />
+                    </Deferred>
+                )}
+            </Tabs.Screen>
+            <Tabs.Screen name="Stands" options={{ lazy: false }}>
+                {() => <StandsTab property={property} />}
+            </Tabs.Screen>
+            <Tabs.Screen name="Assessment" options={{ lazy: false }}>
                 {() => <AssessmentTab property={property} />}
             </Tabs.Screen>
             <Tabs.Screen name="Members">{() => <MembersTab property={property} />}</Tabs.Screen>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useProperty } from '../../hooks/useProperty';
 import { useStand } from '../../hooks/useStand';
 import type { RootNavigation, RootScreenProps } from '../../navigation/routes';
-import { Button, DetailLayout, MissingRecordScreen, SquareButton, Tag } from '../Common';
+import { Button, Deferred, DetailLayout, MissingRecordScreen, SquareButton, Tag } from '../Common';
 import { SitHistory } from '../Sit/SitHistory';
 import { TerrainPicture } from '../TerrainPicture';
 import { StandCard } from './StandCard';
@@ -43,7 +43,9 @@ export function StandDetailScreen({ route }: Pick<RootScreenProps<'StandDetail'>
             ) : (
                 <StandForecast property={property} stand={stand} />
             )}
-            <SitHistory property={property} standId={standId} />
+            <Deferred>
+                <SitHistory property={property} standId={standId} />
+            </Deferred>
         </DetailLayout>
     );
 }

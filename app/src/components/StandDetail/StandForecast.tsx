@@ -1,6 +1,6 @@
 import type { Property, Stand } from '@leeside/core/model';
 import { UNSCORED_CELL_NOTICE } from '@leeside/core/score';
-import { ChartPanel, Notice } from '../Common';
+import { ChartPanel, Deferred, Notice } from '../Common';
 import { SitReminderCard } from '../Reminders';
 import { ScoreNotices } from '../Stands/ScoreNotices';
 import { useScoreNotices } from '../Stands/useScoreNotices';
@@ -33,25 +33,27 @@ export function StandForecast({ property, stand }: { property: Property; stand: 
             {scorer.inputs.analysis && !hour.isTerrainScored && (
                 <Notice tone="info" icon="terrain" message={UNSCORED_CELL_NOTICE} />
             )}
-            <ChartPanel>
-                <DayPicker
-                    days={days}
-                    today={today}
-                    selectedDate={day.date}
-                    onSelect={forecast.selectDate}
-                />
-                <DaylightSummary date={day.date} daylight={daylight} timeZone={timeZone} />
-                <HourPicker
-                    hours={forecast.hours}
-                    selectedHour={hour}
-                    legalLight={daylight.legalLight}
-                    nowMs={forecast.nowMs}
-                    timeZone={timeZone}
-                    onSelect={forecast.selectHour}
-                />
-            </ChartPanel>
-            <SitReminderCard standId={stand.id} hour={hour} timeZone={timeZone} />
-            <HourBreakdown scorer={scorer} stand={stand} hour={hour} />
+            <Deferred>
+                <ChartPanel>
+                    <DayPicker
+                        days={days}
+                        today={today}
+                        selectedDate={day.date}
+                        onSelect={forecast.selectDate}
+                    />
+                    <DaylightSummary date={day.date} daylight={daylight} timeZone={timeZone} />
+                    <HourPicker
+                        hours={forecast.hours}
+                        selectedHour={hour}
+                        legalLight={daylight.legalLight}
+                        nowMs={forecast.nowMs}
+                        timeZone={timeZone}
+                        onSelect={forecast.selectHour}
+                    />
+                </ChartPanel>
+                <SitReminderCard standId={stand.id} hour={hour} timeZone={timeZone} />
+                <HourBreakdown scorer={scorer} stand={stand} hour={hour} />
+            </Deferred>
         </>
     );
 }

@@ -3,7 +3,7 @@ import type { LatLon, Polygon as GeoPolygon, Property } from '@leeside/core/mode
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import Svg, { Circle, G, Polygon } from 'react-native-svg';
-import { useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
+import { useHasStoredTerrain, useTerrainAnalysis } from '../../hooks/useTerrainAnalysis';
 import { useStyles } from '../../theme';
 import { MAP_COLORS } from '../../theme/map-colors';
 import {
@@ -46,6 +46,7 @@ const Drawing = memo(function Drawing(props: TerrainPictureProps & Size) {
     const { id, boundary } = property;
     // Deferred, so that the screen appears before the relief is computed.
     const analysis = useDeferredValue(useTerrainAnalysis(id) ?? null, null);
+    const isLoading = useHasStoredTerrain(id) && analysis === null;
     const { lat, lon } = focus ?? {};
     const frame = useMemo(() => {
         const size = { width, height };
@@ -60,11 +61,8 @@ const Drawing = memo(function Drawing(props: TerrainPictureProps & Size) {
 
     return (
         <Svg width={width} height={height}>
-            {hasRelief ? (
-                <Relief analysis={analysis} frame={frame} />
-            ) : (
-                <UnscoutedGround boundaryPoints={boundaryPoints} />
-            )}
+            {hasRelief && <Relief analysis={analysis} frame={frame} />}
+            {!hasRelief && !isLoading && <UnscoutedGround boundaryPoints={boundaryPoints} />}
             <G fill="none" strokeLinejoin="round">
                 <Polygon points={boundaryPoints} stroke={MAP_COLORS.lightCasing} strokeWidth={5} />
                 <Polygon points={boundaryPoints} stroke={MAP_COLORS.boundary} strokeWidth={3} />

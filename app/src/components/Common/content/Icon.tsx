@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { SIZE, usePalette, type ColorName } from '../../../theme';
 
@@ -12,7 +13,12 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. The control around it carries the label. */
-export function Icon({ name, size = SIZE.icon, color = 'heading', style }: IconProps) {
+export const Icon = memo(function Icon({
+    name,
+    size = SIZE.icon,
+    color = 'heading',
+    style,
+}: IconProps) {
     const palette = usePalette();
     return (
         <MaterialCommunityIcons
@@ -23,4 +29,4 @@ export function Icon({ name, size = SIZE.icon, color = 'heading', style }: IconP
             style={style}
         />
     );
-}
+});

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { TEXT_STYLES, usePalette, type ColorName, type TextVariant } from '../../../theme';
 import { MaxFontScaleContext } from './CompactText';
@@ -18,7 +18,13 @@ export interface TypographyProps extends TextProps {
     align?: TextStyle['textAlign'];
 }
 
-export function Typography({ variant = 'body', color, align, style, ...props }: TypographyProps) {
+export const Typography = memo(function Typography({
+    variant = 'body',
+    color,
+    align,
+    style,
+    ...props
+}: TypographyProps) {
     const palette = usePalette();
     const maxFontScale = useContext(MaxFontScaleContext);
     const textStyle = TEXT_STYLES[variant];
@@ -32,4 +38,4 @@ export function Typography({ variant = 'body', color, align, style, ...props }: 
             {...props}
         />
     );
-}
+});
