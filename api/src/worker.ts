@@ -3,7 +3,6 @@ import { NestFactory } from '@nestjs/core';
 import { Logger } from 'nestjs-pino';
 import { DatabaseModule } from './database/database.module';
 import { LoggingModule } from './logging/logging.module';
-import { configureHeapGrowth } from './run/heap-growth';
 import { RunProcessingModule } from './run/processing/processing.module';
 import { exitOnStartupError } from './settings/exit-on-startup-error';
 import { SettingsModule } from './settings/settings.module';
@@ -20,7 +19,6 @@ class WorkerModule {}
 
 /** Starts a process that executes scouting runs and serves no requests. */
 async function startWorker(): Promise<void> {
-    configureHeapGrowth();
     const context = await NestFactory.createApplicationContext(WorkerModule, {
         abortOnError: false,
         logger: false,
