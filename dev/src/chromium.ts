@@ -10,7 +10,7 @@ const EXECUTABLE_NAMES = [
     'chrome.exe',
 ];
 
-/** Turns WebGL draw calls into no-ops. Without a GPU, each frame of a map takes about 100 ms. */
+/** Turns WebGL draw calls into no-ops, which a machine with no GPU would run in software. */
 export const SKIP_GL_DRAWING_FLAG = '--disable-gl-drawing-for-tests';
 
 export function findChromium(): string {

@@ -21,6 +21,11 @@ export function StandDetailScreen({ route }: Pick<RootScreenProps<'StandDetail'>
     const editStand = () =>
         navigation.navigate('StandEditor', { propertyId: property.id, standId });
     const logSit = () => navigation.navigate('SitEditor', { standId });
+    const history = (
+        <Deferred>
+            <SitHistory property={property} standId={standId} />
+        </Deferred>
+    );
 
     return (
         <DetailLayout
@@ -37,15 +42,17 @@ export function StandDetailScreen({ route }: Pick<RootScreenProps<'StandDetail'>
             }
         >
             {isArchived ? (
-                <StandCard property={property} stand={stand}>
-                    <Tag tone="neutral" icon="archive-outline" label="Archived" />
-                </StandCard>
+                <>
+                    <StandCard property={property} stand={stand}>
+                        <Tag tone="neutral" icon="archive-outline" label="Archived" />
+                    </StandCard>
+                    {history}
+                </>
             ) : (
-                <StandForecast property={property} stand={stand} />
+                <StandForecast property={property} stand={stand}>
+                    {history}
+                </StandForecast>
             )}
-            <Deferred>
-                <SitHistory property={property} standId={standId} />
-            </Deferred>
         </DetailLayout>
     );
 }

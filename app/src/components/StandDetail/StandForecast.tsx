@@ -1,5 +1,6 @@
 import type { Property, Stand } from '@leeside/core/model';
 import { UNSCORED_CELL_NOTICE } from '@leeside/core/score';
+import type { ReactNode } from 'react';
 import { ChartPanel, Deferred, Notice } from '../Common';
 import { SitReminderCard } from '../Reminders';
 import { ScoreNotices } from '../Stands/ScoreNotices';
@@ -12,8 +13,15 @@ import { HourPicker } from './HourPicker';
 import { StandCard } from './StandCard';
 import { useStandForecast } from './useStandForecast';
 
+interface StandForecastProps {
+    property: Property;
+    stand: Stand;
+    /** Cards that follow the breakdown, and are mounted no earlier than it. */
+    children: ReactNode;
+}
+
 /** The cards of an active stand: its best hour, its hourly scores and the reasons for one. */
-export function StandForecast({ property, stand }: { property: Property; stand: Stand }) {
+export function StandForecast({ property, stand, children }: StandForecastProps) {
     const { timeZone } = property;
     const forecast = useStandForecast(property, stand);
     const { scorer, today, days, day, daylight, hour } = forecast;
@@ -53,6 +61,7 @@ export function StandForecast({ property, stand }: { property: Property; stand: 
                 </ChartPanel>
                 <SitReminderCard standId={stand.id} hour={hour} timeZone={timeZone} />
                 <HourBreakdown scorer={scorer} stand={stand} hour={hour} />
+                {children}
             </Deferred>
         </>
     );

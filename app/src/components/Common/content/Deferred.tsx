@@ -1,7 +1,11 @@
-import { type PropsWithChildren, useDeferredValue } from 'react';
+import { type PropsWithChildren, startTransition, useEffect, useState } from 'react';
 
-/** Mounts its children in an interruptible render, after the rest of the screen has appeared. */
+/**
+ * Mounts its children in an interruptible render, after the content around it has appeared. A
+ * nested one follows in a later render, which `useDeferredValue` would merge with this one.
+ */
 export function Deferred({ children }: PropsWithChildren) {
-    const isMounted = useDeferredValue(true, false);
+    const [isMounted, setIsMounted] = useState(false);
+    useEffect(() => startTransition(() => setIsMounted(true)), []);
     return isMounted ? children : null;
 }

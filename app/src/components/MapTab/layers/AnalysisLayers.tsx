@@ -1,6 +1,11 @@
 import type { Stand } from '@leeside/core/model';
-import type { Corridor, HourConditions, TerrainAnalysis } from '@leeside/core/terrain';
-import { useMemo } from 'react';
+import type {
+    Corridor,
+    HourConditions,
+    StandSuggestion,
+    TerrainAnalysis,
+} from '@leeside/core/terrain';
+import { useCallback, useMemo } from 'react';
 import { ImageLayer, type MapViewport, ReliefLayer } from '../../Map';
 import type { MapModal } from '../modals/MapModals';
 import type { StandScent } from '../stand-scent';
@@ -44,6 +49,10 @@ export function AnalysisLayers({
             ),
         [analysis, overlayIds, selectedCorridor]
     );
+    const openSuggestion = useCallback(
+        (suggestion: StandSuggestion) => onOpenModal({ kind: 'suggestion', suggestion }),
+        [onOpenModal]
+    );
     return (
         <>
             <ReliefLayer analysis={analysis} />
@@ -60,7 +69,7 @@ export function AnalysisLayers({
                     analysis={analysis}
                     stands={stands}
                     viewport={viewport}
-                    onPress={(suggestion) => onOpenModal({ kind: 'suggestion', suggestion })}
+                    onPress={openSuggestion}
                 />
             )}
         </>

@@ -1,5 +1,5 @@
 import type { Feature, Stand } from '@leeside/core/model';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { FEATURE_KIND_LABELS, FeatureBadge, getBadgeLocation } from '../../Features';
 import { type MapViewport, NamedMarker } from '../../Map';
 import { isInView, selectSpacedPoints } from '../marker-spacing';
@@ -19,7 +19,7 @@ interface FeatureMarkersProps {
     onPress: (featureId: string) => void;
 }
 
-export function FeatureMarkers({
+export const FeatureMarkers = memo(function FeatureMarkers({
     features,
     selectedId,
     pinnedStands,
@@ -50,4 +50,4 @@ export function FeatureMarkers({
             <FeatureBadge kind={feature.kind} />
         </NamedMarker>
     ));
-}
+});

@@ -1,3 +1,4 @@
+import { getBearingDifference } from '@leeside/core/geo';
 import type { Polygon, Stand } from '@leeside/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
@@ -23,6 +24,11 @@ interface PropertyLayersProps {
     selection: MapSelection | undefined;
     onFocus: (focus: MapFocus) => void;
     onOpenModal: (modal: MapModal) => void;
+}
+
+/** Stand names go on this side, clear of the scent cones. */
+function getUpwindSide(windFromDeg: number | null): 'above' | 'below' {
+    return windFromDeg !== null && getBearingDifference(windFromDeg, 0) < 90 ? 'above' : 'below';
 }
 
 /** Memoized, so that a modal, a GPS fix or a slider step does not render every layer and marker. */
@@ -69,7 +75,7 @@ export const PropertyLayers = memo(function PropertyLayers(props: PropertyLayers
             <StandLayer
                 stands={stands}
                 pinnedStands={pinnedStands}
-                windFromDeg={conditions.windFromDeg}
+                namePosition={getUpwindSide(conditions.windFromDeg)}
                 onPress={openStand}
             />
         </>

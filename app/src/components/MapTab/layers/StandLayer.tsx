@@ -1,5 +1,5 @@
-import { getBearingDifference } from '@leeside/core/geo';
 import type { Stand } from '@leeside/core/model';
+import { memo } from 'react';
 import { StandDots, StandMarker } from '../../Map';
 
 interface StandLayerProps {
@@ -7,14 +7,16 @@ interface StandLayerProps {
     stands: readonly Stand[];
     /** These also get a pin with their name. */
     pinnedStands: readonly Stand[];
-    /** Names go on the upwind side, clear of the scent cones. */
-    windFromDeg: number | null;
+    namePosition: 'above' | 'below';
     onPress: (standId: string) => void;
 }
 
-export function StandLayer({ stands, pinnedStands, windFromDeg, onPress }: StandLayerProps) {
-    const isNortherly = windFromDeg !== null && getBearingDifference(windFromDeg, 0) < 90;
-
+export const StandLayer = memo(function StandLayer({
+    stands,
+    pinnedStands,
+    namePosition,
+    onPress,
+}: StandLayerProps) {
     return (
         <>
             <StandDots stands={stands} onPress={onPress} />
@@ -23,10 +25,10 @@ export function StandLayer({ stands, pinnedStands, windFromDeg, onPress }: Stand
                     key={stand.id}
                     location={stand}
                     name={stand.name}
-                    namePosition={isNortherly ? 'above' : 'below'}
+                    namePosition={namePosition}
                     onPress={() => onPress(stand.id)}
                 />
             ))}
         </>
     );
-}
+});

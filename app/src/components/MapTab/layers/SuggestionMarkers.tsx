@@ -1,7 +1,7 @@
 import { getDistanceM } from '@leeside/core/geo';
 import type { Stand } from '@leeside/core/model';
 import type { StandSuggestion, TerrainAnalysis } from '@leeside/core/terrain';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../../theme';
 import { Icon } from '../../Common';
@@ -22,7 +22,12 @@ interface SuggestionMarkersProps {
     onPress: (suggestion: StandSuggestion) => void;
 }
 
-export function SuggestionMarkers({ analysis, stands, viewport, onPress }: SuggestionMarkersProps) {
+export const SuggestionMarkers = memo(function SuggestionMarkers({
+    analysis,
+    stands,
+    viewport,
+    onPress,
+}: SuggestionMarkersProps) {
     const styles = useStyles(createStyles);
     const suggestions = useStandSuggestions(analysis);
     const unoccupiedSuggestions = useMemo(
@@ -52,4 +57,4 @@ export function SuggestionMarkers({ analysis, stands, viewport, onPress }: Sugge
             </View>
         </MapMarker>
     ));
-}
+});
