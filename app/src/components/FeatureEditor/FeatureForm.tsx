@@ -96,7 +96,6 @@ export function FeatureForm({
                         rules={{ validate: (name) => validateText(name, MAX_NAME_LENGTH) }}
                         label="Name"
                         placeholder={defaultName}
-
                         style={styles.fill}
                     />
                     <PropertyField value={property} onChange={onPropertyChange} />

@@ -35,7 +35,7 @@ export function MapView({
     const mapRef = useRef<MapLibreMap>(null);
     const [initialCamera] = useState({
         bounds: toBoundsArray(initialBounds),
-        fitBoundsOptions: { padding: fitPadding },
+        fitBoundsOptions: { padding: fitPadding, duration: 0 },
     });
     const [loadedMap, setLoadedMap] = useState<WebMap | null>(null);
 
@@ -70,8 +70,10 @@ export function MapView({
 
     useEffect(() => {
         if (!containerRef.current) return undefined;
+        // A covered screen has no size, so its camera is fitted when it is first shown.
+        const isCovered = containerRef.current.clientWidth === 0;
         const map = new MapLibreMap({
-            ...initialCamera,
+            ...(!isCovered && initialCamera),
             container: containerRef.current,
             style: ROOT_STYLE,
             minZoom: MIN_ZOOM,
@@ -85,6 +87,10 @@ export function MapView({
             clickTolerance: PRESS_TOLERANCE,
             transformRequest: redirectTileRequest,
         });
+        if (isCovered) {
+            const { bounds, fitBoundsOptions } = initialCamera;
+            void map.once('resize', () => map.fitBounds(bounds, fitBoundsOptions));
+        }
         map.touchZoomRotate.disableRotation();
         map.keyboard.disableRotation();
         mapRef.current = map;
@@ -94,7 +100,7 @@ export function MapView({
             onPress: (location) => handlePress(location),
             onLongPress: (location) => handleLongPress(location),
         });
-        // A covered screen has no size, for which `trackResize` would redraw at a default one.
+        // `trackResize` would redraw the map at a default size whenever it is covered.
         const resizeObserver = new ResizeObserver(() => fitCanvasToContainer(map));
         resizeObserver.observe(containerRef.current);
         map.on('moveend', () => reportViewport(map));

@@ -45,7 +45,7 @@ export function FeatureCard({
                 <View style={styles.featureCardBody}>
                     <View style={styles.featureCardHeading}>
                         <View style={styles.fill}>
-                            <Typography variant="chip" color="caption">
+                            <Typography variant="chip" color="caption" numberOfLines={2}>
                                 {caption}
                             </Typography>
                             <Typography variant="number" numberOfLines={2}>
