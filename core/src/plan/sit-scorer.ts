@@ -30,7 +30,7 @@ export function averageOverSit(
 }
 
 /** Returns null when the day has no legal light. */
-export function scoreSit(scorer: StandScorer, stand: Stand, slot: SitSlot): ScoredSit | null {
+function scoreSit(scorer: StandScorer, stand: Stand, slot: SitSlot): ScoredSit | null {
     const { date, period } = slot;
     const window = getSitWindow(scorer.getDaylight(stand, date), period);
     if (!window) return null;

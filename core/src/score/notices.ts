@@ -7,7 +7,7 @@ export const NO_RUN_NOTICE = `No scouting results yet, so terrain counts as ${UN
 
 export const UNSCORED_CELL_NOTICE = `Scouting has no score for this spot, so terrain counts as ${UNKNOWN_TERRAIN_FACTOR}.`;
 
-export const NO_WEATHER_NOTICE = `No weather on this phone yet. Until it loads, weather counts as ${UNKNOWN_WEATHER_FACTOR} and the wind is unknown.`;
+const NO_WEATHER_NOTICE = `No weather on this phone yet. Until it loads, weather counts as ${UNKNOWN_WEATHER_FACTOR} and the wind is unknown.`;
 
 /** Returns display text when the forecast is missing or stale, and null when it is fresh. */
 export function getWeatherNotice(

@@ -34,7 +34,7 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
     return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-export function getDayInterval(date: LocalDate, timeZone: string): TimeInterval {
+function getDayInterval(date: LocalDate, timeZone: string): TimeInterval {
     return {
         startMs: resolveLocalTime(date, '00:00', timeZone),
         endMs: resolveLocalTime(addDays(date, 1), '00:00', timeZone),

@@ -2,7 +2,7 @@ import type { Timestamp } from '../model';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
-/** 24 hours. A calendar day can be an hour shorter or longer: see `getDayInterval`. */
+/** 24 hours. A calendar day can be an hour shorter or longer: see `listDayHours`. */
 export const DAY_MS = 24 * HOUR_MS;
 
 /** The half-open range [startMs, endMs) of epoch milliseconds. */

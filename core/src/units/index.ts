@@ -2,7 +2,7 @@ import { SQUARE_METERS_PER_ACRE } from '../geo';
 import type { UnitSystem } from '../model';
 
 export const METERS_PER_FOOT = 0.3048;
-export const METERS_PER_YARD = 0.9144;
+const METERS_PER_YARD = 0.9144;
 export const METERS_PER_MILE = 1609.344;
 export const CENTIMETERS_PER_INCH = 2.54;
 const SQUARE_METERS_PER_HECTARE = 10_000;

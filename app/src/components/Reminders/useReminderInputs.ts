@@ -12,7 +12,7 @@ export function useReminderInputs(): Omit<ReminderInputs, 'nowMs'> {
     const { settings } = useReminderSettings();
     const { chosenSits } = useChosenSits();
     const claims = usePlanClaims();
-    // Only morning alerts use scores, so other users do not keep every analysis in memory.
+    // Only morning alerts use scores, so other users' launch does not decode every analysis.
     const properties = usePlanProperties({ needsTerrain: settings.areMorningAlertsEnabled });
     return useMemo(() => {
         const scorers = properties.map(({ scorer }) => scorer);
