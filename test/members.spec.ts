@@ -67,7 +67,7 @@ test("a removed member's phone drops the property", async ({
 }) => {
     const memberPage = await openSecondDevice();
     await signIn(memberPage, await registerMember(property));
-    await expect(memberPage.getByText(property.name)).toBeVisible();
+    await expect(memberPage.getByText(property.name, { exact: true })).toBeVisible();
     await signIn(page, user);
     await openProperty(page, property, 'Members');
 
