@@ -54,7 +54,7 @@ test('a fourth stand opens the Paywall and is not created', async ({
     await createStands(user, property, location, 3);
     await signIn(page, user);
     await openProperty(page, property, 'Stands');
-    await expect(page.getByText('3 of 3 stands').first()).toBeVisible();
+    await expect(page.getByText('3 of 3 stands')).toBeVisible();
 
     await clickButton(page, 'Add stand');
 
@@ -178,7 +178,7 @@ test.describe('after Pro lapses with four stands', () => {
         await controlStore(user, 'expire');
         await signIn(page, user);
         await openProperty(page, property, 'Stands');
-        await expect(page.getByText('You keep all 4 stands.').first()).toBeVisible();
+        await expect(page.getByText('You keep all 4 stands.')).toBeVisible();
     });
 
     test('the fourth stand can still be edited', async ({ page, user }) => {

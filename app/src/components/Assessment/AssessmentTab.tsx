@@ -5,7 +5,7 @@ import { getLocalDate } from '@leeside/core/time';
 import { memo, useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useStands } from '../../hooks/useStands';
-import { Card, Screen, SectionTitle, Typography } from '../Common';
+import { Card, Deferred, Screen, SectionTitle, Typography } from '../Common';
 import { AddStandButton } from '../Stands/AddStandButton';
 import { CorridorList } from './CorridorList';
 import { OutlookSection } from './OutlookSection';
@@ -29,32 +29,34 @@ export const AssessmentTab = memo(function AssessmentTab({ property }: { propert
         <Screen>
             <RutCard property={property} timing={timing} season={seasons[0]} today={today} />
 
-            <SectionTitle>Season outlook</SectionTitle>
-            {stands.length > 0 ? (
-                <>
-                    <OutlookSection
-                        property={property}
-                        stands={stands}
-                        seasons={seasons}
-                        today={today}
-                    />
-                    <SectionTitle>Wind coverage</SectionTitle>
-                    <WindCoverageCard stands={stands} gapAction={addStandButton} />
-                </>
-            ) : (
-                <Card title="No stands to score">
-                    <Typography color="caption">
-                        {canAddStands
-                            ? 'Add a stand to see'
-                            : 'Once the owner adds a stand, you see'}{' '}
-                        the best weeks of the season and the winds that have no stand.
-                    </Typography>
-                    {addStandButton}
-                </Card>
-            )}
+            <Deferred>
+                <SectionTitle>Season outlook</SectionTitle>
+                {stands.length > 0 ? (
+                    <>
+                        <OutlookSection
+                            property={property}
+                            stands={stands}
+                            seasons={seasons}
+                            today={today}
+                        />
+                        <SectionTitle>Wind coverage</SectionTitle>
+                        <WindCoverageCard stands={stands} gapAction={addStandButton} />
+                    </>
+                ) : (
+                    <Card title="No stands to score">
+                        <Typography color="caption">
+                            {canAddStands
+                                ? 'Add a stand to see'
+                                : 'Once the owner adds a stand, you see'}{' '}
+                            the best weeks of the season and the winds that have no stand.
+                        </Typography>
+                        {addStandButton}
+                    </Card>
+                )}
 
-            <SectionTitle>Corridors</SectionTitle>
-            <CorridorList propertyId={property.id} />
+                <SectionTitle>Corridors</SectionTitle>
+                <CorridorList propertyId={property.id} />
+            </Deferred>
         </Screen>
     );
 });

@@ -22,7 +22,7 @@ export type MapContent = ReturnType<typeof useMapContent>;
  * and its controls respond at once, and a fast drag of the slider skips the hours in between.
  */
 export function useMapContent({ settings, stands, viewport, ...inputs }: MapContentInputs) {
-    const analysis = useDeferredValue(inputs.analysis ?? null, null);
+    const analysis = useDeferredValue(inputs.analysis ?? null);
     const conditions = useDeferredValue(inputs.conditions);
     const modelId = useDeferredValue(settings.modelId);
     const overlayIds = useDeferredValue(settings.overlayIds);

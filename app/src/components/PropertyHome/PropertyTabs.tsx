@@ -30,7 +30,7 @@ export function PropertyTabs({ property }: { property: Property }) {
             <Tabs.Screen name="Stands" options={{ lazy: false }}>
                 {() => <StandsTab property={property} />}
             </Tabs.Screen>
-            <Tabs.Screen name="Assessment" options={{ lazy: false }}>
+            <Tabs.Screen name="Assessment">
                 {() => <AssessmentTab property={property} />}
             </Tabs.Screen>
             <Tabs.Screen name="Members">{() => <MembersTab property={property} />}</Tabs.Screen>
