@@ -28,6 +28,8 @@ export function listSmallTargets(page: Page): Promise<string[]> {
         (elements, minSize) =>
             elements.flatMap((element) => {
                 const { width, height } = element.getBoundingClientRect();
+                // A render can remove an element between the query and this measurement.
+                if (!element.isConnected) return [];
                 if (Math.round(Math.min(width, height)) >= minSize) return [];
                 return `${element.ariaLabel ?? element.textContent}: ${width} x ${height}`;
             }),
