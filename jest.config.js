@@ -39,6 +39,16 @@ const UNTRANSPILED_APP_PACKAGES = [
     'standard-navigation',
 ];
 
+/** The tests of code that differs on Android. All of the app's tests run as iOS. */
+const ANDROID_TEST_PATHS = [
+    'components/{Common,MapTab,NativeMap,Reminders,SitEditor}',
+    'navigation/*',
+    'services/*',
+    'storage/*',
+    'tiles/*',
+    'vault/{PhotoViewer,TapeSheet}',
+];
+
 /** Global lookups are slow in Jest's sandbox, and the terrain engine calls Math in every loop. */
 const sandboxInjectedGlobals = ['Math'];
 
@@ -60,13 +70,13 @@ function createNodeProject(workspace) {
     };
 }
 
-function createAppProject(platform) {
+function createAppProject(platform, testPaths) {
     return {
         displayName: platform,
         sandboxInjectedGlobals,
         rootDir: 'app',
         preset: `jest-expo/${platform}`,
-        testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+        testMatch: testPaths.map((testPath) => `<rootDir>/test/${testPath}.test.{ts,tsx}`),
         moduleNameMapper: WORKSPACE_SOURCES,
         setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
         transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_APP_PACKAGES.join('|')}))`],
@@ -79,6 +89,7 @@ module.exports = {
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
         ...['core', 'api', 'dev'].map(createNodeProject),
-        ...['ios', 'android'].map(createAppProject),
+        createAppProject('ios', ['**/*']),
+        createAppProject('android', ANDROID_TEST_PATHS),
     ],
 };
