@@ -46,7 +46,7 @@ const ANDROID_TEST_PATHS = [
     'services/*',
     'storage/*',
     'tiles/*',
-    'vault/{PhotoViewer,TapeSheet}',
+    'vault/{TapeSheet,ZoomablePhoto}',
 ];
 
 /** Global lookups are slow in Jest's sandbox, and the terrain engine calls Math in every loop. */
